@@ -1,0 +1,20 @@
+import type { BackgroundTask } from './background-task.service';
+import type { Connectivity } from './connectivity.service';
+import type { DatePicker } from './date-picker.service';
+import type { Files } from './files.service';
+import type { SecureStorage } from './secure-storage.service';
+
+/** The services that need a phone but no account with a vendor. */
+export interface DeviceServices {
+  backgroundTask: BackgroundTask;
+  connectivity: Connectivity;
+  datePicker: DatePicker;
+  files: Files;
+  secureStorage: SecureStorage;
+}
+
+/** Everything that differs between production, the dev app and tests. An entry point builds it. */
+export interface AppServices extends DeviceServices {
+  /** The API's origin, without a trailing slash. */
+  apiUrl: string;
+}

@@ -1,0 +1,16 @@
+import type { DeviceServices } from './app-services';
+import { createBackgroundTask } from './background-task.service';
+import { createConnectivity } from './connectivity.service';
+import { createDatePicker } from './date-picker.service';
+import { createFiles } from './files.service';
+import { createSecureStorage } from './secure-storage.service';
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    backgroundTask: createBackgroundTask(),
+    connectivity: createConnectivity(),
+    datePicker: createDatePicker(),
+    files: createFiles(),
+    secureStorage: createSecureStorage(),
+  };
+}

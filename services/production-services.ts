@@ -1,0 +1,14 @@
+import Constants from 'expo-constants';
+
+import type { AppServices } from './app-services';
+import { createDeviceServices } from './device-services';
+
+export function createProductionServices(): AppServices {
+  return { ...createDeviceServices(), apiUrl: getConfiguredApiUrl() };
+}
+
+function getConfiguredApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') throw new Error('API_URL was not set when the app was built');
+  return apiUrl;
+}

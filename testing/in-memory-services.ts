@@ -1,0 +1,57 @@
+import type { BackgroundTask } from '@/services/background-task.service';
+import type { Connectivity } from '@/services/connectivity.service';
+import type { Files } from '@/services/files.service';
+import type { SecureStorage } from '@/services/secure-storage.service';
+
+export function createInMemorySecureStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createInMemoryConnectivity() {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let isConnected = true;
+  const connectivity: Connectivity = {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => listeners.delete(listener);
+    },
+  };
+  return {
+    ...connectivity,
+    setConnected(value: boolean) {
+      isConnected = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+export function createInMemoryBackgroundTask() {
+  let registeredJobs: (() => Promise<void>) | undefined;
+  const backgroundTask: BackgroundTask = {
+    async register(runJobs) {
+      registeredJobs = runJobs;
+    },
+  };
+  return {
+    ...backgroundTask,
+    runJobs() {
+      if (!registeredJobs) throw new Error('backgroundTask.register was not called');
+      return registeredJobs();
+    },
+  };
+}
+
+export function createMockFiles(): jest.Mocked<Files> {
+  return {
+    shareJson: jest.fn().mockResolvedValue(undefined),
+    sharePdf: jest.fn().mockResolvedValue(undefined),
+    shareViewImage: jest.fn().mockResolvedValue(undefined),
+    pickFile: jest.fn().mockResolvedValue(null),
+  };
+}
