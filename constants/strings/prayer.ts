@@ -1,1 +1,3 @@
-export const prayer = {} as const;
+export const prayer = {
+  channels: { prayers: 'Prayer times', general: 'Other reminders' },
+} as const;
