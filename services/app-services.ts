@@ -2,6 +2,8 @@ import type { BackgroundTask } from './background-task.service';
 import type { Connectivity } from './connectivity.service';
 import type { DatePicker } from './date-picker.service';
 import type { Files } from './files.service';
+import type { DeviceLocation } from './location.service';
+import type { Reminders } from './reminders.service';
 import type { SecureStorage } from './secure-storage.service';
 
 /** The services that need a phone but no account with a vendor. */
@@ -10,6 +12,8 @@ export interface DeviceServices {
   connectivity: Connectivity;
   datePicker: DatePicker;
   files: Files;
+  location: DeviceLocation;
+  reminders: Reminders;
   secureStorage: SecureStorage;
 }
 

@@ -3,6 +3,8 @@ import { createBackgroundTask } from './background-task.service';
 import { createConnectivity } from './connectivity.service';
 import { createDatePicker } from './date-picker.service';
 import { createFiles } from './files.service';
+import { createLocation } from './location.service';
+import { createReminders } from './reminders.service';
 import { createSecureStorage } from './secure-storage.service';
 
 export function createDeviceServices(): DeviceServices {
@@ -11,6 +13,8 @@ export function createDeviceServices(): DeviceServices {
     connectivity: createConnectivity(),
     datePicker: createDatePicker(),
     files: createFiles(),
+    location: createLocation(),
+    reminders: createReminders(),
     secureStorage: createSecureStorage(),
   };
 }

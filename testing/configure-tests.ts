@@ -1,3 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-beforeEach(() => AsyncStorage.clear());
+import { setDeviceCalendar } from './set-device-calendar';
+
+beforeEach(async () => {
+  setDeviceCalendar();
+  await AsyncStorage.clear();
+});

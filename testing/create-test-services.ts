@@ -1,7 +1,9 @@
+import { FakeBackgroundTask } from '@/dev/services/background-task';
+import { FakeLocation } from '@/dev/services/location';
+import { FakeReminders } from '@/dev/services/reminders';
 import type { AppServices } from '@/services/app-services';
 
 import {
-  createInMemoryBackgroundTask,
   createInMemoryConnectivity,
   createInMemorySecureStorage,
   createMockFiles,
@@ -11,10 +13,12 @@ import { TestDatePicker } from './test-date-picker';
 function createDefaultServices() {
   return {
     apiUrl: 'http://localhost',
-    backgroundTask: createInMemoryBackgroundTask(),
+    backgroundTask: new FakeBackgroundTask(),
     connectivity: createInMemoryConnectivity(),
     datePicker: { Picker: TestDatePicker },
     files: createMockFiles(),
+    location: new FakeLocation(),
+    reminders: new FakeReminders(),
     secureStorage: createInMemorySecureStorage(),
   } satisfies AppServices;
 }

@@ -1,4 +1,3 @@
-import type { BackgroundTask } from '@/services/background-task.service';
 import type { Connectivity } from '@/services/connectivity.service';
 import type { Files } from '@/services/files.service';
 import type { SecureStorage } from '@/services/secure-storage.service';
@@ -27,22 +26,6 @@ export function createInMemoryConnectivity() {
     setConnected(value: boolean) {
       isConnected = value;
       listeners.forEach((listener) => listener(value));
-    },
-  };
-}
-
-export function createInMemoryBackgroundTask() {
-  let registeredJobs: (() => Promise<void>) | undefined;
-  const backgroundTask: BackgroundTask = {
-    async register(runJobs) {
-      registeredJobs = runJobs;
-    },
-  };
-  return {
-    ...backgroundTask,
-    runJobs() {
-      if (!registeredJobs) throw new Error('backgroundTask.register was not called');
-      return registeredJobs();
     },
   };
 }

@@ -28,3 +28,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+jest.mock('expo-localization', () => {
+  const getCalendars = jest.fn();
+  return { ...jest.requireActual('expo-localization'), getCalendars, useCalendars: getCalendars };
+});
