@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Card } from './card';
+import { Row } from './layout';
+
+interface StatTilesProps {
+  stats: readonly { value: number | string; label: string }[];
+}
+
+export function StatTiles({ stats }: StatTilesProps): ReactElement {
+  return (
+    <Row gap="sm" align="stretch">
+      {stats.map(({ value, label }) => (
+        <Card key={label} accessible role="group" aria-label={`${value} ${label}`} style={styles.tile}>
+          <AppText variant="title" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 0, alignItems: 'center', paddingVertical: space.md, paddingHorizontal: space.xs },
+});

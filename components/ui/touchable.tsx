@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** The accessible name. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, an accessible name, and pressed and disabled states. */
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+});

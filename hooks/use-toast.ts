@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+export type ShowToast = (message: string) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a function that shows a brief message above every screen. */
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastHost ancestor');
+  return showToast;
+}
