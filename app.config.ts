@@ -7,7 +7,9 @@ const APPLICATION_ID = 'app.awwab';
 const BRAND_COLOR = '#003463';
 const ASYNC_STORAGE_SIZE_MB = 100;
 
-const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
+const API_URL = process.env.API_URL;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 // Expo sets NODE_ENV to production whenever it bundles for a release.
 if (process.env.NODE_ENV === 'production') assertReleaseSettings();
