@@ -33,7 +33,7 @@ export interface Source {
   title: string;
   /** A line break separates the ayat of a Quran passage. */
   arabic: string;
-  /** Present on every record of kind `dua`. */
+  /** Present on every record of kind `dua`, and on a hadith that teaches a dhikr. */
   transliteration: string | null;
   translation: string;
   translationCredit: string;

@@ -5,7 +5,7 @@ export interface CatalogueEntry {
   idSuffix?: string;
   title: string;
   topics: SourceTopic[];
-  /** An entry with a transliteration is recited, and becomes a source of kind `dua`. */
+  isDua?: true;
   transliteration?: string;
   note?: string;
   audience?: 'man' | 'woman';

@@ -14,6 +14,7 @@ export const dhikrEntries: NarrationEntry[] = [
     arabic: 'سُبْحَانَ اللَّهِ وَبِحَمْدِهِ',
     transliteration: 'Subhānallāhi wa bihamdih.',
     translation: 'Glory be to Allah, and praise be to Him.',
+    isDua: true,
   },
   {
     collection: 'muslim',
@@ -28,6 +29,7 @@ export const dhikrEntries: NarrationEntry[] = [
     arabic: 'سُبْحَانَ اللَّهِ، وَالْحَمْدُ لِلَّهِ، وَلَا إِلَهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ',
     transliteration: 'Subhānallāh, wal-hamdu lillāh, wa lā ilāha illallāh, wallāhu akbar.',
     translation: 'Glory be to Allah, praise be to Allah, there is no god but Allah, and Allah is greatest.',
+    isDua: true,
   },
   {
     collection: 'bukhari',
@@ -42,6 +44,7 @@ export const dhikrEntries: NarrationEntry[] = [
     arabic: 'لَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ',
     transliteration: 'Lā hawla wa lā quwwata illā billāh.',
     translation: 'There is no power and no strength except through Allah.',
+    isDua: true,
   },
   {
     collection: 'bukhari',
@@ -57,6 +60,7 @@ export const dhikrEntries: NarrationEntry[] = [
     transliteration: 'A‘ūdhu billāhi minash-shaytānir-rajīm.',
     translation: 'I seek refuge in Allah from Satan, the outcast.',
     note: 'Taught for a man who was overcome by anger.',
+    isDua: true,
   },
   {
     collection: 'kafi',
@@ -72,6 +76,7 @@ export const dhikrEntries: NarrationEntry[] = [
     transliteration: 'Lā ilāha illallāh.',
     translation: 'There is no god but Allah.',
     note: 'Taught as an answer to intrusive thoughts about belief.',
+    isDua: true,
   },
   {
     collection: 'kafi',
@@ -87,6 +92,7 @@ export const dhikrEntries: NarrationEntry[] = [
     transliteration: 'Astaghfirullāh, astaghfirullāh.',
     translation: 'I ask Allah’s forgiveness, I ask Allah’s forgiveness.',
     note: 'The Imam is quoting words that the Prophet (peace be upon him and his family) repeated seventy times a day.',
+    isDua: true,
   },
   {
     collection: 'kafi',
@@ -101,5 +107,6 @@ export const dhikrEntries: NarrationEntry[] = [
     arabic: 'مَا شَاءَ اللَّهُ، لَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ',
     transliteration: 'Mā shā’allāh, lā hawla wa lā quwwata illā billāh.',
     translation: 'It is as Allah wills. There is no power and no strength except through Allah.',
+    isDua: true,
   },
 ];

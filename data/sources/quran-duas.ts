@@ -9,6 +9,7 @@ export const quranDuasEntries: QuranEntry[] = [
     transliteration:
       'Qālā rabbanā zalamnā anfusanā wa il-lam taghfir lanā wa tarhamnā lanakūnanna minal-khāsirīn.',
     note: 'The supplication begins at “Rabbanā”.',
+    isDua: true,
   },
   {
     number: '21:87',
@@ -17,6 +18,7 @@ export const quranDuasEntries: QuranEntry[] = [
     excerpt: { tokenRange: [15, 23], translationBounds: ['There is no deity', 'wrongdoers'] },
     transliteration: 'Lā ilāha illā anta subhānaka innī kuntu minaz-zālimīn.',
     note: 'The closing words of the ayah, spoken by Yunus inside the fish.',
+    isDua: true,
   },
   {
     number: '28:16',
@@ -24,6 +26,7 @@ export const quranDuasEntries: QuranEntry[] = [
     topics: ['repentance', 'shame'],
     transliteration: 'Qāla rabbi innī zalamtu nafsī faghfir lī fa-ghafara lah. Innahū huwal-ghafūrur-rahīm.',
     note: 'The supplication runs from “Rabbi” to “faghfir lī”.',
+    isDua: true,
   },
   {
     number: '3:8',
@@ -32,6 +35,7 @@ export const quranDuasEntries: QuranEntry[] = [
     endings: ['."'],
     transliteration:
       'Rabbanā lā tuzigh qulūbanā ba‘da idh hadaytanā wa hab lanā mil-ladunka rahmah. Innaka antal-wahhāb.',
+    isDua: true,
   },
   {
     number: '23:97-98',
@@ -40,6 +44,7 @@ export const quranDuasEntries: QuranEntry[] = [
     endings: [',', '."'],
     transliteration: 'Wa qur-rabbi a‘ūdhu bika min hamazātish-shayātīn. Wa a‘ūdhu bika rabbi ay-yahdurūn.',
     note: 'The supplication begins at “Rabbi”.',
+    isDua: true,
   },
   {
     number: '23:118',
@@ -48,6 +53,7 @@ export const quranDuasEntries: QuranEntry[] = [
     endings: ['."'],
     transliteration: 'Wa qur-rabbighfir warham wa anta khayrur-rāhimīn.',
     note: 'The supplication begins at “Rabbighfir”.',
+    isDua: true,
   },
   {
     number: '20:25-26',
@@ -56,6 +62,7 @@ export const quranDuasEntries: QuranEntry[] = [
     endings: ['', '."'],
     transliteration: 'Qāla rabbishrah lī sadrī. Wa yassir lī amrī.',
     note: 'Musa’s supplication before he went to Pharaoh. It begins at “Rabbishrah”.',
+    isDua: true,
   },
   {
     number: '25:74',
@@ -65,6 +72,7 @@ export const quranDuasEntries: QuranEntry[] = [
     transliteration:
       'Walladhīna yaqūlūna rabbanā hab lanā min azwājinā wa dhurriyyātinā qurrata a‘yuniw-waj‘alnā lil-muttaqīna imāmā.',
     note: 'The supplication begins at “Rabbanā”.',
+    isDua: true,
   },
   {
     number: '27:19',
@@ -74,6 +82,7 @@ export const quranDuasEntries: QuranEntry[] = [
     transliteration:
       'Rabbi awzi‘nī an ashkura ni‘matakal-latī an‘amta ‘alayya wa ‘alā wālidayya wa an a‘mala sālihan tardāhu wa adkhilnī bi-rahmatika fī ‘ibādikas-sālihīn.',
     note: 'Sulayman’s supplication, which closes the ayah.',
+    isDua: true,
   },
   {
     number: '114:1-6',
@@ -82,6 +91,7 @@ export const quranDuasEntries: QuranEntry[] = [
     endings: [',', ',', ',', ' -', ' -', '."'],
     transliteration:
       'Qul a‘ūdhu bi-rabbin-nās. Malikin-nās. Ilāhin-nās. Min sharril-waswāsil-khannās. Alladhī yuwaswisu fī sudūrin-nās. Minal-jinnati wan-nās.',
+    isDua: true,
   },
   {
     number: '3:173',
@@ -91,11 +101,13 @@ export const quranDuasEntries: QuranEntry[] = [
     excerpt: { tokenRange: [14, 17], translationBounds: ['Sufficient for us', 'of affairs'] },
     transliteration: 'Hasbunallāhu wa ni‘mal-wakīl.',
     note: 'The closing words of the ayah: the believers’ answer to news of an army.',
+    isDua: true,
   },
   {
     number: '1:2',
     title: 'Words of praise that open the Quran',
     topics: ['dhikr', 'gratitude'],
     transliteration: 'Alhamdu lillāhi rabbil-‘ālamīn.',
+    isDua: true,
   },
 ];

@@ -19,7 +19,7 @@ export function buildCommonFields(collection: Source['collection'], entry: Catal
   const defaultKind = collection === 'quran' ? 'quran' : 'hadith';
   return {
     id: [collection, ...entry.number.split(':'), entry.idSuffix].filter(Boolean).join('-'),
-    kind: entry.transliteration ? 'dua' : defaultKind,
+    kind: entry.isDua ? 'dua' : defaultKind,
     collection,
     number: entry.number,
     title: entry.title,
