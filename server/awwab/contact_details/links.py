@@ -2,23 +2,24 @@ import re
 
 from awwab.contact_details.vocabulary import is_ordinary_word
 
-# Top-level domains, grouped by how often the same letters follow a full stop in prose.
-_NEVER_WORD_TLD = re.compile(
-    "com|c0m|org|0rg|net|n3t|edu|gov|biz|xyz|info|io|co|gg|ly|tv|cc|fm|ws|tk|ml|ga|cf|gq|gl|gd|ee|eu|uk|ca|au"
-    "|nz|de|fr|nl|es|se|dk|fi|ch|pl|ru|su|cn|jp|kr|br|mx|za|ng|pk|bd|ir|iq|tr|sa|ae|qa|kw|sg|ph|lk|dz|tn|cx"
-    "|sh|vc|pw|icu|vip|xxx|dev|mobi|onion"
+# A shorter unknown word is more often a name or a typing error than a domain label.
+_MIN_COINED_LABEL_LENGTH = 8
+
+_UNAMBIGUOUS_TLD = re.compile("com|c0m|org|0rg")
+_TECHNICAL_TLD = re.compile(
+    "net|n3t|edu|gov|biz|xyz|info|io|co|gg|ly|tv|cc|fm|ws|tk|ml|ga|cf|gq|gl|gd|ee|eu|uk|ca|au|nz|de|fr|nl|es"
+    "|se|dk|fi|ch|pl|ru|su|cn|jp|kr|br|mx|za|ng|pk|bd|ir|iq|tr|sa|ae|qa|kw|sg|ph|lk|dz|tn|cx|sh|vc|pw|icu|vip"
+    "|xxx|dev|mobi|onion|ai|app|site|online|website|link|blog|chat|club|shop|store|page|tech|space|network|bio"
+    "|academy|cloud|digital|tube|cam|zone|wiki|forum|studio|institute|foundation|global|example|invalid"
 )
-_NOUN_TLD = re.compile(
-    "me|us|ai|app|site|online|website|web|link|blog|chat|club|shop|store|page|tech|space|social|network|bio"
-    "|academy|community|group|cloud|digital|email|media|news|tube|video|cam|click|coach|center|guide|health"
-    "|life|live|world|zone|pro|top|fun|wiki|forum|studio|institute|foundation|global|tools|tips|support|care"
-    "|faith|help|team|school|education|fit|ink|lol|porn|sex|adult|example|invalid|test|download|stream"
-)
-_SENTENCE_OPENER_TLD = re.compile(
-    "in|to|is|it|so|no|my|be|at|am|as|do|im|id|by|ie|eg|ma|today|one|love|win|work"
+# These also begin sentences, and posts often omit the space after a full stop.
+_WORD_TLD = re.compile(
+    "me|us|in|to|is|it|so|no|my|be|at|am|as|do|im|id|by|ie|eg|ma|today|one|love|win|work|social|community|group"
+    "|email|media|news|video|click|coach|center|guide|health|life|live|world|pro|top|fun|tools|tips|support"
+    "|care|faith|help|team|school|education|fit|ink|porn|sex|adult|test|download|stream"
 )
 
-_DOT_WORD = r"(?:dot|d0t|period|point|punto|punkt|nokta|titik|نقطة|نقطه|دوت|ڈاٹ|دات)"
+_DOT_WORD = r"(?:dot|d0t|punto|punkt|nokta|titik|نقطة|نقطه|دوت|ڈاٹ|دات|(?:point|period)(?=\W(?:com|org)\b))"
 _EXPLICIT_LINK = re.compile(
     rf"""
       [a-z]{{2}}\ ?:\ ?//\ ?\w | \bh[tx]{{2}}ps?\W{{1,6}}/ | \b(?:mailto|magnet):\S
@@ -35,9 +36,9 @@ _EXPLICIT_LINK = re.compile(
 # The lookahead lets one match's `tld` be the next match's `label`, as in a.b.c.
 _DOMAIN_CANDIDATE = re.compile(
     rf"""
-    (?<![^\W_])(?P<label>[^\W_]+(?:-[^\W_]+){{0,5}}?)
+    (?<![^\W_])(?P<label>[^\W_]+(?:-[^\W_]+){{0,5}}) [^\w\x00-\x7f]{{0,2}}
     (?P<separator>\ ?\.{{1,3}}\s? | [\W_]{{1,3}}{_DOT_WORD}[\W_]{{0,3}})
-    (?=(?P<tld>[a-z0-9]{{2,12}})(?![\w'])(?P<path>/[\w@+~]|\ /\ ?\w|\ slash\ )?)
+    (?=(?P<tld>[a-z0-9]{{2,12}})(?![\w'-])(?P<path>/[\w@+~\#?]|\ /\ ?\w|\ slash\ )?)
     """,
     re.IGNORECASE | re.VERBOSE,
 )
@@ -46,7 +47,7 @@ _LINK_INTRODUCTION = re.compile(
     r"|(?:site|website|link|blog|url|page|domain)(?: is| called| at|:)?) $",
     re.IGNORECASE,
 )
-_CLAUSE_END = re.compile(r" ?(?:$|[,!?)\n]|\.(?!\.))| (?:for|and|if|has|helped)\b")
+_NOUN_PHRASE_END = re.compile(r" ?(?:$|[,!?)\n]|\.(?!\.))| (?:for|if)\b")
 
 
 def contains_link(text: str) -> bool:
@@ -54,20 +55,28 @@ def contains_link(text: str) -> bool:
 
 
 def _is_domain(candidate: re.Match[str]) -> bool:
-    label, separator, tld = candidate["label"], candidate["separator"], candidate["tld"].lower()
-    if tld in {"com", "c0m", "org", "0rg"}:
-        return separator == "." or label.lower() not in {"the", "a"}
-    is_never_word, is_noun = _NEVER_WORD_TLD.fullmatch(tld), _NOUN_TLD.fullmatch(tld)
-    if not (is_never_word or is_noun or _SENTENCE_OPENER_TLD.fullmatch(tld)):
-        return separator == "." and tld.isalpha() and bool(candidate["path"]) and not is_ordinary_word(label)
+    label, separator, tld = candidate["label"].lower(), candidate["separator"], candidate["tld"].lower()
+    if label in {"the", "a"} and separator != ".":
+        return False
+    if _UNAMBIGUOUS_TLD.fullmatch(tld):
+        return True
+    is_prose_label = is_ordinary_word(label) or not label.isascii()
+    if not (_TECHNICAL_TLD.fullmatch(tld) or _WORD_TLD.fullmatch(tld)):
+        return separator == "." and tld.isalpha() and bool(candidate["path"]) and not is_prose_label
     if candidate["path"]:
         return True
-    if separator.startswith(".") and separator != ".":
-        return bool(is_never_word) and candidate["tld"].islower() and not is_ordinary_word(label)
-    if is_never_word:
-        return not label.isdigit()
-    if _LINK_INTRODUCTION.search(candidate.string[: candidate.start()]):
-        return not is_ordinary_word(label) or bool(is_noun and candidate["tld"].islower())
-    if is_ordinary_word(label) or len(label) < 3 or not label.isascii() or candidate["tld"].istitle():
+
+    ends_noun_phrase = bool(_NOUN_PHRASE_END.match(candidate.string, candidate.end("tld")))
+    is_introduced = bool(_LINK_INTRODUCTION.search(candidate.string[: candidate.start()]))
+    is_capitalized = candidate["tld"].istitle()
+    is_sentence_break = separator.startswith(".") and separator != "."
+    if _TECHNICAL_TLD.fullmatch(tld):
+        if is_sentence_break:
+            is_spaced_domain = tld in {"net", "io"} and ".." not in separator
+            return not is_capitalized and (ends_noun_phrase or is_introduced or is_spaced_domain)
+        return not is_capitalized or ends_noun_phrase or is_introduced or not is_prose_label
+    if is_sentence_break or is_capitalized or (label[-1].isdigit() and is_prose_label):
         return False
-    return bool(is_noun or _CLAUSE_END.match(candidate.string, candidate.end("tld")))
+    return (
+        ends_noun_phrase or is_introduced or (len(label) >= _MIN_COINED_LABEL_LENGTH and not is_prose_label)
+    )

@@ -24,7 +24,7 @@ _ORDINARY_NUMBER = re.compile(
     re.VERBOSE,
 )
 _DIGIT_RUN = re.compile(r"(?:\+ ?|plus )?\d+(?:(?:[\W_]{1,4}|x|,? (?:dash|hyphen|dot|space) )\d+)*")
-_CONNECTING_WORDS = re.compile(r"(?<=\d),? (?:[a-z']+,? ){1,4}(?=\d{3})")
+_CONNECTING_WORDS = re.compile(r"(?<=\d),? (?:[a-z']+,? ){1,4}(?=(?:4 )?\d{3})")
 _PHONE_CONTEXT = re.compile(
     r"\b(?:(?:call|text|ring|message|msg|reach|contact|whats ?app) (?:me|us)|my (?:phone )?(?:number|num|no|digits|cell)"
     r"|(?:whats ?app|wa|signal|viber|tel|phone|mobile|cell|call|text|dial|sms)(?: is| on| at)?\W{1,3}\d{3,}"
