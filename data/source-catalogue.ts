@@ -4,7 +4,7 @@ let sourcesById: Map<string, Source> | undefined;
 
 /** Returns every source in catalogue order. */
 export function listSources(): readonly Source[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- defers evaluation of the JSON until first use
+  // Unlike an import, require() keeps the JSON unevaluated until first use.
   return require('./sources.generated.json') as Source[];
 }
 

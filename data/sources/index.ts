@@ -6,7 +6,15 @@ import { quranRemembranceEntries } from './quran-remembrance';
 import { quranRepentanceEntries } from './quran-repentance';
 import { quranSelfRestraintEntries } from './quran-self-restraint';
 import { shiaDuasEntries } from './shia-duas';
+import { shiaRemembranceEntries } from './shia-remembrance';
+import { shiaRepentanceEntries } from './shia-repentance';
+import { shiaSelfRestraintEntries } from './shia-self-restraint';
+import { shiaSteadfastnessEntries } from './shia-steadfastness';
 import { sunniDuasEntries } from './sunni-duas';
+import { sunniRemembranceEntries } from './sunni-remembrance';
+import { sunniRepentanceEntries } from './sunni-repentance';
+import { sunniSelfRestraintEntries } from './sunni-self-restraint';
+import { sunniSteadfastnessEntries } from './sunni-steadfastness';
 
 export const quranEntries: QuranEntry[] = [
   ...quranRepentanceEntries,
@@ -16,4 +24,16 @@ export const quranEntries: QuranEntry[] = [
   ...quranDuasEntries,
 ];
 
-export const narrationEntries: NarrationEntry[] = [...sunniDuasEntries, ...shiaDuasEntries, ...dhikrEntries];
+export const narrationEntries: NarrationEntry[] = [
+  ...sunniRepentanceEntries,
+  ...sunniSelfRestraintEntries,
+  ...sunniRemembranceEntries,
+  ...sunniSteadfastnessEntries,
+  ...shiaRepentanceEntries,
+  ...shiaSelfRestraintEntries,
+  ...shiaSteadfastnessEntries,
+  ...shiaRemembranceEntries,
+  ...sunniDuasEntries,
+  ...shiaDuasEntries,
+  ...dhikrEntries,
+];

@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { ArabicText } from '@/components/ui/arabic-text';
+import type { Source } from '@/domain/source';
+
+interface SourceArabicProps extends Omit<ComponentProps<typeof ArabicText>, 'children' | 'isQuran'> {
+  source: Source;
+}
+
+/** Chooses the font by collection, because a dua from the Quran also has Uthmani spelling. */
+export function SourceArabic({ source, ...textProps }: SourceArabicProps): ReactElement {
+  return (
+    <ArabicText isQuran={source.collection === 'quran'} {...textProps}>
+      {source.arabic}
+    </ArabicText>
+  );
+}
