@@ -1,4 +1,5 @@
 import type { BackgroundTask } from './background-task.service';
+import type { Billing } from './billing.service';
 import type { Connectivity } from './connectivity.service';
 import type { DatePicker } from './date-picker.service';
 import type { Files } from './files.service';
@@ -21,4 +22,5 @@ export interface DeviceServices {
 export interface AppServices extends DeviceServices {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
+  billing: Billing;
 }

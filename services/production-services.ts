@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
 
 import type { AppServices } from './app-services';
+import { createBilling } from './billing.service';
 import { createDeviceServices } from './device-services';
 
 export function createProductionServices(): AppServices {
-  return { ...createDeviceServices(), apiUrl: getConfiguredApiUrl() };
+  return { ...createDeviceServices(), apiUrl: getConfiguredApiUrl(), billing: createBilling() };
 }
 
 function getConfiguredApiUrl(): string {

@@ -1,4 +1,5 @@
 import { FakeBackgroundTask } from '@/dev/services/background-task';
+import { FakeBilling } from '@/dev/services/billing';
 import { FakeLocation } from '@/dev/services/location';
 import { FakeReminders } from '@/dev/services/reminders';
 import type { AppServices } from '@/services/app-services';
@@ -14,6 +15,7 @@ function createDefaultServices() {
   return {
     apiUrl: 'http://localhost',
     backgroundTask: new FakeBackgroundTask(),
+    billing: new FakeBilling(),
     connectivity: createInMemoryConnectivity(),
     datePicker: { Picker: TestDatePicker },
     files: createMockFiles(),
