@@ -1,0 +1,69 @@
+from collections.abc import Callable
+from functools import partial
+
+from blinker import Signal
+from flask import request, session
+from flask_socketio import ConnectionRefusedError, disconnect, join_room
+from sqlalchemy import ColumnElement, delete
+
+from awwab.accounts.authentication import authenticate_token, get_current_user
+from awwab.accounts.models import SocketConnection, User
+from awwab.core.database import db, run_after_commit
+from awwab.core.errors import UnauthorizedError
+from awwab.core.sockets import get_user_room, socketio
+
+# Sent with the User as sender, inside the connect handler, where a receiver can call `join_room`.
+socket_connected = Signal()
+
+
+def get_socket_id() -> str:
+    # Flask-SocketIO adds `sid` to the request object, whose type does not declare it.
+    sid: str = vars(request)["sid"]
+    return sid
+
+
+def register_socket_event(event: str, handler: Callable[[User, object], None]) -> None:
+    """Calls `handler(user, payload)` after a new session check, because a socket outlives its token."""
+
+    def handle_event(payload: object = None, *_extra_arguments: object) -> None:
+        try:
+            authenticate_token(session.get("token", ""))
+        except UnauthorizedError:
+            disconnect()
+            return
+        handler(get_current_user(), payload)
+
+    socketio.on_event(event, handle_event)
+
+
+def close_sockets_after_commit(condition: ColumnElement[bool]) -> None:
+    """Closes each SocketConnection that matches `condition`, in whichever process holds it."""
+    for sid in db.session.scalars(delete(SocketConnection).where(condition).returning(SocketConnection.sid)):
+        run_after_commit(partial(socketio.server.disconnect, sid, namespace="/"))
+
+
+def _accept_connection(auth: object = None) -> None:
+    token = str(auth.get("token")) if isinstance(auth, dict) else ""
+    try:
+        claims = authenticate_token(token)
+    except UnauthorizedError as error:
+        raise ConnectionRefusedError(error.code, {"code": error.code}) from None
+    session["token"] = token
+    db.session.add(
+        SocketConnection(sid=get_socket_id(), session_id=claims.session_id, expires_at=claims.expires_at)
+    )
+    db.session.commit()
+    join_room(get_user_room(claims.user_id))
+    socket_connected.send(get_current_user())
+
+
+def _delete_connection(reason: str) -> None:
+    # A server disconnect can run inside an after-commit callback, which cannot query.
+    if reason != socketio.reason.SERVER_DISCONNECT:
+        db.session.execute(delete(SocketConnection).filter_by(sid=get_socket_id()))
+        db.session.commit()
+
+
+def register_socket_authentication() -> None:
+    socketio.on_event("connect", _accept_connection)
+    socketio.on_event("disconnect", _delete_connection)

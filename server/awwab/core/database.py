@@ -1,0 +1,79 @@
+from collections.abc import Callable
+from datetime import datetime
+from enum import StrEnum
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, registry
+
+from awwab.core.logs import log_exception
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+CONNECT_TIMEOUT_SECONDS = 5
+CALLBACKS_KEY = "after_commit_callbacks"
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+
+def _get_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={
+            str: Text(),
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=_get_enum_values),
+        },
+    )
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def register_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "hide_parameters": True,
+        "pool_pre_ping": True,
+        "pool_size": 10,
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Runs `callback` if the open transaction commits. It cannot query, and its failure is only logged."""
+    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def _run_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop(CALLBACKS_KEY, ()):
+        try:
+            callback()
+        except Exception as error:
+            log_exception("An after-commit callback failed", error)
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(CALLBACKS_KEY, None)

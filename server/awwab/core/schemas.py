@@ -1,0 +1,28 @@
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class RequestSchema(BaseModel):
+    """Unknown fields are ignored, so that a newer app works with an older server."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        allow_inf_nan=False,
+        hide_input_in_errors=True,
+    )
+
+
+class ResponseSchema(BaseModel):
+    """APIFlask serialises the fields of a returned subclass: never derive a private schema from a public one."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        validate_by_alias=False,
+        serialize_by_alias=True,
+        from_attributes=True,
+        hide_input_in_errors=True,
+        json_schema_mode_override="serialization",
+        json_schema_serialization_defaults_required=True,
+    )

@@ -1,0 +1,19 @@
+from dataclasses import dataclass, field
+from typing import Literal
+
+
+@dataclass(frozen=True, kw_only=True)
+class Settings:
+    """What an entry point passes to `create_app`."""
+
+    database_url: str = field(repr=False)
+    jwt_secret_key: str = field(repr=False)
+    # The first key encrypts; every key decrypts.
+    encryption_keys: tuple[str, ...] = field(repr=False)
+    email_hash_key: str = field(repr=False)
+    public_url: str
+    # None confines the server to one process: tasks run eagerly and rate limits are counted in memory.
+    redis_url: str | None = field(repr=False)
+    socket_async_mode: Literal["gevent", "threading"] = "threading"
+    checks_socket_origin: bool = True
+    limits_by_address: bool = True

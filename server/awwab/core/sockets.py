@@ -1,0 +1,50 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from flask import Flask
+from flask_socketio import SocketIO
+from socketio import RedisManager
+
+from awwab.core.database import run_after_commit
+from awwab.core.logs import log_exception
+from awwab.core.schemas import ResponseSchema
+from awwab.core.settings import Settings
+
+MAX_MESSAGE_BYTES = 64 * 1024
+REDIS_CONNECT_TIMEOUT_SECONDS = 1
+
+socketio = SocketIO()
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def emit_after_commit(event: str, payload: ResponseSchema, user_ids: Iterable[UUID]) -> None:
+    """Emits to every socket of `user_ids` if the open transaction commits. `payload` crosses Redis."""
+    data = payload.model_dump(mode="json")
+    rooms = [get_user_room(user_id) for user_id in user_ids]
+    # Socket.IO treats an empty recipient list as a broadcast.
+    if rooms:
+        run_after_commit(lambda: socketio.server.emit(event, data, to=rooms))
+
+
+def _handle_socket_error(error: Exception) -> bool:
+    log_exception("Unhandled error in a socket handler", error)
+    # This replaces the handler's result, and any other result of `connect` accepts the connection.
+    return False
+
+
+def register_sockets(app: Flask, settings: Settings) -> None:
+    redis_options = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS}
+    socketio.init_app(
+        app,
+        async_mode=settings.socket_async_mode,
+        client_manager=RedisManager(settings.redis_url, redis_options=redis_options)
+        if settings.redis_url
+        else None,
+        transports=["websocket"],
+        cors_allowed_origins=[settings.public_url] if settings.checks_socket_origin else "*",
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+    )
+    socketio.on_error_default(_handle_socket_error)

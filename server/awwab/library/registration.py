@@ -1,0 +1,5 @@
+from flask import Flask
+
+
+def register_library(app: Flask) -> None:
+    pass

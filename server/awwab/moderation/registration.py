@@ -1,0 +1,5 @@
+from flask import Flask
+
+
+def register_moderation(app: Flask) -> None:
+    pass

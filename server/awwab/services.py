@@ -1,0 +1,12 @@
+from dataclasses import dataclass
+
+from awwab.accounts.mail_sender import MailSender
+from awwab.billing.receipt_verifier import ReceiptVerifier
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    """The external systems that an entry point passes to `create_app`."""
+
+    mail_sender: MailSender
+    receipt_verifier: ReceiptVerifier

@@ -1,0 +1,17 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from awwab.core.database import db
+from awwab.streaks.models import Streak
+
+
+def compute_streak_days(start_at: datetime, now: datetime) -> int:
+    """Counts elapsed 24-hour periods; calendar days differ at daylight saving transitions."""
+    return max(0, timedelta(seconds=now.timestamp() - start_at.timestamp()).days)
+
+
+def find_streak_start(user_id: UUID) -> datetime | None:
+    """Returns the start of the open streak, which every onboarded user has."""
+    return db.session.scalar(select(Streak.start_at).filter_by(user_id=user_id, end_at=None))

@@ -1,0 +1,2 @@
+def load_community_demo_data() -> None:
+    pass

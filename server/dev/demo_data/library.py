@@ -1,0 +1,2 @@
+def load_library_demo_data() -> None:
+    pass

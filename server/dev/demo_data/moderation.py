@@ -1,0 +1,2 @@
+def load_moderation_demo_data() -> None:
+    pass

@@ -1,0 +1,2 @@
+def load_partners_demo_data() -> None:
+    pass
