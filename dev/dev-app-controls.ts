@@ -1,0 +1,39 @@
+import { CommonActions } from '@react-navigation/native';
+
+import { navigationRef } from '@/navigation/navigation-ref';
+import type { AppServices } from '@/services/app-services';
+import type { AppStore } from '@/store/create-app-store';
+import type { SignInResult } from '@/store/session/start-session';
+
+import { getRootRoute } from './get-root-route';
+import { signInWithSession } from './sign-in';
+
+/** Lets the browser console and end-to-end tests drive the running app. */
+export interface DevAppControls {
+  services: AppServices;
+  store: AppStore;
+  signIn(session: SignInResult): Promise<void>;
+  /** Whether `screen`, a root route or a tab, exists in the current session state. */
+  hasScreen(screen: string): boolean;
+  navigate(screen: string, params?: object): void;
+}
+
+declare global {
+  var devApp: DevAppControls;
+  /** Set before start-up, it replaces the dev API's default address. */
+  var devApiUrl: string | undefined;
+}
+
+export function createDevAppControls(store: AppStore, services: AppServices): DevAppControls {
+  return {
+    services,
+    store,
+    signIn: (session) => store.dispatch(signInWithSession(session)),
+    hasScreen: (screen) =>
+      navigationRef.isReady() && navigationRef.getRootState().routeNames.includes(getRootRoute(screen).name),
+    navigate(screen, params) {
+      const route = getRootRoute(screen, params);
+      navigationRef.dispatch(CommonActions.navigate(route.name, route.params, { pop: true }));
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { TextInput } from 'react-native';
+
+/** Supplies what the app's libraries expect of a phone. It must finish before they are imported. */
+export async function prepareBrowser(): Promise<void> {
+  // BottomSheetTextInput calls this, and react-native-web has only its deprecated name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  await loadScript('/canvaskit.js');
+  Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: (fileName) => `/${fileName}` }) });
+}
+
+declare function CanvasKitInit(options: { locateFile: (fileName: string) => string }): Promise<unknown>;
+
+function loadScript(src: string): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const onerror = (): void => reject(new Error(`${src} did not load; start the app with npm run dev`));
+    document.head.append(Object.assign(document.createElement('script'), { src, onload: resolve, onerror }));
+  });
+}

@@ -1,0 +1,4 @@
+import { registerApp } from '@/app/register-app';
+import { createProductionServices } from '@/services/production-services';
+
+registerApp(createProductionServices());
