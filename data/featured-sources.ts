@@ -36,3 +36,5 @@ export const CERTIFICATE_AYAH_IDS = {
   180: 'quran-87-14-15',
   365: 'quran-16-96',
 } as const;
+
+export const APP_NAME_AYAH_ID = 'quran-17-25';
