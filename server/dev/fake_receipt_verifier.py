@@ -1,8 +1,9 @@
 import re
 from dataclasses import replace
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
 from awwab.billing.receipt_verifier import InvalidReceiptError, Store, StoreNotification, SubscriptionState
+from awwab.core.clock import get_current_time
 
 RECEIPT_PATTERN = re.compile(r"dev:(?P<kind>trial|active|expired):(?P<store_key>[!-~]{1,200})")
 DURATIONS = {"trial": timedelta(days=14), "active": timedelta(days=30), "expired": timedelta(days=-1)}
@@ -26,7 +27,7 @@ class FakeReceiptVerifier:
         kind, store_key = match["kind"], match["store_key"]
         is_yearly = store_key.startswith("yearly")
         duration = YEARLY_DURATION if is_yearly and kind == "active" else DURATIONS[kind]
-        now = datetime.now(UTC)
+        now = get_current_time()
         state = SubscriptionState(
             store=store,
             store_key=store_key,
@@ -46,7 +47,7 @@ class FakeReceiptVerifier:
     def fetch_state(self, store: Store, store_key: str) -> SubscriptionState:
         if (store, store_key) not in self._states:
             raise InvalidReceiptError(f"store_key {store_key!r} was not verified by this process")
-        return replace(self._states[store, store_key], fetched_at=datetime.now(UTC))
+        return replace(self._states[store, store_key], fetched_at=get_current_time())
 
     def acknowledge_purchase(self, state: SubscriptionState) -> None:
         """Dev receipts never need acknowledgement."""

@@ -4,6 +4,8 @@ from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
+from awwab.core.errors import ServiceUnavailableError, UnprocessableError
+
 PRODUCT_IDS = frozenset({"awwab.premium.monthly", "awwab.premium.yearly"})
 
 
@@ -12,12 +14,18 @@ class Store(StrEnum):
     GOOGLE_PLAY = "google_play"
 
 
-class InvalidReceiptError(Exception):
+class InvalidReceiptError(UnprocessableError):
     """The receipt or notification is forged, unpaid, or for another app or product."""
 
+    def __init__(self, message: str) -> None:
+        super().__init__("invalid_receipt", message)
 
-class StoreUnavailableError(Exception):
+
+class StoreUnavailableError(ServiceUnavailableError):
     """The store gave no usable response; the same request may succeed later."""
+
+    def __init__(self, message: str) -> None:
+        super().__init__("store_unavailable", message)
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -4,6 +4,7 @@ from awwab.billing.google_play.client import GooglePlayClient
 from awwab.billing.google_play.verifier import GooglePlayVerifier
 from awwab.billing.receipt_verifier import ReceiptVerifier, Store, StoreNotification, SubscriptionState
 from awwab.billing.settings import AppStoreSettings, GooglePlaySettings
+from awwab.core.environment import read_environment
 
 
 class StoreReceiptVerifier:
@@ -30,8 +31,8 @@ class StoreReceiptVerifier:
 
 
 def create_receipt_verifier() -> ReceiptVerifier:
-    app_store_settings = AppStoreSettings()
-    google_play_settings = GooglePlaySettings()
+    app_store_settings = read_environment(AppStoreSettings)
+    google_play_settings = read_environment(GooglePlaySettings)
     return StoreReceiptVerifier(
         AppStoreVerifier(app_store_settings, AppStoreClient(app_store_settings)),
         GooglePlayVerifier(google_play_settings, GooglePlayClient(google_play_settings)),

@@ -1,5 +1,5 @@
 from collections.abc import Mapping
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import httpx
 import jwt
@@ -8,6 +8,7 @@ from awwab.billing.app_store.payloads import StatusResponse, SubscriptionStatus
 from awwab.billing.receipt_verifier import StoreUnavailableError
 from awwab.billing.settings import AppStoreSettings
 from awwab.billing.store_http import STORE_TIMEOUT_SECONDS, parse_response, send_request
+from awwab.core.clock import get_current_time
 
 API_URLS = {
     "Production": "https://api.storekit.apple.com",
@@ -22,7 +23,7 @@ class AppStoreClient:
     def __init__(self, settings: AppStoreSettings, api_urls: Mapping[str, str] = API_URLS) -> None:
         self._settings = settings
         self._api_urls = api_urls
-        self._private_key = settings.private_key_file.read_text()
+        self._private_key = jwt.Key.load(settings.private_key_file.read_text(), "ES256")
         self._http = httpx.Client(timeout=STORE_TIMEOUT_SECONDS)
 
     def fetch_status(self, environment: str, original_transaction_id: str) -> SubscriptionStatus:
@@ -38,7 +39,7 @@ class AppStoreClient:
         raise StoreUnavailableError("StatusResponse omits the requested originalTransactionId")
 
     def _create_token(self) -> str:
-        now = datetime.now(UTC)
+        now = get_current_time()
         claims = {
             "iss": self._settings.issuer_id,
             "bid": self._settings.bundle_id,

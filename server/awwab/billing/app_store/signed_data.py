@@ -31,7 +31,7 @@ def decode_signed_data(jws: str, model: type[SignedPayloadT], root_fingerprint: 
         header = _Header.model_validate(unverified["header"])
         signed_at = SignedPayload.model_validate(unverified["payload"]).signed_date
         public_key = _verify_chain(header, signed_at, root_fingerprint)
-        return model.model_validate(jwt.decode(jws, public_key, algorithms=["ES256"]))
+        return model.model_validate(jwt.decode(jws, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"]))
     except (
         jwt.PyJWTError,
         VerificationError,

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import datetime
 
 from awwab.billing.app_store.client import AppStoreClient
 from awwab.billing.app_store.payloads import (
@@ -17,6 +17,7 @@ from awwab.billing.receipt_verifier import (
     SubscriptionState,
 )
 from awwab.billing.settings import AppStoreSettings
+from awwab.core.clock import get_current_time
 
 
 class AppStoreVerifier:
@@ -48,7 +49,7 @@ class AppStoreVerifier:
         return self.verify_receipt(data.signed_transaction_info)
 
     def fetch_state(self, store_key: str, min_purchase_date: datetime | None = None) -> SubscriptionState:
-        fetched_at = datetime.now(UTC)
+        fetched_at = get_current_time()
         environment, original_transaction_id = store_key.split(":")
         status = self._client.fetch_status(environment, original_transaction_id)
         transaction = self._decode_transaction(status.signed_transaction_info)

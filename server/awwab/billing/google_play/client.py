@@ -8,6 +8,7 @@ from awwab.billing.google_play.payloads import ServiceAccount, SubscriptionPurch
 from awwab.billing.receipt_verifier import InvalidReceiptError
 from awwab.billing.settings import GooglePlaySettings
 from awwab.billing.store_http import STORE_TIMEOUT_SECONDS, parse_response, require_success, send_request
+from awwab.core.clock import get_current_time
 
 API_URL = "https://androidpublisher.googleapis.com"
 OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -22,6 +23,7 @@ class GooglePlayClient:
 
     def __init__(self, settings: GooglePlaySettings, api_url: str = API_URL) -> None:
         self._account = ServiceAccount.model_validate_json(settings.service_account_file.read_bytes())
+        self._private_key = jwt.Key.load(self._account.private_key.get_secret_value(), "RS256")
         self._http = httpx.Client(
             base_url=f"{api_url}/androidpublisher/v3/applications/{settings.package_name}/purchases",
             timeout=STORE_TIMEOUT_SECONDS,
@@ -46,7 +48,7 @@ class GooglePlayClient:
         return send_request(self._http, self._http.build_request(method, path, headers=headers, json=body))
 
     def _get_access_token(self) -> str:
-        now = datetime.now(UTC)
+        now = get_current_time()
         if now >= self._access_token_expires_at:
             token = self._request_access_token(now)
             self._access_token = token.access_token
@@ -61,7 +63,7 @@ class GooglePlayClient:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, self._account.private_key.get_secret_value(), "RS256")
+        assertion = jwt.encode(claims, self._private_key, "RS256")
         request = self._http.build_request(
             "POST", self._account.token_uri, data={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion}
         )

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, SecretStr
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, SecretStr
 
 from awwab.billing.store_http import StorePayload
 
@@ -28,7 +28,7 @@ class LineItem(StorePayload):
     product_id: str
     expiry_time: AwareDatetime | None = None
     auto_renewing_plan: AutoRenewingPlan = AutoRenewingPlan()
-    offer_phase: dict[str, object] = {}
+    offer_phase: dict[str, object] = Field(default_factory=dict)
 
 
 class AccountIdentifiers(StorePayload):

@@ -1,6 +1,5 @@
 import re
 from base64 import b64decode
-from datetime import UTC, datetime
 from hmac import compare_digest
 
 from awwab.billing.google_play.client import GooglePlayClient
@@ -13,6 +12,7 @@ from awwab.billing.receipt_verifier import (
     SubscriptionState,
 )
 from awwab.billing.settings import GooglePlaySettings
+from awwab.core.clock import get_current_time
 
 # The token becomes a URL path segment, so separators and dot segments are excluded.
 PURCHASE_TOKEN_PATTERN = re.compile(r"[\w-][\w.-]{0,2047}", re.ASCII)
@@ -46,7 +46,7 @@ class GooglePlayVerifier:
             return None
 
     def fetch_state(self, store_key: str) -> SubscriptionState:
-        fetched_at = datetime.now(UTC)
+        fetched_at = get_current_time()
         purchase = self._client.fetch_purchase(store_key)
         state_name = purchase.subscription_state.removeprefix("SUBSCRIPTION_STATE_")
         items_by_expiry = {
