@@ -12,24 +12,25 @@ export type LocalTime = string;
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 /** Constructing a formatter costs far more than using one, so each is built once. */
-function getFormatter(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  const cacheKey = locale + JSON.stringify(options);
-  const formatter = formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
-  formatterCache.set(cacheKey, formatter);
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatterCache.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    });
+  formatterCache.set(timeZone, formatter);
   return formatter;
 }
 
 /** Returns a `Date` whose UTC fields equal the wall-clock time in `timeZone`, to the minute. */
 function toWallClock(instant: Date, timeZone: string): Date {
-  const text = getFormatter('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-    hour12: false,
-  }).format(instant);
+  const text = getFormatter(timeZone).format(instant);
   // Separators vary by operating system, and some engines print midnight as hour 24.
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = text.split(/\D+/).map(Number);
   return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
@@ -88,19 +89,4 @@ export function getInstantAt(localDate: LocalDate, localTime: LocalTime, timeZon
     (candidate) => toWallClock(candidate, timeZone).getTime() === wallClockMs,
   );
   return match ?? withEarlierOffset;
-}
-
-/** Formats as "9 January 2027" unless `options` selects other fields. */
-export function formatLocalDate(
-  localDate: LocalDate,
-  options: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'long', year: 'numeric' },
-): string {
-  return getFormatter('en-GB', { ...options, timeZone: 'UTC' }).format(parseAsUtc(localDate));
-}
-
-/** Formats as "16:14" or "4:14 pm". */
-export function formatLocalTime(localTime: LocalTime, uses24HourClock: boolean): string {
-  if (uses24HourClock) return localTime;
-  const hour = Number(localTime.slice(0, 2));
-  return `${hour % 12 || 12}${localTime.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
 }

@@ -3,6 +3,7 @@ import { CalculationMethod, CalculationParameters, Madhab } from 'adhan';
 import { isInRamadan } from './hijri-date';
 import type { LocalDate } from './local-date';
 import { CALC_METHODS, type CalcMethod, type PrayerSettings } from './prayer-settings';
+import type { Madhhab } from './source';
 
 const JAFARI_ANGLES = { fajr: 16, isha: 14, maghrib: 4 };
 const UMM_AL_QURA_RAMADAN_ISHA_MINUTES = 120;
@@ -20,7 +21,7 @@ const SUNNI_METHOD_COUNTRIES: Partial<Record<CalcMethod, string[]>> = {
 };
 
 /** `countryCode` is ISO 3166-1 alpha-2, or undefined while no location is chosen. */
-export function getDefaultCalcMethod(madhhab: 'sunni' | 'shia', countryCode = ''): CalcMethod {
+export function getDefaultCalcMethod(madhhab: Madhhab, countryCode = ''): CalcMethod {
   if (madhhab === 'shia') return countryCode === 'IR' ? 'Tehran' : 'Jafari';
   const countryMethod = CALC_METHODS.find((method) => SUNNI_METHOD_COUNTRIES[method]?.includes(countryCode));
   return countryMethod ?? 'MuslimWorldLeague';

@@ -60,3 +60,8 @@ export function mapPrayers<Value>(getValue: (prayer: Prayer) => Value): Record<P
 export function roundCoordinate(degrees: number): number {
   return Math.round(degrees * 10) / 10;
 }
+
+export function getOffsetDirection(offsetMin: number): 'before' | 'atStart' | 'after' {
+  if (offsetMin === 0) return 'atStart';
+  return offsetMin < 0 ? 'before' : 'after';
+}

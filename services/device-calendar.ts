@@ -4,7 +4,3 @@ import { getCalendars } from 'expo-localization';
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
-
-export function getUses24HourClock(): boolean {
-  return getCalendars()[0].uses24hourClock ?? false;
-}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/layout';
+import { getLocalDate } from '@/domain/local-date';
+import type { PrayerSettings } from '@/domain/prayer-settings';
+import { listPrayers } from '@/domain/prayer-times';
+import { useNow } from '@/hooks/use-now';
+import { usePrayerFormat } from '@/hooks/use-prayer-format';
+
+export function PrayerTimesPreview({ settings }: { settings: PrayerSettings }): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortTime, describePrayer } = usePrayerFormat(settings.tz);
+  const prayers = listPrayers(getLocalDate(useNow(), settings.tz), settings);
+
+  return (
+    <Row gap="xs" align="flex-start" justify="space-between" wrap>
+      {prayers.map((occurrence) => (
+        <Column
+          key={occurrence.prayer}
+          accessible
+          role="group"
+          aria-label={describePrayer(occurrence)}
+          align="center"
+        >
+          <AppText variant="caption" color="textSecondary">
+            {t(`prayer.names.${occurrence.prayer}`)}
+          </AppText>
+          <AppText variant="heading">{formatShortTime(occurrence.startAt)}</AppText>
+          {occurrence.isEstimated && (
+            <AppText variant="micro" color="accent">
+              {t('prayer.estimate')}
+            </AppText>
+          )}
+        </Column>
+      ))}
+    </Row>
+  );
+}
