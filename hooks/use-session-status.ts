@@ -1,0 +1,7 @@
+import { selectSessionStatus, type SessionStatus } from '@/store/session/session.selectors';
+
+import { useAppSelector } from './use-store';
+
+export function useSessionStatus(): SessionStatus {
+  return useAppSelector(selectSessionStatus);
+}

@@ -1,0 +1,39 @@
+import { createListSelector } from '../create-list-selector';
+import type { RootState } from '../store-types';
+import type { Operation } from './operation';
+
+function selectOperations(state: RootState): Operation[] {
+  return state.outbox.operations;
+}
+
+function selectAcknowledgedSequence(state: RootState): number {
+  return state.outbox.acknowledgedSequence;
+}
+
+export function selectNextSequence(state: RootState): number {
+  return Math.max(selectAcknowledgedSequence(state), selectOperations(state).at(-1)?.sequence ?? 0) + 1;
+}
+
+/** The operations that screens apply on top of the stored records: unsent, or sent and not yet pulled. */
+export const selectUnconfirmedOperations = createListSelector([selectOperations], (operations) =>
+  operations.filter(({ rejectionCode }) => rejectionCode === null),
+);
+
+export const selectUnconfirmedWrites = createListSelector([selectUnconfirmedOperations], (operations) =>
+  operations.map(({ write }) => write),
+);
+
+export const selectUnsentOperations = createListSelector(
+  [selectUnconfirmedOperations, selectAcknowledgedSequence],
+  (operations, acknowledgedSequence) => operations.filter(({ sequence }) => sequence > acknowledgedSequence),
+);
+
+export const selectAcknowledgedOperationIds = createListSelector(
+  [selectUnconfirmedOperations, selectAcknowledgedSequence],
+  (operations, acknowledgedSequence) =>
+    operations.filter(({ sequence }) => sequence <= acknowledgedSequence).map(({ id }) => id),
+);
+
+export const selectRejectedOperations = createListSelector([selectOperations], (operations) =>
+  operations.filter(({ rejectionCode }) => rejectionCode !== null),
+);

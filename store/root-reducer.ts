@@ -1,0 +1,18 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/api/base-api';
+
+import { connectionSlice } from './connection.slice';
+import { deviceValuesSlice } from './device-values.slice';
+import { outboxSlice } from './outbox/outbox.slice';
+import { recordsSlice } from './records/records.slice';
+import { sessionSlice } from './session/session.slice';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  connectionSlice,
+  deviceValuesSlice,
+  outboxSlice,
+  recordsSlice,
+  sessionSlice,
+);

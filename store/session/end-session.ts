@@ -1,0 +1,45 @@
+import { baseApi } from '@/api/base-api';
+import { generatedApi } from '@/api/endpoints.generated';
+
+import { DEVICE_PREFIX, getUserPrefix, USER_SECTIONS } from '../storage/storage-keys';
+import type { AppThunk } from '../store-types';
+import { removeCredentials } from './credentials-storage';
+import { deviceDataErased, sessionExpired } from './session-events';
+import { selectSessionToken, selectUserId } from './session.selectors';
+import { updateCredentials } from './update-credentials';
+
+export const ACCOUNT_DELETED_CODE = 'account_deleted';
+
+/** Erases the user's records, outbox, credentials and reminders, and every device value. */
+export function eraseDeviceData(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { reminders, secureStorage, storage, storageQueue }) =>
+    storageQueue(async () => {
+      const userId = selectUserId(getState());
+      if (userId === null) return;
+      await Promise.all(USER_SECTIONS.map((section) => storage.remove(getUserPrefix(userId, section))));
+      // The app lock is a device value, so it must outlast the credentials if the app is killed here.
+      await removeCredentials(secureStorage);
+      await storage.remove(DEVICE_PREFIX);
+      dispatch(deviceDataErased());
+      dispatch(baseApi.util.resetApiState());
+      await reminders.clearAll();
+    });
+}
+
+/** Erases the device even when the API is unreachable; the session then expires on the server by itself. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(generatedApi.endpoints.signOut.initiate(undefined, { track: false }));
+    await dispatch(eraseDeviceData());
+  };
+}
+
+export function endRefusedSession(refusal: { sessionToken: string; code: string }): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (refusal.sessionToken !== selectSessionToken(getState())) return;
+    if (refusal.code === ACCOUNT_DELETED_CODE) return dispatch(eraseDeviceData());
+    dispatch(sessionExpired());
+    dispatch(baseApi.util.resetApiState());
+    await dispatch(updateCredentials(null, { sessionToken: null }));
+  };
+}

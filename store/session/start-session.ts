@@ -1,0 +1,38 @@
+import { baseApi } from '@/api/base-api';
+
+import { getUserPrefix } from '../storage/storage-keys';
+import type { AppThunk } from '../store-types';
+import { writeCredentials } from './credentials-storage';
+import { readUserData } from './read-user-data';
+import { userDataLoaded } from './session-events';
+
+export interface SignInResult {
+  userId: string;
+  sessionToken: string;
+  deviceToken: string | null;
+}
+
+/** When another user was on this device, their records are erased and their outbox waits for their return. */
+export function startSession({ userId, sessionToken, deviceToken }: SignInResult): AppThunk<Promise<void>> {
+  return (dispatch, getState, { secureStorage, storage, storageQueue, syncQueue }) => {
+    async function switchUser(): Promise<void> {
+      const previous = getState().session.credentials;
+      if (previous !== null && previous.userId !== userId) {
+        await storage.remove(getUserPrefix(previous.userId, 'records'));
+        await storage.remove(getUserPrefix(previous.userId, 'values'));
+      }
+      const credentials = {
+        userId,
+        sessionToken,
+        deviceToken,
+        issuedAtMs: Date.now(),
+      };
+      await writeCredentials(secureStorage, credentials);
+      const userData = await readUserData(storage, credentials);
+      dispatch(userDataLoaded(userData));
+      dispatch(baseApi.util.resetApiState());
+    }
+
+    return syncQueue(() => storageQueue(switchUser));
+  };
+}
