@@ -1,0 +1,45 @@
+import { Canvas, Circle, RadialGradient, vec } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+
+import { brandColors } from '@/constants/theme';
+
+/** Radii as fractions of half the canvas, when contracted and when expanded. */
+const HALOS = [
+  { minRadius: 0.72, maxRadius: 1, opacity: 0.07 },
+  { minRadius: 0.63, maxRadius: 0.86, opacity: 0.12 },
+  { minRadius: 0.55, maxRadius: 0.73, opacity: 0.22 },
+];
+const CORE = { minRadius: 0.47, maxRadius: 0.6, opacity: 1 };
+
+interface BreathingDiscProps {
+  size: number;
+  /** From 0 to 1. */
+  expansion: SharedValue<number>;
+}
+
+function DiscLayer({ size, expansion, layer }: BreathingDiscProps & { layer: typeof CORE }): ReactElement {
+  const center = size / 2;
+  const radius = useDerivedValue(
+    () => center * (layer.minRadius + (layer.maxRadius - layer.minRadius) * expansion.get()),
+  );
+  return (
+    <Circle cx={center} cy={center} r={radius} opacity={layer.opacity}>
+      <RadialGradient
+        c={vec(center * 0.8, center * 0.7)}
+        r={center * 0.9}
+        colors={[brandColors.ice, brandColors.sky]}
+      />
+    </Circle>
+  );
+}
+
+export function BreathingDisc({ size, expansion }: BreathingDiscProps): ReactElement {
+  return (
+    <Canvas style={{ width: size, height: size }}>
+      {[...HALOS, CORE].map((layer) => (
+        <DiscLayer key={layer.opacity} size={size} expansion={expansion} layer={layer} />
+      ))}
+    </Canvas>
+  );
+}

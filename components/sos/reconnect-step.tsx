@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SourceQuote } from '@/components/library/source-quote';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Column } from '@/components/ui/layout';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { space } from '@/constants/theme';
+
+const NEARNESS_AYAH_ID = 'quran-2-186';
+
+export function ReconnectStep({ chosenAction }: { chosenAction: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const [isDuaOpen, setIsDuaOpen] = useState(false);
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="hand-heart-outline"
+          title={t('sos.reconnect.dua.title')}
+          subtitle={t('sos.reconnect.dua.subtitle')}
+          trailing={<Icon name={isDuaOpen ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
+          onPress={() => setIsDuaOpen(!isDuaOpen)}
+        />
+        {isDuaOpen && (
+          <Column gap="md" style={{ padding: space.lg, paddingTop: 0 }}>
+            <AppText color="textSecondary">{t('sos.reconnect.duaPrompt')}</AppText>
+            <SourceQuote sourceId={NEARNESS_AYAH_ID} isCompact />
+          </Column>
+        )}
+      </ListGroup>
+      {chosenAction !== null && (
+        <Notice
+          tone="accent"
+          icon="arrow-right-circle-outline"
+          message={t('sos.reconnect.nextAction', { action: chosenAction })}
+        />
+      )}
+    </>
+  );
+}
