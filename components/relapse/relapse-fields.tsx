@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from '@/components/ui/date-field';
+import { TextField } from '@/components/ui/text-field';
+import { isRelapseTimeValid } from '@/domain/streak-history';
+import { countCharacters } from '@/domain/text';
+import { useDateFormat } from '@/hooks/use-date-format';
+import { useNow } from '@/hooks/use-now';
+import type { RelapseFormValues } from '@/hooks/use-relapse-form';
+import { useStreaks } from '@/hooks/use-streaks';
+
+const MAX_NOTE_CHARACTERS = 2000;
+
+interface RelapseFieldProps {
+  control: Control<RelapseFormValues>;
+}
+
+function TimeField({ control }: RelapseFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const now = useNow();
+  const streaks = useStreaks();
+  const firstStartAt = new Date(streaks[0]?.startAt ?? now);
+  const { field, fieldState } = useController({
+    control,
+    name: 'occurredAt',
+    rules: {
+      validate: (occurredAt) =>
+        isRelapseTimeValid(streaks, occurredAt ?? new Date()) ||
+        t('relapse.tooEarly', { date: formatDate(firstStartAt, 'dateTime') }),
+    },
+  });
+  return (
+    <DateField
+      label={t('relapse.when')}
+      mode="datetime"
+      value={field.value ?? now}
+      onChange={field.onChange}
+      minimumDate={firstStartAt}
+      maximumDate={now}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+function NoteField({ control }: RelapseFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({
+    control,
+    name: 'note',
+    rules: { validate: (note) => countCharacters(note) <= MAX_NOTE_CHARACTERS },
+  });
+  return (
+    <TextField
+      label={t('relapse.note')}
+      isLabelHidden
+      placeholder={t('relapse.note')}
+      multiline
+      maxCharacters={MAX_NOTE_CHARACTERS}
+      value={field.value}
+      onChangeText={field.onChange}
+    />
+  );
+}
+
+export function RelapseFields({ control }: RelapseFieldProps): ReactElement {
+  return (
+    <>
+      <TimeField control={control} />
+      <NoteField control={control} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SourceQuote } from '@/components/library/source-quote';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { TAWBAH_DUA_IDS } from '@/data/featured-sources';
+import { useProfile } from '@/hooks/use-profile';
+import { useToast } from '@/hooks/use-toast';
+import { useWrite } from '@/hooks/use-write';
+
+interface RelapseFollowUpProps {
+  relapseId: string;
+  onClose: () => void;
+}
+
+export function RelapseFollowUp({ relapseId, onClose }: RelapseFollowUpProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const madhhab = useProfile()?.madhhab ?? 'sunni';
+  const { write, isWriting, errorMessage } = useWrite();
+
+  async function undoRelapse(): Promise<void> {
+    if (!(await write({ type: 'deleteRelapse', id: relapseId }))) return;
+    showToast(t('relapse.logged.undone'));
+    onClose();
+  }
+
+  return (
+    <>
+      <Card>
+        <SourceQuote sourceId={TAWBAH_DUA_IDS[madhhab]} />
+      </Card>
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <Button label={t('common.done')} onPress={onClose} />
+      <Button
+        label={t('relapse.logged.undo')}
+        variant="text"
+        isCompact
+        isLoading={isWriting}
+        onPress={undoRelapse}
+      />
+    </>
+  );
+}

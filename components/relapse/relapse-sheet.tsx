@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { useRelapseForm } from '@/hooks/use-relapse-form';
+
+import { KeptProgress } from './kept-progress';
+import { RelapseFields } from './relapse-fields';
+import { RelapseFollowUp } from './relapse-follow-up';
+
+export function RelapseSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  // The follow-up hides while its citation is open and returns afterwards.
+  const isFocused = useIsFocused();
+  const [followUp, setFollowUp] = useState({ relapseId: '', isOpen: false });
+  const { control, submit, isSaving, errorMessage } = useRelapseForm(({ id }) => {
+    onClose();
+    setFollowUp({ relapseId: id, isOpen: true });
+  });
+  const closeFollowUp = (): void => setFollowUp({ ...followUp, isOpen: false });
+
+  return (
+    <>
+      <ConfirmSheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={t('relapse.title')}
+        message={t('relapse.message')}
+        confirmLabel={t('relapse.confirm')}
+        onConfirm={submit}
+        isLoading={isSaving || followUp.isOpen}
+        error={errorMessage}
+      >
+        <KeptProgress />
+        <RelapseFields control={control} />
+      </ConfirmSheet>
+      <Sheet
+        isOpen={followUp.isOpen && isFocused}
+        onClose={closeFollowUp}
+        title={t('relapse.logged.title')}
+        message={t('relapse.logged.message')}
+      >
+        <RelapseFollowUp relapseId={followUp.relapseId} onClose={closeFollowUp} />
+      </Sheet>
+    </>
+  );
+}
