@@ -1,1 +1,17 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  sections: {
+    account: 'Account',
+    journey: 'Your journey',
+    faith: 'Faith',
+    community: 'Community',
+    privacy: 'Privacy',
+    app: 'App',
+  },
+  appearance: {
+    title: 'Appearance',
+    system: 'Match my phone',
+    light: 'Light',
+    dark: 'Dark',
+  },
+} as const;

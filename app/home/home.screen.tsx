@@ -1,0 +1,18 @@
+import { type ReactElement, useState } from 'react';
+
+import { HomeHero } from '@/components/home/home-hero';
+import { SosButton } from '@/components/home/sos-button';
+import { RelapseSheet } from '@/components/relapse/relapse-sheet';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { Screen } from '@/components/ui/screen';
+
+export function HomeScreen(): ReactElement {
+  const [isRelapseSheetOpen, setIsRelapseSheetOpen] = useState(false);
+  return (
+    <Screen gap="md" hero={<HomeHero onRelapsePress={() => setIsRelapseSheetOpen(true)} />}>
+      <SosButton />
+      <OfflineBanner />
+      <RelapseSheet isOpen={isRelapseSheetOpen} onClose={() => setIsRelapseSheetOpen(false)} />
+    </Screen>
+  );
+}

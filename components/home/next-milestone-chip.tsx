@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/chip';
+import { findNextMilestone } from '@/domain/milestones';
+import { useNow } from '@/hooks/use-now';
+
+interface NextMilestoneChipProps {
+  startAt: Date;
+  onPress: () => void;
+}
+
+export function NextMilestoneChip({ startAt, onPress }: NextMilestoneChipProps): ReactElement {
+  const { t } = useTranslation();
+  const milestone = findNextMilestone(startAt, useNow());
+
+  function getLabel(): string {
+    if (milestone === null) return t('home.allMilestones');
+    if (milestone.days === 1) return t('home.firstMilestone');
+    return t('home.nextMilestone', { count: milestone.remainingDays, days: milestone.days });
+  }
+
+  return <Chip icon="octagram" iconColor="accent" label={getLabel()} onPress={onPress} />;
+}

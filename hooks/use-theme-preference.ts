@@ -1,0 +1,21 @@
+import { useColorScheme } from 'react-native';
+import { z } from 'zod';
+
+import { defineDeviceValue } from '@/store/device-value';
+
+import { useDeviceValue } from './use-device-value';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+export const themePreference = defineDeviceValue({
+  key: 'themePreference',
+  scope: 'device',
+  schema: z.enum(THEME_PREFERENCES),
+  defaultValue: 'system',
+});
+
+export function usePreferredThemeName(): 'light' | 'dark' {
+  const [preference] = useDeviceValue(themePreference);
+  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return preference === 'system' ? systemThemeName : preference;
+}
