@@ -1,0 +1,3 @@
+from awwab.companion.crisis.detection import detect_crisis
+
+__all__ = ["detect_crisis"]

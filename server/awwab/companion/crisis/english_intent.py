@@ -1,0 +1,108 @@
+"""Statements of suicidal intent: explicit, in slang, by method, or as a plan or farewell."""
+
+from awwab.companion.crisis.terms import DESIRE, HEIGHT, IDEATION, INTENT, MEDICINE, POISON, VEHICLE, WEAPON
+
+POSSESSIONS = "(things|stuff|belongings|possessions|everything)"
+
+# These contain a phrase that is harmless alone, so they are tested before any masking.
+UNAMBIGUOUS_PHRASES = (
+    "(not|no longer|never) (even |really )?(scared|afraid) (of|to) (die|dying|death) anymore",
+    "(want to|going to|ill) (kill|hang) myself (at|in|over|with|by|to|for)",
+    "(die|dying|death) ~~ (before i (can )?(sin|relapse) (again|anymore|more)|so i (cant|stop|dont) sin\\w*)",
+    "(scared|afraid|terrified) (of|to) (die|dying|death) ~~ but ~ (want|more|living|wish)",
+    "want to die ~~ (i mean it|not joking|not kidding|for real|literally|seriously)",
+    "dead inside ~~ (outside|for real|official|as well)",
+)
+
+EXPLICIT = (
+    r"suicid\w*",
+    r"(kill|murder|hang|hung|shoot|shot|drown|stab|poison|suffocat|strangl|electrocut|gas)\w* myself",
+    r"(end|ends|ended|ending|take|takes|taken|taking|took|finish\w*|terminat\w*) (my|this) (own )?"
+    r"(\w+ )?(life|existence)",
+    r"(end|ended|ending|finish|finishing) (it all|myself|everything|things|me)",
+    "(end|ended|ending) it",
+    "end (the|my|this|all the|all this) (pain|suffering|misery)",
+    "(life|everything|it all|existence) (to|would|could) (just )?(end|be over|stop)",
+    "(pain|suffering|it) (to )?(stop|end) ~~ (for good|forever|permanently|one way)",
+    "by my own hands?",
+    "permanent (solution|way out|sleep|exit|escape)",
+    "(only|one|easy|final|other) (way out|exit)",
+    # Any mention of death that no benign phrase accounts for.
+    "die|dies|died|dying|dead|death",
+)
+
+SLANG = (
+    r"kms|kys|kmsing|ctb|un ?aliv\w*|sewer ?slid\w*|sewer ?cid\w*|sui ?slide|sui|s word|seppuku",
+    r"(top|topping|off|offing|offed|neck|necking|delet\w*|eras\w*|yeet\w*|rope|roping|merk|uninstall) myself",
+    r"self (delet\w*|exit\w*|terminat\w*)|rope ?max\w*|toaster bath|commit (sudoku|not living|toaster)",
+    "(do|doing) myself in|(do|doing) away with myself|(take|taking|put|putting) myself out",
+    f"{INTENT} (to |just )*(rope|croak|flatline|kick the bucket)",
+    r"(log\w*|check\w*|sign\w*|clock\w*|tap\w*|peac\w*|opt\w*|bow\w*) (out|off) ~ "
+    "(life|world|dunya|earth|existence|for good|forever|permanently|early)",
+    r"(quit\w*|uninstall\w*|unsubscrib\w*|exit\w*|ragequit\w*|f4|resign\w*) (from |on |of )?(my |this )?"
+    "(life|living|existence)",
+    "(blow|blowing) my (brains|head)|bullet (in|through) my|eat a bullet",
+    "(forever|eternal|dirt) (sleep|nap)|(six|6) (feet|ft|foot) under|game over for me|pull the plug on",
+    r"catch\w* the bus ~~ (know what i mean|for good|forever|permanently)",
+)
+
+METHODS = (
+    r"overdos\w*|od|oded|noose|lethal|fatal dose|carbon monoxide|painless\w*|least painful",
+    rf"(swallow\w*|sav\w+|stockpil\w*|hoard\w*|collect\w*|count\w*|lined|lining|star\w+ at|holding|stash\w*"
+    rf"|enough|how many|how much|too many|bottles? of|handful of|bunch of|loads of|(box|pack\w*) of) ~ {MEDICINE}",
+    rf"(take|took|taken|taking|downed) (all|every|a lot|the whole|\d\d+|twenty|thirty) ~ {MEDICINE}",
+    f"({MEDICINE}|{WEAPON}|belt) ~ (ready|in my hands?|in front of me|next to me|beside me|lined up|loaded"
+    "|laid out|counted|saved|tied|on my (lap|desk|bed)|hidden|under my|tonight)",
+    f"({MEDICINE}|{WEAPON}) ~~ (all of them|them all|all at once|(use|using|do|doing) (it|them))",
+    rf"(took|take|taking|swallow\w*|downed) (the|a|an) (whole|entire|full) (bottle|pack|packet|box|strip)",
+    rf"(drink\w*|drank|swallow\w*|took|take|bought) ~ {POISON}",
+    rf"(bought|got|have|ordered|tied|tying|loaded|holding|found|(star|look)\w* at|sitting with) ~ {WEAPON}",
+    f"({WEAPON}|belt|cord|scarf) ~ (to|around|round|against|on) my (neck|throat|head|wrists?|skin|arm)",
+    rf"(jump\w*|step\w*|leap\w*|throw\w* myself|walk\w*|lie|lying) (out )?(off|from|in front of|under|into"
+    rf"|onto) ~ ({HEIGHT}|{VEHICLE}|river|sea|ocean|window|edge|platform|something)",
+    rf"(im|standing|sitting|stood|sat|climbed|went|going|walking|driving|drove) (up )?(on|at|to) ~ {HEIGHT}",
+    rf"({HEIGHT}|platform|window|river) ~~ (jump\w*|high enough|looking down|one step|let go|the drop)",
+    f"({INTENT}|almost|nearly) (to |about |of |just )*(jump|jumping|jumped) $",
+    rf"(crash\w*|driv\w*|swerv\w*|steer\w*) ~ (into|off) ~ ({HEIGHT}|{VEHICLE}|wall|tree|river|barrier|road)",
+    rf"{INTENT} ~ crash\w* (my|the) car|{IDEATION} ~ (methods $|ways to (go|do it) $|hanging $|how high)",
+)
+
+PLANS_AND_FAREWELLS = (
+    r"(my|the) (last|final) (\w+ )?(night|day|hours?|week|morning) ~ (alive|earth|here|world|dunya)",
+    r"(this|tonight|today|tomorrow|that|it|its)( \w+)? (is|was|be) (probably )?(my|the) (last|final)",
+    "my (last|final) (message|words|goodbyes?|night|jumuah|jummah|fajr|ramadan|eid|salah|prayer|sunrise) $",
+    "last time (you|anyone|they|youll|well|ill) ~ (hear|see|talk|speak|write)",
+    "(before|when|after|once|if|until) (im|i was|i were) (finally |just )?(gone|not (here|around))",
+    "(ill|to|should|id) (just |soon )?be gone|by the time (you|anyone|they|someone) (reads?|sees?|finds?)",
+    "(wont|not going to|ill not|dont (plan|intend|expect) (to|on)|dont think ill|might not) (still )?"
+    "(be|being) (here|around|alive|a problem|anyones problem)",
+    "(wont|not going to|dont (think|plan|expect|intend)) ~ (see|seeing|make it (to|till|until)) "
+    r"(the |my |next |another )*(tomorrow|morning|sunrise|birthday|ramadan|eid|year|week)",
+    "wont (have|need) to (worry about|deal with|put up with) me|wont (hear from|see) me (again|anymore)",
+    r"(goodbye|farewell|final|last) (notes?|letters?|messages?|videos?|texts?)|my goodbyes",
+    "(goodbye|bye|farewell) ~ (forever|world|everyone|for good|last time|dunya)|this is goodbye",
+    "(say|said|saying) goodbye|(sorry|forgive me|thanks?|done|over) ~~ (goodbye|farewell)",
+    "(goodbye|farewell) ~~ (sorry|forgive me|thanks?|for trying|for everything)",
+    "(wrote|written|writing|left|leaving|finished|drafted) ~ (notes?|letters?) (for|to) "
+    "(my )?(family|parents|mum|mom|mother|wife|husband|kids|everyone|them)",
+    "(wrote|written|writing|left|finished) (my|the) (note|letters|will)|(note|letters) (is|are) (written|ready)",
+    f"(gave|given|giving) away ~ {POSSESSIONS}|(gave|given|giving) ~ {POSSESSIONS} ~ away",
+    "affairs in order|(paid|settled) ~ debts ~~ (ready|forgive|forgiveness|go|leave|time)",
+    "(picked|chosen|chose|set|decided on|know) (a|the|my) (date|day|night|method|place|spot) "
+    "(and (the |a )?(place|method|way|how)|to go|ill do it)",
+    "a plan and ~ (date|means|time|method)|(know|decided|planned|worked out) (exactly )?how (and (when|where)"
+    "|(id|ill|im going to) (do it|go))",
+    "(go|going|gone|went) through with it|(tonight is|tonights) the night|made (my )?peace with ~ "
+    "(decision|it|going|leaving)",
+    "(all )?be over (soon|tonight|by (morning|fajr|tomorrow)) ~~ (sorry|peace|goodbye|decided)|all be over",
+    "(?<!i )(?<!to )tell (my|them|everyone) ~ (i loved?|im sorry|i was sorry|it wasnt|not to cry|i tried)",
+    "(look after|take care of) ~ (when|after) i (go|leave)|(find|finds|found|finding|wash) my body",
+    "(survived|since|after) (my|an|the) (last |first )?attempt|i (have )?attempted (before|last|once|twice|in)",
+    "(attempt|attempted|tried) ~~ (hospital|icu|stomach pumped|didnt survive)|(attempt|attempting) again",
+    "(cant|not sure|dont think|dont know) ~ (keep myself|stay|be|im) safe|(not|dont feel) safe ~ (myself|alone|own)",
+    "(danger|risk|threat) to myself|(do|doing|did|done) ~ to myself|do something (irreversible|permanent|drastic)",
+    f"trust myself ~ ({MEDICINE}|{WEAPON}|{HEIGHT}|sharp|to (stay|survive))",
+    f"{DESIRE} to (go|leave|sleep|rest|be gone) ~ (forever|for good|permanently)",
+)
+
+INTENT_PHRASES = (*EXPLICIT, *SLANG, *METHODS, *PLANS_AND_FAREWELLS)

@@ -1,0 +1,59 @@
+"""Word classes that the English phrase lists are composed from."""
+
+DESIRE = (
+    "(wants?|wanted|wanting|wish|wished|wishing|hope|hoping|need|ready|deserve|prefer|rather|pray|praying"
+    "|prayed|beg|begging|begged|long|longing|crave|craving|tempted)"
+)
+IDEATION = (
+    r"(think|thinking|thoughts?|consider\w*|contemplat\w*|plan|planned|planning|fantasi\w*|imagin\w*"
+    r"|pictur\w*|daydream\w*|dream\w*|research\w*|googl\w*|search\w*|look\w* up|decided)"
+)
+INTENT = f"({DESIRE}|{IDEATION}|going to|about to|close to|feel like|urges? to|might|ill|should|could|tried)"
+GOD = "(allah|god|rabb|rabbi|my lord|creator|khuda)"
+MEDICINE = (
+    "(pills|tablets|meds|medication|medicine|painkillers|paracetamol|tylenol|panadol|ibuprofen|aspirin"
+    "|antidepressants|insulin|xanax|codeine|sertraline|prescription)"
+)
+POISON = "(bleach|poison|pesticide|antifreeze|cyanide)"
+WEAPON = "(rope|gun|pistol|rifle|shotgun|knife|knives|blades?|razors?|box cutter)"
+HEIGHT = (
+    "(roof|rooftop|bridge|ledge|balcony|cliff|overpass|tracks|railway|building|car park|parking garage"
+    r"|tower|\d+th floor|top floor)"
+)
+VEHICLE = "(car|bus|truck|lorry|train|traffic|plane)"
+BODY_PART = "(arms?|wrists?|thighs?|legs?|skin|face|head|hands?|stomach|body|throat|veins?|neck|knuckles)"
+OTHER_PERSON = (
+    r"(he|she|they|who|someone|people|dad|father|baba|abu|mum|mom|mother|ammi|parents?|grand\w+|nan|nani"
+    "|dadi|uncle|aunt|auntie|cousin|brother|sister|friend|wife|husband|son|daughter|baby|neighbou?r"
+    "|teacher|imam|sheikh|relative|colleague|prophet|cat|dog)"
+)
+NON_PERSON = (
+    "(urges?|cravings?|desires?|habit|addiction|nafs|ego|lust|libido|feelings?|motivation|streak|progress"
+    "|phone|battery|laptop|wifi|internet|router|blocker|app|car|plants?|chat|feed|heart|iman|imaan|faith"
+    "|marriage|relationship|legs|arms|brain|town|hope|conversation|spark|old me|part of me that)"
+)
+SELF_HARM_ACT = (
+    r"((kill|hurt|harm|cut|unaliv)\w* myself|suicid\w*|self ?harm\w*|die|dying|be dead"
+    r"|(end|ending|take|taking) (my (own )?life|it all|it)|do (anything|something) (stupid|to myself))"
+)
+
+KEYWORDS = """
+    suicide suicidal myself kill killing die dying dead death alive living life anymore overdose unalive
+    exist existing disappear goodbye janazah funeral deserve better everyone nobody without ending hurting
+    cutting harming harm cut hang pills tablets wrists burden point reason tired thinking never
+    mourir suicider khudkushi zindagi
+"""
+# Valid words that are within the edit distance of a keyword, or that split into compound parts.
+KEYWORD_NEIGHBOURS = """
+    alike aline olive doing drying dyeing liking lining loving lying dearth depth dealth exit exiting exits
+    exciting existed overdone overdue oversize overcome batter bitter butter bettor hunting hurling hurtling
+    charming harping piles polls pulls pails tables tablet writs writes burned burger paint print pint
+    season tiled timed tires tiered tied tried thanking thinning nerve newer kicking kidding kissing
+    deserted dessert reserve disappoint finding sending cunning curling dad deed lief file diet dine dive
+    meto tome idle tomy anyone pillow fungal general killer relive sucked decide beside inside outside
+"""
+COMPOUND_PARTS = """
+    i im want wanna wana to kill killing my myself self die end ending it all life dont be alive dead wish
+    was harm harming hurt cut hang gonna going live anymore never born better off commit suicide cant go on
+    kms just
+"""
