@@ -1,1 +1,3 @@
-export const companionRoutes = {};
+import { CrisisHelpScreen } from '@/app/companion/crisis-help.screen';
+
+export const companionRoutes = { CrisisHelp: CrisisHelpScreen };
