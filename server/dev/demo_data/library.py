@@ -1,2 +1,6 @@
+from awwab.library.catalogue import read_catalogue
+from awwab.library.sources import replace_sources
+
+
 def load_library_demo_data() -> None:
-    pass
+    replace_sources(read_catalogue())
