@@ -34,7 +34,7 @@ export const sunniDuasEntries: NarrationEntry[] = [
       'Allāhumma anta rabbī, lā ilāha illā ant, khalaqtanī wa ana ‘abduk, wa ana ‘alā ‘ahdika wa wa‘dika mastata‘t, a‘ūdhu bika min sharri mā sana‘t, abū’u laka bi-ni‘matika ‘alayy, wa abū’u laka bi-dhanbī, faghfir lī, fa-innahū lā yaghfirudh-dhunūba illā ant.',
     translation:
       'O Allah, You are my Lord. There is no god but You. You created me and I am Your servant, and I keep Your covenant and promise as best I can. I seek refuge in You from the evil of what I have done. I acknowledge to You Your favour upon me, and I acknowledge to You my sin. So forgive me, for no one forgives sins but You.',
-    note: 'Known as Sayyid al-Istighfar. The hadith commends saying it by day and by night.',
+    note: 'Known as Sayyidul Istighfar. The hadith commends saying it by day and by night.',
     isDua: true,
   },
   {

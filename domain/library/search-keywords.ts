@@ -52,7 +52,7 @@ export function listSearchKeywords({ topics, kind, collection }: Source): string
 /** Lists the numbers that identify `source`; "94:5-6" gives 94, 5, 94:5, 6 and 94:6. */
 export function listReferenceNumbers({ collection, number }: Source): string[] {
   const parts = (number.match(/\d+/g) ?? []).map(Number);
-  if (collection !== 'quran') return [number, ...parts.map(String)];
+  if (collection !== 'quran') return [number, parts.slice(0, -1).join(':'), ...parts.map(String)];
   const [surah, firstAyah = 0, lastAyah = firstAyah] = parts;
   const ayat = Array.from({ length: lastAyah - firstAyah + 1 }, (_, index) => firstAyah + index);
   return [String(surah), ...ayat.flatMap((ayah) => [String(ayah), `${surah}:${ayah}`])];

@@ -7,7 +7,7 @@ import { normalizeSearchText } from './search-text';
 
 const MAX_QUERY_LENGTH = 300;
 const MAX_TERM_COUNT = 8;
-const MIN_FUZZY_TERM_LENGTH = 4;
+const MIN_FUZZY_TERM_LENGTH = 5;
 /** Allows about one wrong letter in four. */
 const FUZZY_THRESHOLD = 0.25;
 

@@ -1,1 +1,4 @@
-export const libraryRoutes = {};
+import { AboutScreen } from '@/app/library/about.screen';
+import { SourceScreen } from '@/app/library/source.screen';
+
+export const libraryRoutes = { Source: SourceScreen, About: AboutScreen };
