@@ -11,12 +11,14 @@ from awwab.moderation.registration import register_moderation
 from awwab.notifications.registration import register_notifications
 from awwab.partners.registration import register_partners
 from awwab.services import Services
+from awwab.sync.registration import register_sync
 
 
 def create_app(settings: Settings, services: Services) -> APIFlask:
     app = APIFlask("awwab", title="Awwab API", version="1.0.0", spec_path=None, docs_path=None)
     register_core(app, settings)
     register_accounts(app, settings, services.mail_sender)
+    register_sync(app)
     register_library(app)
     register_billing(app, services.receipt_verifier)
     register_notifications(app)

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from awwab.accounts.mail_sender import MailSender
 from awwab.billing.receipt_verifier import ReceiptVerifier
+from awwab.companion.model import CompanionModel
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -10,3 +11,4 @@ class Services:
 
     mail_sender: MailSender
     receipt_verifier: ReceiptVerifier
+    companion_model: CompanionModel

@@ -7,7 +7,8 @@ from awwab.accounts.models import User
 from awwab.check_ins.models import CheckIn
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
-from awwab.streaks.models import Streak
+from awwab.core.fields import truncate_to_milliseconds
+from awwab.streaks.first_streak import start_first_streak
 
 DEFAULT_PROFILE = {
     "birth_year": 1995,
@@ -23,13 +24,12 @@ DEFAULT_CHECK_IN = {"mood": 3, "urge": 4, "triggers": [], "prayers_kept": 5}
 
 
 def create_onboarded_user(streak_days: float = 0, **columns: object) -> User:
-    start_at = get_current_time() - timedelta(days=streak_days)
-    user = User(**(DEFAULT_PROFILE | columns), next_award_at=start_at + timedelta(days=1))
+    user = User(**(DEFAULT_PROFILE | columns))
     db.session.add(user)
     db.session.flush()
-    db.session.add(Streak(user_id=user.id, start_at=start_at, revision=user.revision))
     # Reloading converts a plain string in `columns` to its enum member.
     db.session.refresh(user)
+    start_first_streak(user, truncate_to_milliseconds(get_current_time() - timedelta(days=streak_days)))
     db.session.commit()
     return user
 

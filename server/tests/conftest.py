@@ -1,4 +1,5 @@
 from contextlib import contextmanager
+from dataclasses import replace
 
 import pytest
 from flask_migrate import upgrade
@@ -10,6 +11,7 @@ from awwab.app import create_app
 from awwab.core.database import Base, db
 from awwab.core.rate_limits import limiter
 from awwab.core.sockets import socketio
+from dev.companion_model import CannedCompanionModel
 from dev.databases import create_temporary_database
 from dev.demo_data.library import load_library_demo_data
 from dev.factories import create_onboarded_user
@@ -27,7 +29,7 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def services():
-    return create_dev_services()
+    return replace(create_dev_services(), companion_model=CannedCompanionModel())
 
 
 @pytest.fixture(scope="session")

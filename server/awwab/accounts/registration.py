@@ -1,5 +1,6 @@
 from flask import Flask
 from flask_jwt_extended import JWTManager
+from jwt import Key
 
 from awwab.accounts import routes
 from awwab.accounts.authentication import authenticate_request
@@ -10,7 +11,7 @@ from awwab.core.settings import Settings
 
 def register_accounts(app: Flask, settings: Settings, mail_sender: MailSender) -> None:
     app.config.update(
-        JWT_SECRET_KEY=settings.jwt_secret_key,
+        JWT_SECRET_KEY=Key.from_secret(settings.jwt_secret_key, "HS256"),
         EMAIL_HASH_KEY=settings.email_hash_key,
         PUBLIC_URL=settings.public_url,
     )

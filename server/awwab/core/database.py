@@ -1,4 +1,4 @@
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
@@ -55,6 +55,11 @@ def register_database(app: Flask, database_url: str) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+
+
+def set_columns(row: Base, columns: Mapping[str, object]) -> None:
+    for name, value in columns.items():
+        setattr(row, name, value)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

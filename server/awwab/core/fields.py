@@ -6,7 +6,7 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
 
 from awwab.core.clock import get_current_time
 
@@ -14,6 +14,11 @@ EARLIEST_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 _get_time_zone_names = cache(available_timezones)
+
+
+def truncate_to_milliseconds(timestamp: datetime) -> datetime:
+    """JavaScript dates have millisecond precision, and a value must compare equal after a round trip."""
+    return timestamp.replace(microsecond=timestamp.microsecond // 1000 * 1000)
 
 
 def _validate_text(text: str) -> str:
@@ -25,9 +30,7 @@ def _validate_text(text: str) -> str:
 def _clamp_timestamp(timestamp: datetime) -> datetime:
     if timestamp < EARLIEST_TIMESTAMP:
         raise ValueError(f"timestamp is before {EARLIEST_TIMESTAMP.date()}")
-    clamped = min(timestamp, get_current_time()).astimezone(UTC)
-    # JavaScript dates have millisecond precision, and a value must compare equal after a round trip.
-    return clamped.replace(microsecond=clamped.microsecond // 1000 * 1000)
+    return truncate_to_milliseconds(min(timestamp, get_current_time()).astimezone(UTC))
 
 
 def _validate_date(local_date: date) -> date:
@@ -50,3 +53,4 @@ TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True), AfterVali
 ClientTimestamp = Annotated[AwareDatetime, AfterValidator(_clamp_timestamp)]
 LocalDate = Annotated[date, AfterValidator(_validate_date)]
 TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
+UrgeLevel = Annotated[int, Field(strict=True, ge=0, le=10)]

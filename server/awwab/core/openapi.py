@@ -60,6 +60,8 @@ def build_openapi_document(app: APIFlask) -> JsonObject:
 
 
 def _add_schema(schemas: JsonObject, name: str, schema: JsonObject) -> None:
+    if schema == {"type": "object", "title": name}:
+        raise ValueError(f"APIFlask suppressed an error in {name}.model_json_schema()")
     if schemas.setdefault(name, schema) != schema:
         raise ValueError(f"Two different schemas are named {name}; rename one of the classes")
 

@@ -1,3 +1,5 @@
+from typing import Any
+
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
@@ -13,8 +15,13 @@ class RequestSchema(BaseModel):
     )
 
 
+def _require_every_property(schema: dict[str, Any]) -> None:
+    # A field with a default is still present in every response.
+    schema["required"] = list(schema["properties"])
+
+
 class ResponseSchema(BaseModel):
-    """APIFlask serialises the fields of a returned subclass: never derive a private schema from a public one."""
+    """APIFlask serialises a returned subclass whole: never derive a private schema from a public one."""
 
     model_config = ConfigDict(
         alias_generator=to_camel,
@@ -23,6 +30,5 @@ class ResponseSchema(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         hide_input_in_errors=True,
-        json_schema_mode_override="serialization",
-        json_schema_serialization_defaults_required=True,
+        json_schema_extra=_require_every_property,
     )

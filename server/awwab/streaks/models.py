@@ -16,6 +16,8 @@ class Streak(SyncedRecord):
         create_revision_index(),
         Index(None, "user_id", "start_at"),
         Index("uq_streaks_open", "user_id", unique=True, postgresql_where=text("end_at IS NULL")),
+        Index("uq_streaks_first", "user_id", unique=True, postgresql_where=text("is_first")),
+        Index("ix_streaks_awards_pending", "user_id", postgresql_where=text("NOT has_final_awards")),
         CheckConstraint("end_at >= start_at", name="interval"),
     )
 
@@ -23,6 +25,9 @@ class Streak(SyncedRecord):
     start_at: Mapped[datetime]
     end_at: Mapped[datetime | None]
     end_note: Mapped[str | None] = mapped_column(Encrypted)
+    is_first: Mapped[bool] = mapped_column(default=False)
+    # True once the streak has ended and every award that it reached has been granted.
+    has_final_awards: Mapped[bool] = mapped_column(default=False)
 
 
 class MilestoneAward(SyncedRecord):

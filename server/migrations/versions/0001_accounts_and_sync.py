@@ -237,12 +237,20 @@ def upgrade() -> None:
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("end_note", sa.LargeBinary(), nullable=True),
+        sa.Column("is_first", sa.Boolean(), nullable=False),
+        sa.Column("has_final_awards", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.CheckConstraint("end_at >= start_at", name=op.f("ck_streaks_interval")),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_streaks_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_streaks")),
+    )
+    op.create_index(
+        "uq_streaks_first", "streaks", ["user_id"], unique=True, postgresql_where=sa.text("is_first")
+    )
+    op.create_index(
+        "ix_streaks_awards_pending", "streaks", ["user_id"], postgresql_where=sa.text("NOT has_final_awards")
     )
     op.create_index(op.f("ix_streaks_user_id_revision"), "streaks", ["user_id", "revision"], unique=False)
     op.create_index(op.f("ix_streaks_user_id_start_at"), "streaks", ["user_id", "start_at"], unique=False)
@@ -305,30 +313,18 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
-    op.drop_index(op.f("ix_tool_sessions_user_id_revision"), table_name="tool_sessions")
     op.drop_table("tool_sessions")
-    op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
-    op.drop_index("uq_streaks_open", table_name="streaks", postgresql_where=sa.text("end_at IS NULL"))
-    op.drop_index(op.f("ix_streaks_user_id_start_at"), table_name="streaks")
-    op.drop_index(op.f("ix_streaks_user_id_revision"), table_name="streaks")
     op.drop_table("streaks")
-    op.drop_index(op.f("ix_sos_sessions_user_id_revision"), table_name="sos_sessions")
     op.drop_table("sos_sessions")
     op.drop_table("reminder_settings")
-    op.drop_index(op.f("ix_plans_user_id_revision"), table_name="plans")
     op.drop_table("plans")
-    op.drop_index(op.f("ix_milestone_awards_user_id_revision"), table_name="milestone_awards")
     op.drop_table("milestone_awards")
     op.drop_table("lesson_completions")
     op.drop_table("idempotency_keys")
-    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
-    op.drop_index(op.f("ix_check_ins_user_id_revision"), table_name="check_ins")
     op.drop_table("check_ins")
-    op.drop_index(op.f("ix_bookmarks_user_id_revision"), table_name="bookmarks")
     op.drop_table("bookmarks")
     op.drop_table("users")
     op.drop_table("email_codes")

@@ -1,0 +1,101 @@
+from datetime import datetime
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, field_validator, model_validator
+from pydantic.json_schema import SkipJsonSchema
+
+from awwab.accounts.enums import AsrMethod, CalcMethod, Madhhab, Role, Sex
+from awwab.core.fields import ClientTimestamp, TimeZoneName
+from awwab.core.schemas import RequestSchema, ResponseSchema
+from awwab.profiles.fields import Alias, City, CountryCode, Latitude, LocalTime, Longitude, WhyText
+from awwab.reminders.schemas import MinuteOffset
+
+
+class PrayerAdjustmentsRequest(RequestSchema):
+    fajr: MinuteOffset
+    dhuhr: MinuteOffset
+    asr: MinuteOffset
+    maghrib: MinuteOffset
+    isha: MinuteOffset
+
+
+class OptionalProfileFields(RequestSchema):
+    """An omitted field keeps its value, and null clears a field that can be empty."""
+
+    why_text: WhyText | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    city: City | None = None
+    country_code: CountryCode | None = None
+    asr_method: AsrMethod | SkipJsonSchema[None] = None
+    prayer_adjustments: PrayerAdjustmentsRequest | SkipJsonSchema[None] = None
+    check_in_reminder_time: LocalTime | None = None
+    hardest_hour_reminder_time: LocalTime | None = None
+
+    @field_validator(
+        "alias", "madhhab", "calc_method", "tz", "asr_method", "prayer_adjustments", check_fields=False
+    )
+    @classmethod
+    def reject_null(cls, value: object) -> object:
+        if value is None:
+            raise ValueError("value cannot be null")
+        return value
+
+    @model_validator(mode="after")
+    def require_coordinate_pair(self) -> Self:
+        if (self.lat is None) != (self.lng is None) or len({"lat", "lng"} & self.model_fields_set) == 1:
+            raise ValueError("lat and lng must be set together")
+        return self
+
+
+class OnboardingRequest(OptionalProfileFields):
+    alias: Alias
+    sex: Sex
+    madhhab: Madhhab
+    calc_method: CalcMethod
+    tz: TimeZoneName
+    streak_start_at: ClientTimestamp | None = None
+
+
+class ProfileChangesRequest(OptionalProfileFields):
+    alias: Alias | SkipJsonSchema[None] = None
+    madhhab: Madhhab | SkipJsonSchema[None] = None
+    calc_method: CalcMethod | SkipJsonSchema[None] = None
+    tz: TimeZoneName | SkipJsonSchema[None] = None
+    streak_start_at: ClientTimestamp | SkipJsonSchema[None] = Field(
+        default=None, description="Corrects the start of the first streak."
+    )
+
+
+class PrayerAdjustmentsResponse(ResponseSchema):
+    fajr: int = 0
+    dhuhr: int = 0
+    asr: int = 0
+    maghrib: int = 0
+    isha: int = 0
+
+
+class ProfileResponse(ResponseSchema):
+    id: UUID
+    role: Role
+    birth_year: int
+    created_at: datetime
+    is_onboarded: bool
+    is_banned: bool
+    has_email: bool
+    has_recovery_code: bool
+    alias: str | None
+    sex: Sex | None
+    madhhab: Madhhab
+    why_text: str | None
+    lat: float | None
+    lng: float | None
+    city: str | None
+    country_code: str | None
+    tz: str
+    calc_method: CalcMethod
+    asr_method: AsrMethod
+    prayer_adjustments: PrayerAdjustmentsResponse
+    check_in_reminder_time: str | None
+    hardest_hour_reminder_time: str | None
