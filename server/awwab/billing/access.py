@@ -1,8 +1,11 @@
 from enum import StrEnum
 from uuid import UUID
 
-from awwab.billing.entitlements import read_entitlement
-from awwab.billing.schemas import EntitlementStatus
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select
+
+from awwab.billing.models import Subscription
+from awwab.core.clock import get_current_time
+from awwab.core.database import db
 from awwab.core.errors import PaymentRequiredError
 
 
@@ -14,16 +17,17 @@ class Feature(StrEnum):
     COMMUNITY_POSTING = "community_posting"
 
 
-FEATURES_BY_STATUS: dict[EntitlementStatus, frozenset[Feature]] = {
-    EntitlementStatus.FREE: frozenset(),
-    EntitlementStatus.TRIAL: frozenset(Feature),
-    EntitlementStatus.ACTIVE: frozenset(Feature),
-    EntitlementStatus.EXPIRED: frozenset(),
-}
+def build_premium_condition(user_id: SQLColumnExpression[UUID] | UUID) -> ColumnElement[bool]:
+    return exists().where(
+        Subscription.user_id == user_id,
+        ~Subscription.is_replaced,
+        Subscription.expires_at > get_current_time(),
+    )
 
 
 def has_feature_access(user_id: UUID, feature: Feature) -> bool:
-    return feature in FEATURES_BY_STATUS[read_entitlement(user_id).status]
+    """One premium tier includes every `feature`."""
+    return bool(db.session.scalar(select(build_premium_condition(user_id))))
 
 
 def require_feature_access(user_id: UUID, feature: Feature) -> None:

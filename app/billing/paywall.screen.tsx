@@ -1,0 +1,83 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CheckoutNotice } from '@/components/billing/checkout-notice';
+import { LegalLinks } from '@/components/billing/legal-links';
+import { PaywallHero } from '@/components/billing/paywall-hero';
+import { PlanPicker } from '@/components/billing/plan-picker';
+import { PurchaseButton } from '@/components/billing/purchase-button';
+import { SubscribedState } from '@/components/billing/subscribed-state';
+import { TierComparison } from '@/components/billing/tier-comparison';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { Screen } from '@/components/ui/screen';
+import type { PremiumFeature } from '@/domain/entitlement';
+import type { Plan } from '@/domain/offers';
+import { useCheckout } from '@/hooks/use-checkout';
+import { useEntitlement } from '@/hooks/use-entitlement';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
+import { useOffers } from '@/hooks/use-offers';
+
+type PaywallScreenProps = StaticScreenProps<{ feature?: PremiumFeature } | undefined>;
+
+export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCompact = useIsCompactScreen();
+  const checkout = useCheckout();
+  const { offers, reloadOffers } = useOffers();
+  const { isPremium } = useEntitlement();
+  const [wasPremiumOnOpen] = useState(isPremium);
+  const [selectedPlan, setSelectedPlan] = useState<Plan>();
+  const offer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
+  const feature = route.params?.feature;
+  // The message that reached the chat limit may express a crisis that the server did not detect.
+  const hero = (
+    <PaywallHero
+      checkout={checkout}
+      canRestore={!isPremium}
+      hasCrisisShortcuts={feature === 'unlimitedChat'}
+    />
+  );
+
+  if (isPremium) {
+    return (
+      <Screen
+        hero={hero}
+        footer={<Button label={t('common.continue')} onPress={() => navigation.goBack()} />}
+      >
+        <SubscribedState isNewSubscriber={!wasPremiumOnOpen} />
+      </Screen>
+    );
+  }
+
+  const comparison = <TierComparison highlightedFeature={feature} />;
+  const footer = (
+    <Column>
+      <PurchaseButton
+        offer={offer}
+        isLoadingOffers={offers === null}
+        checkout={checkout}
+        onReloadOffers={reloadOffers}
+      />
+      {!isCompact && <LegalLinks />}
+    </Column>
+  );
+  return (
+    <Screen hero={hero} footer={footer} gap="md" contentKey={checkout.outcome ?? undefined}>
+      <CheckoutNotice checkout={checkout} />
+      <OfflineBanner />
+      {!isCompact && comparison}
+      <PlanPicker
+        offers={offers}
+        selectedPlan={offer?.plan}
+        disabled={checkout.runningAction !== null}
+        onSelect={setSelectedPlan}
+      />
+      {isCompact && comparison}
+      {isCompact && <LegalLinks />}
+    </Screen>
+  );
+}
