@@ -7,6 +7,8 @@ export interface CityMatch extends City {
 }
 
 const MAX_MATCH_COUNT = 20;
+/** Each word can cost one pass over the list. */
+const MAX_QUERY_WORD_COUNT = 8;
 const LARGE_CITY_COUNT = 2000;
 const KILOMETRES_PER_DEGREE = 111.2;
 /** Within this distance the most populous city names a position, not the nearest district. */
@@ -71,13 +73,12 @@ export function formatCityLabel({ name, regionName }: City): string {
 
 /** Accepts a name or its beginning, optionally followed by a state or country: "london ontario". */
 export function searchCities(table: CityTable, query: string): CityMatch[] {
-  const words = toCitySearchKey(query).split(' ').filter(Boolean);
+  const words = toCitySearchKey(query).split(' ', MAX_QUERY_WORD_COUNT).filter(Boolean);
   const cities = findIndexes(table, words).slice(0, MAX_MATCH_COUNT).map(table.getCity);
+  const getLabelKey = (city: City): string => toCitySearchKey(formatCityLabel(city));
 
   return cities.map((city) => {
-    const isAmbiguous = cities.some(
-      (other) => other !== city && formatCityLabel(other) === formatCityLabel(city),
-    );
+    const isAmbiguous = cities.some((other) => other !== city && getLabelKey(other) === getLabelKey(city));
     const nearbyName = isAmbiguous ? findNearestCity(table, city, LARGE_CITY_COUNT).name : null;
     return { ...city, nearbyCityName: nearbyName === city.name ? null : nearbyName };
   });

@@ -20,12 +20,16 @@ export type AdhanCalculator = (latitude: number, nightRule: NightRule) => Prayer
 const POLAR_REFERENCE_LATITUDE = 60;
 /** From this latitude, adhan limits the Moonsighting Committee's twilight to 1/7 of the night. */
 const MOONSIGHTING_RULE_LATITUDE = 55;
-/** With sunrise or sunset nearer than this to solar noon or midnight, adhan's result is unstable. */
-const MIN_HORIZON_MARGIN_MS = 20 * millisecondsInMinute;
-const MIN_MAGHRIB_DURATION_MS = 5 * millisecondsInMinute;
+/** adhan's sunrise and sunset are unstable when the day or the night is shorter than this. */
+const MIN_DAY_OR_NIGHT_MS = 60 * millisecondsInMinute;
+const MIN_PRAYER_GAP_MS = 5 * millisecondsInMinute;
 
 function getElapsedMs(start: Date, end: Date): number {
   return end.getTime() - start.getTime();
+}
+
+function isSeparated(earlier: Date, later: Date): boolean {
+  return getElapsedMs(earlier, later) >= MIN_PRAYER_GAP_MS;
 }
 
 function interpolateTime(start: Date, end: Date, fraction: number): PrayerTime {
@@ -37,27 +41,23 @@ function interpolateTime(start: Date, end: Date, fraction: number): PrayerTime {
 }
 
 // adhan returns an invalid Date for an event that does not occur; every comparison with it is false.
-function hasDayAndNight({ fajr, sunrise, dhuhr, sunset, isha }: PrayerTimes): boolean {
-  const isStable = (halfDayMs: number): boolean =>
-    halfDayMs >= MIN_HORIZON_MARGIN_MS && halfDayMs <= millisecondsInDay / 2 - MIN_HORIZON_MARGIN_MS;
-  return (
-    isStable(getElapsedMs(sunrise, dhuhr)) &&
-    isStable(getElapsedMs(dhuhr, sunset)) &&
-    fajr < sunrise &&
-    sunset < isha
-  );
+function hasDayAndNight(times: PrayerTimes): boolean {
+  const { fajr, sunrise, sunset, isha, calculationParameters } = times;
+  const sunriseAdjustmentMs = calculationParameters.methodAdjustments.sunrise * millisecondsInMinute;
+  const dayMs = getElapsedMs(sunrise, sunset) + sunriseAdjustmentMs;
+  return Math.min(dayMs, millisecondsInDay - dayMs) >= MIN_DAY_OR_NIGHT_MS && fajr < sunrise && sunset < isha;
 }
 
 /** A sun that stays on the horizon casts no shadow of the defined length. */
 function resolveAsr({ dhuhr, asr, sunset }: PrayerTimes): PrayerTime {
-  const isInOrder = dhuhr < asr && asr < sunset;
+  const isInOrder = isSeparated(dhuhr, asr) && isSeparated(asr, sunset);
   return isInOrder ? { startAt: asr, isEstimated: false } : interpolateTime(dhuhr, sunset, 1 / 2);
 }
 
 /** adhan falls back to sunset when the sun does not reach the Maghrib angle before Isha. */
 function resolveMaghrib({ sunset, maghrib, isha, calculationParameters }: PrayerTimes): PrayerTime {
   const { maghribAngle, ishaAngle } = calculationParameters;
-  const isAngleReached = sunset < maghrib && getElapsedMs(maghrib, isha) >= MIN_MAGHRIB_DURATION_MS;
+  const isAngleReached = sunset < maghrib && isSeparated(maghrib, isha);
   return maghribAngle === 0 || isAngleReached
     ? { startAt: maghrib, isEstimated: false }
     : interpolateTime(sunset, isha, maghribAngle / ishaAngle);
@@ -92,16 +92,18 @@ function resolveOrdinaryDay(times: PrayerTimes, calculate: AdhanCalculator): Dai
   };
 }
 
-/** Solar noon occurs at every latitude, and a polar night can still have dawn and dusk. */
+/** Keeps what the local sun still defines: noon, Asr in a polar day, twilight in a polar night. */
 function resolvePolarDay(local: PrayerTimes, reference: PrayerTimes): DailyPrayerTimes {
   const maghribAt = resolveMaghrib(reference).startAt;
-  const hasDawn = local.fajr < reference.sunrise && Number.isNaN(local.sunrise.getTime());
-  const hasDusk = hasDawn && getElapsedMs(maghribAt, local.isha) >= MIN_MAGHRIB_DURATION_MS;
+  const isSummer = getElapsedMs(reference.sunrise, reference.sunset) > millisecondsInDay / 2;
+  const hasAsrShadow = isSummer && local.dhuhr < local.asr && local.asr < reference.sunset;
+  const hasDawn = !isSummer && local.fajr < reference.sunrise;
+  const hasDusk = hasDawn && isSeparated(maghribAt, local.isha);
 
   return {
     fajr: { startAt: hasDawn ? local.fajr : reference.fajr, isEstimated: !hasDawn },
     dhuhr: { startAt: local.dhuhr, isEstimated: false },
-    asr: { startAt: reference.asr, isEstimated: true },
+    asr: { startAt: hasAsrShadow ? local.asr : reference.asr, isEstimated: !hasAsrShadow },
     maghrib: { startAt: maghribAt, isEstimated: true },
     isha: { startAt: hasDusk ? local.isha : reference.isha, isEstimated: !hasDusk },
   };

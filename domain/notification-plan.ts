@@ -42,6 +42,10 @@ export function getReminderSetting(
   return storedSetting ?? { prayer, enabled: true, offsetMin: 0 };
 }
 
+export function listRemindedPrayers(reminderSettings: readonly ReminderSetting[]): Prayer[] {
+  return PRAYERS.filter((prayer) => getReminderSetting(reminderSettings, prayer).enabled);
+}
+
 function listDates(now: Date, timeZone: string, dayCount: number): LocalDate[] {
   const previousDate = addLocalDays(getLocalDate(now, timeZone), -1);
   return Array.from({ length: dayCount + EXTRA_DAY_COUNT }, (_, dayIndex) =>
@@ -84,9 +88,7 @@ function listDailyReminders(
 }
 
 function countRemindersPerDay(input: NotificationPlanInput): number {
-  const enabledPrayers = PRAYERS.filter(
-    (prayer) => input.prayerSettings && getReminderSetting(input.reminderSettings, prayer).enabled,
-  );
+  const enabledPrayers = input.prayerSettings ? listRemindedPrayers(input.reminderSettings) : [];
   const dailyTimes = [input.checkInReminderTime, input.hardestHourReminderTime].filter(Boolean);
   return enabledPrayers.length + dailyTimes.length;
 }

@@ -9,7 +9,7 @@ import { RadioRow } from '@/components/ui/radio-row';
 import { Sheet } from '@/components/ui/sheet';
 import { ASR_METHODS, CALC_METHODS, type CalcMethod, type PrayerSettings } from '@/domain/prayer-settings';
 
-export type MethodChoice = Pick<PrayerSettings, 'calcMethod' | 'asrMethod'>;
+type MethodChoice = Pick<PrayerSettings, 'calcMethod' | 'asrMethod'>;
 
 interface MethodSheetProps {
   isOpen: boolean;
@@ -33,7 +33,7 @@ export function MethodSheet({
     onChange(changes);
   }
 
-  function describeMethod(method: CalcMethod): string {
+  function describeRegion(method: CalcMethod): string {
     const region = t(`prayer.methods.${method}.region`);
     return method === suggestedMethod ? t('prayer.method.suggested', { region }) : region;
   }
@@ -61,7 +61,7 @@ export function MethodSheet({
           <RadioRow
             key={calcMethod}
             title={t(`prayer.methods.${calcMethod}.name`)}
-            subtitle={describeMethod(calcMethod)}
+            subtitle={describeRegion(calcMethod)}
             isSelected={calcMethod === value.calcMethod}
             onPress={() => applyChanges({ calcMethod })}
           />

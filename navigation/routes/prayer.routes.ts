@@ -1,1 +1,7 @@
-export const prayerRoutes = {};
+import { PrayerSettingsScreen } from '@/app/prayer/prayer-settings.screen';
+import { PrayerTimesScreen } from '@/app/prayer/prayer-times.screen';
+
+export const prayerRoutes = {
+  PrayerTimes: PrayerTimesScreen,
+  PrayerSettings: PrayerSettingsScreen,
+};

@@ -1,0 +1,22 @@
+import { CalculationMethod } from 'adhan';
+
+import { getDefaultCalcMethod } from './prayer-methods';
+import { CALC_METHODS } from './prayer-settings';
+
+it('offers every preset of adhan, and Jafari', () => {
+  const presetNames = Object.keys(CalculationMethod).filter((name) => name !== 'Other');
+  expect(new Set(CALC_METHODS)).toEqual(new Set([...presetNames, 'Jafari']));
+});
+
+it.each([
+  ['sunni', 'GB', 'MuslimWorldLeague'],
+  ['sunni', 'CA', 'NorthAmerica'],
+  ['sunni', 'SA', 'UmmAlQura'],
+  ['sunni', 'PK', 'Karachi'],
+  ['sunni', 'IR', 'MuslimWorldLeague'],
+  ['sunni', undefined, 'MuslimWorldLeague'],
+  ['shia', 'SA', 'Jafari'],
+  ['shia', 'IR', 'Tehran'],
+] as const)('defaults a %s user in %s to %s', (madhhab, countryCode, expectedMethod) => {
+  expect(getDefaultCalcMethod(madhhab, countryCode)).toBe(expectedMethod);
+});
