@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { PrivacyScreen } from '@/app/privacy/privacy.screen';
 import { SettingsScreen } from '@/app/settings/settings.screen';
 import { SosScreen } from '@/app/sos/sos.screen';
 import { useSessionStatus } from '@/hooks/use-session-status';
@@ -41,6 +42,7 @@ export const RootStack = createNativeStackNavigator({
     Public: {
       screens: {
         Sos: { screen: SosScreen, options: modalOptions },
+        Privacy: PrivacyScreen,
         ...companionRoutes,
         ...libraryRoutes,
       },

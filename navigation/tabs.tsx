@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { HomeScreen } from '@/app/home/home.screen';
+import { LibraryScreen } from '@/app/library/library.screen';
 
 import { TabBar } from './tab-bar';
 
@@ -9,5 +10,6 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: HomeScreen,
+    Library: LibraryScreen,
   },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { HomeHero } from '@/components/home/home-hero';
 import { SosButton } from '@/components/home/sos-button';
+import { DailySourceCard } from '@/components/library/daily-source-card';
 import { RelapseSheet } from '@/components/relapse/relapse-sheet';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
@@ -12,6 +13,7 @@ export function HomeScreen(): ReactElement {
     <Screen gap="md" hero={<HomeHero onRelapsePress={() => setIsRelapseSheetOpen(true)} />}>
       <SosButton />
       <OfflineBanner />
+      <DailySourceCard />
       <RelapseSheet isOpen={isRelapseSheetOpen} onClose={() => setIsRelapseSheetOpen(false)} />
     </Screen>
   );

@@ -1,17 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubscriptionRow } from '@/components/billing/subscription-row';
 import { AppearanceRow } from '@/components/settings/appearance-row';
 import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Screen gap="gutter" header={<ScreenHeader title={t('settings.title')} />}>
+      <ListGroup title={t('settings.sections.account')}>
+        <SubscriptionRow />
+      </ListGroup>
       <ListGroup title={t('settings.sections.app')}>
         <AppearanceRow />
+        <ListRow
+          icon="information-outline"
+          title={t('library.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
       </ListGroup>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CrisisHelpLink } from '@/components/crisis/crisis-help-link';
 import { SourceQuote } from '@/components/library/source-quote';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -39,6 +40,7 @@ export function ReconnectStep({ chosenAction }: { chosenAction: string | null })
           message={t('sos.reconnect.nextAction', { action: chosenAction })}
         />
       )}
+      <CrisisHelpLink />
     </>
   );
 }

@@ -1,0 +1,58 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { selectUnconfirmedWrites } from '@/store/outbox/outbox.selectors';
+import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
+import { renderComponent } from '@/testing/render-component';
+
+import { SosScreen } from './sos.screen';
+
+async function pressButton(name: string, pressCount = 1) {
+  for (let index = 0; index < pressCount; index += 1) {
+    await fireEventAsync.press(screen.getByRole('button', { name }));
+  }
+}
+
+afterEach(() => jest.useRealTimers());
+
+it.each([0, 1, 2, 3, 4])('gives every control of step %d a role and a label', async (stepIndex) => {
+  await renderComponent(<SosScreen />);
+  await pressButton('Next', stepIndex);
+  expectAccessibleControls();
+});
+
+it('stays on the step when its timer ends', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await renderComponent(<SosScreen />);
+  await pressButton('Next');
+
+  await act(() => jest.advanceTimersByTimeAsync(25_000));
+
+  expect(screen.getByRole('timer')).toHaveTextContent('Move on when you’re ready');
+  expect(screen.getByRole('heading', { name: 'Ground' })).toBeOnTheScreen();
+});
+
+it('shows the saved why on Remember', async () => {
+  await renderComponent(<SosScreen />, { profile: { whyText: 'For a quiet heart' } });
+  await pressButton('Next', 2);
+  expect(screen.getByText('For a quiet heart')).toBeOnTheScreen();
+});
+
+it('keeps the chosen action after going back', async () => {
+  await renderComponent(<SosScreen />);
+  await pressButton('Next', 3);
+  await fireEventAsync.press(screen.getByRole('radio', { name: /^Take a walk/ }));
+
+  await pressButton('Next');
+  await pressButton('Back');
+
+  expect(screen.getByRole('radio', { name: /^Take a walk/ })).toBeChecked();
+});
+
+it('runs without a session and logs nothing', async () => {
+  const { store } = await renderComponent(<SosScreen />, { profile: null });
+
+  await pressButton('Next', 4);
+
+  expect(screen.getByRole('heading', { name: 'Reconnect' })).toBeOnTheScreen();
+  expect(selectUnconfirmedWrites(store.getState())).toEqual([]);
+});
