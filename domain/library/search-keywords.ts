@@ -29,7 +29,7 @@ const COLLECTION_KEYWORDS: Record<Source['collection'], string> = {
   bukhari: 'البخاري',
   muslim: 'مسلم',
   tirmidhi: 'sunan al-tirmizi الترمذي',
-  abudawud: 'أبو داود',
+  abudawud: 'daud أبو داود',
   ibnmajah: 'ابن ماجه',
   kafi: 'usul الكافي',
   nahj: 'nahjul نهج البلاغة',

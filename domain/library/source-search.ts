@@ -10,6 +10,8 @@ const MAX_TERM_COUNT = 8;
 const MIN_FUZZY_TERM_LENGTH = 5;
 /** Allows about one wrong letter in four. */
 const FUZZY_THRESHOLD = 0.25;
+/** Articles and numbering words, which people add to a citation or leave out. */
+const STOP_WORDS = /\b(al|the|no|number) /g;
 
 const SEARCH_KEYS = [
   { name: 'reference', weight: 4 },
@@ -66,7 +68,7 @@ export function createSourceSearch(sources: readonly Source[]): SourceSearch {
   return (query) => {
     const phrase = normalizeSearchText(query.trim().slice(0, MAX_QUERY_LENGTH));
     if (phrase === '') return [];
-    const termScores = phrase.split(' ').slice(0, MAX_TERM_COUNT).map(scoreTerm);
+    const termScores = phrase.replace(STOP_WORDS, '').split(' ').slice(0, MAX_TERM_COUNT).map(scoreTerm);
     // Fuse scores a term from 0 (best) to 1, so the whole phrase outranks any scattered terms.
     const computeScore = (document: SearchDocument): number =>
       termScores.reduce(
