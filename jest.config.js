@@ -1,7 +1,6 @@
 // Packages that publish JSX, Flow or ES modules under the `react-native` export condition.
 const UNCOMPILED_PACKAGE_PREFIXES = [
   '@expo',
-  '@gorhom',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
@@ -28,11 +27,7 @@ function createProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    moduleNameMapper: {
-      '^@/(.*)$': '<rootDir>/$1',
-      // The package's own mock renders the content of a closed sheet.
-      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
-    },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',

@@ -35,7 +35,7 @@ function IosPicker({ colorScheme, onChange, onClose, ...pickerProps }: DatePicke
   );
 }
 
-function AndroidPicker(props: DatePickerProps): null {
+export function AndroidPicker(props: DatePickerProps): null {
   const openDialogs = useEffectEvent(async () => {
     const value = await pickOnAndroid(props);
     // Android's time dialog ignores minimumDate and maximumDate.

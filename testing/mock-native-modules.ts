@@ -33,3 +33,6 @@ jest.mock('expo-localization', () => {
   const getCalendars = jest.fn();
   return { ...jest.requireActual('expo-localization'), getCalendars, useCalendars: getCalendars };
 });
+
+// Without a layout the real sheet never finishes closing, and the package's mock is never closed.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));

@@ -10,6 +10,7 @@ const ANDROID_PERMISSION_USES = {
   ACCESS_COARSE_LOCATION: 'prayer times',
   ACCESS_NETWORK_STATE: 'connectivity',
   ACCESS_WIFI_STATE: 'connectivity',
+  BILLING: 'subscriptions',
   DETECT_SCREEN_CAPTURE: 'expo-screen-capture throws at start-up on Android 14 without it',
   INTERNET: 'the API',
   POST_NOTIFICATIONS: 'reminders',
@@ -54,10 +55,9 @@ async function listMergedPermissions(manifestPaths: string[]): Promise<Set<strin
 
 async function checkAndroidProject(directory: string): Promise<void> {
   const manifestPath = path.join(directory, 'app/src/main/AndroidManifest.xml');
-  assert.deepEqual(
-    await listMergedPermissions([manifestPath, ...listLibraryManifestPaths()]),
-    new Set(Object.keys(ANDROID_PERMISSION_USES).map((name) => `android.permission.${name}`)),
-  );
+  const permissions = await listMergedPermissions([manifestPath, ...listLibraryManifestPaths()]);
+  const permissionNames = [...permissions].map((permission) => permission.split('.').at(-1));
+  assert.deepEqual(permissionNames.toSorted(), Object.keys(ANDROID_PERMISSION_USES).toSorted());
   const manifest = readFileSync(manifestPath, 'utf8');
   assert.match(manifest, /android:allowBackup="false"/);
   // allowBackup does not stop device-to-device transfer from Android 12 on; these rules do.

@@ -1,0 +1,23 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { renderComponent } from '@/testing/render-component';
+
+import { DateField } from './date-field';
+
+const VALUE = new Date('2027-01-05T08:00:00Z');
+
+it('reports the value chosen in the picker', async () => {
+  const onChange = jest.fn();
+  await renderComponent(<DateField label="Start" mode="date" value={VALUE} onChange={onChange} />);
+
+  await userEvent.press(screen.getByRole('button', { name: /^Start/ }));
+  fireEvent.changeText(screen.getByLabelText('Start'), '2027-01-02T08:00:00Z');
+
+  expect(onChange).toHaveBeenCalledWith(new Date('2027-01-02T08:00:00Z'));
+});
+
+it('gives a screen reader its label and its value', async () => {
+  await renderComponent(<DateField label="Start" mode="time" value={VALUE} onChange={jest.fn()} />);
+
+  expect(screen.getByRole('button', { name: /^Start, 8:00\sam$/i })).toBeOnTheScreen();
+});
