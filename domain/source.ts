@@ -31,7 +31,7 @@ export interface Source {
   number: string;
   /** Editorial one-line summary; never presented as scripture. */
   title: string;
-  /** A line break separates the ayat of a Quran passage. */
+  /** A line break separates the ayat of a Quran passage, here and in `translation`. */
   arabic: string;
   /** Present on every record of kind `dua`, and on a hadith that teaches a dhikr. */
   transliteration: string | null;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import type { TestStoreOptions } from '@/testing/create-test-store';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { renderComponent } from '@/testing/render-component';
 
@@ -8,17 +9,24 @@ import { LibraryScreen } from './library.screen';
 
 const FIRST_CARD = { name: /^Az-Zumar 39:53/ };
 
+async function renderLibrary(options?: TestStoreOptions) {
+  const result = await renderComponent(<LibraryScreen />, options);
+  // FlashList finishes loading in the next frame.
+  await act(() => new Promise(requestAnimationFrame));
+  return result;
+}
+
 const typeQuery = (query: string) =>
   fireEvent.changeText(screen.getByLabelText('Search a word or reference'), query);
 
 it('starts with the member’s madhhab', async () => {
-  await renderComponent(<LibraryScreen />, { profile: { madhhab: 'shia' } });
+  await renderLibrary({ profile: { madhhab: 'shia' } });
 
   expect(screen.getByRole('button', { name: 'Filters: All kinds · Shia' })).toBeOnTheScreen();
 });
 
 it('shows typed text before the search runs', async () => {
-  await renderComponent(<LibraryScreen />);
+  await renderLibrary();
 
   typeQuery('13:28');
 
@@ -28,7 +36,7 @@ it('shows typed text before the search runs', async () => {
 });
 
 it('offers the matches that a filter hides', async () => {
-  await renderComponent(<LibraryScreen />, { profile: { madhhab: 'shia' } });
+  await renderLibrary({ profile: { madhhab: 'shia' } });
 
   typeQuery('bukhari 6306');
   fireEvent.press(await screen.findByRole('button', { name: 'Show all matches' }));
@@ -37,7 +45,7 @@ it('offers the matches that a filter hides', async () => {
 });
 
 it('clears a query that found nothing', async () => {
-  await renderComponent(<LibraryScreen />);
+  await renderLibrary();
 
   typeQuery('pizza');
   fireEvent.press(await screen.findByRole('button', { name: 'Start again' }));
@@ -47,7 +55,7 @@ it('clears a query that found nothing', async () => {
 });
 
 it('opens a source from its card', async () => {
-  const { onNavigate } = await renderComponent(<LibraryScreen />);
+  const { onNavigate } = await renderLibrary();
 
   fireEvent.press(screen.getByRole('button', FIRST_CARD));
 
@@ -55,7 +63,7 @@ it('opens a source from its card', async () => {
 });
 
 it('explains bookmarks when there are none', async () => {
-  await renderComponent(<LibraryScreen />);
+  await renderLibrary();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Saved' }));
 
@@ -63,7 +71,7 @@ it('explains bookmarks when there are none', async () => {
 });
 
 it('reports a bookmark that could not be stored', async () => {
-  await renderComponent(<LibraryScreen />);
+  await renderLibrary();
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('The disk is full'));
 
   fireEvent.press(screen.getByRole('button', { name: 'Bookmark Az-Zumar 39:53' }));
@@ -72,7 +80,7 @@ it('reports a bookmark that could not be stored', async () => {
 });
 
 it('gives every control a role and a label', async () => {
-  await renderComponent(<LibraryScreen />);
+  await renderLibrary();
 
   expectAccessibleControls();
 });

@@ -181,7 +181,7 @@ export const shiaDuasEntries: NarrationEntry[] = [
     collection: 'kafi',
     number: '2:2:60:14',
     book: 'Supplication',
-    speaker: 'sadiq',
+    speaker: 'ali',
     grade: 'Hasan',
     title: 'For reliance on Allah and contentment with His decree',
     topics: ['anxiety', 'patience'],
@@ -190,7 +190,6 @@ export const shiaDuasEntries: NarrationEntry[] = [
       'Allāhumma munna ‘alayya bit-tawakkuli ‘alayk, wat-tafwīdi ilayk, war-ridā bi-qadarik, wat-taslīmi li-amrik.',
     translation:
       'O Allah, favour me with reliance on You, with leaving my affairs to You, contentment with Your decree and submission to Your command.',
-    note: 'The Imam is relating a supplication of Imam Ali.',
     isDua: true,
   },
 ];

@@ -39,7 +39,7 @@ export const shiaRemembranceEntries: NarrationEntry[] = [
     title: 'Allah keeps company with whoever remembers Him',
     topics: ['loneliness', 'dhikr'],
     arabic: 'يَا مُوسَى، أَنَا جَلِيسُ مَنْ ذَكَرَنِي',
-    translation: 'O Musa, I keep company with whoever remembers Me.',
+    translation: '[Allah said,] “O Musa, I keep company with whoever remembers Me.”',
     note: 'The Imam is relating Allah’s answer when Musa asked whether He is near or far.',
   },
   {
@@ -98,7 +98,7 @@ export const shiaRemembranceEntries: NarrationEntry[] = [
     transliteration:
       'Fa-qāla “Allāhu akbar” hattā ahsāhā arba‘an wa thalāthīna marrah, thumma qāla “Alhamdu lillāh” hattā balagha sab‘an wa sittīn, thumma qāla “Subhānallāh” hattā balagha mi’ah.',
     translation:
-      'He said “Allah is greatest” until he had counted thirty-four, then “Praise be to Allah” until he reached sixty-seven, then “Glory be to Allah” until he reached a hundred.',
+      '[The Imam] said “Allah is greatest” until he had counted thirty-four, then “Praise be to Allah” until he reached sixty-seven, then “Glory be to Allah” until he reached a hundred.',
     note: 'Imam as-Sadiq (peace be upon him) is showing how to say the tasbih of Fatimah (peace be upon her).',
   },
 ];

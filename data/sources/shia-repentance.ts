@@ -108,7 +108,8 @@ export const shiaRepentanceEntries: NarrationEntry[] = [
     topics: ['repentance', 'dhikr', 'habits'],
     arabic: 'كَانَ يَقُولُ: أَسْتَغْفِرُ اللَّهَ، أَسْتَغْفِرُ اللَّهَ، سَبْعِينَ مَرَّةً',
     transliteration: 'Kāna yaqūlu “Astaghfirullāh, astaghfirullāh” sab‘īna marrah.',
-    translation: 'He used to say, “I ask Allah’s forgiveness, I ask Allah’s forgiveness,” seventy times.',
+    translation:
+      '[The Prophet] used to say, “I ask Allah’s forgiveness, I ask Allah’s forgiveness,” seventy times.',
     note: 'The Imam is describing the daily practice of the Prophet (peace be upon him and his family).',
   },
   {

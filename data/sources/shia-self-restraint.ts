@@ -11,7 +11,8 @@ export const shiaSelfRestraintEntries: NarrationEntry[] = [
     title: 'Intending a sin, remembering, then stopping',
     topics: ['urges', 'dhikr'],
     arabic: 'هُوَ الْعَبْدُ يَهُمُّ بِالذَّنْبِ ثُمَّ يَتَذَكَّرُ فَيُمْسِكُ',
-    translation: 'It is the servant who is about to sin, then remembers and holds back.',
+    translation:
+      '[The one who is mindful of Allah] is the servant who is about to sin, then remembers and holds back.',
     note: 'The Imam is explaining Quran 7:201.',
   },
   {
@@ -39,7 +40,7 @@ export const shiaSelfRestraintEntries: NarrationEntry[] = [
     arabic: 'قُلْتُ لَهُ: إِنَّهُ يَقَعُ فِي قَلْبِي أَمْرٌ عَظِيمٌ. فَقَالَ: قُلْ لَا إِلَهَ إِلَّا اللَّهُ',
     transliteration: 'Qultu lahū: innahū yaqa‘u fī qalbī amrun ‘azīm. Fa-qāla: qul “Lā ilāha illallāh”.',
     translation:
-      'I said to him, “A terrible thought comes into my heart.” He said, “Say: There is no god but Allah.”',
+      'I said to [the Imam], “A terrible thought comes into my heart.” He said, “Say: There is no god but Allah.”',
     note: 'The question concerns intrusive thoughts about belief.',
   },
   {

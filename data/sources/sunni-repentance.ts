@@ -40,7 +40,7 @@ export const sunniRepentanceEntries: NarrationEntry[] = [
     topics: ['repentance', 'shame', 'hope'],
     arabic: 'فَقَالَ رَبُّهُ: أَعَلِمَ عَبْدِي أَنَّ لَهُ رَبًّا يَغْفِرُ الذَّنْبَ وَيَأْخُذُ بِهِ؟ غَفَرْتُ لِعَبْدِي',
     translation:
-      'His Lord said, “Does My servant know that he has a Lord who forgives sin and takes to account for it? I have forgiven My servant.”',
+      '[A servant sinned and asked forgiveness.] His Lord said, “Does My servant know that he has a Lord who forgives sin and takes to account for it? I have forgiven My servant.”',
     note: 'In the full hadith a servant sins and asks forgiveness three times, and is forgiven each time. It presumes renewed repentance and is not permission to sin.',
   },
   {
@@ -53,7 +53,7 @@ export const sunniRepentanceEntries: NarrationEntry[] = [
     title: 'Allah’s mercy prevails over His anger',
     topics: ['mercy', 'hope'],
     arabic: 'إِنَّ رَحْمَتِي تَغْلِبُ غَضَبِي',
-    translation: 'My mercy prevails over My anger.',
+    translation: '[Allah wrote,] “My mercy prevails over My anger.”',
     note: 'The Prophet is relating what Allah wrote concerning Himself when He made creation.',
   },
   {
@@ -138,7 +138,7 @@ export const sunniRepentanceEntries: NarrationEntry[] = [
     topics: ['mercy', 'hope', 'repentance'],
     arabic: 'يَا ابْنَ آدَمَ، لَوْ بَلَغَتْ ذُنُوبُكَ عَنَانَ السَّمَاءِ ثُمَّ اسْتَغْفَرْتَنِي غَفَرْتُ لَكَ وَلَا أُبَالِي',
     translation:
-      'O child of Adam, if your sins reached the clouds of the sky and you then asked My forgiveness, I would forgive you, and I would not mind.',
+      '[Allah says,] “O child of Adam, if your sins reached the clouds of the sky and you then asked My forgiveness, I would forgive you, and I would not mind.”',
     note: 'A hadith qudsi: the Prophet is relating the words of Allah.',
   },
   {

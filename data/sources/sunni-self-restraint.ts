@@ -140,7 +140,7 @@ export const sunniSelfRestraintEntries: NarrationEntry[] = [
     arabic:
       'إِنَّا نَجِدُ فِي أَنْفُسِنَا مَا يَتَعَاظَمُ أَحَدُنَا أَنْ يَتَكَلَّمَ بِهِ. قَالَ: وَقَدْ وَجَدْتُمُوهُ؟ قَالُوا: نَعَمْ. قَالَ: ذَاكَ صَرِيحُ الْإِيمَانِ',
     translation:
-      '“We find thoughts within ourselves that any of us would find too grave to say.” He said, “Have you really found that?” They said, “Yes.” He said, “That is pure faith.”',
+      '[They said,] “We find thoughts within ourselves that any of us would find too grave to say.” [The Prophet] said, “Have you really found that?” They said, “Yes.” He said, “That is pure faith.”',
     note: 'Some Companions are asking the Prophet (peace be upon him) about unwanted thoughts concerning belief. Their distress at those thoughts was the sign of faith.',
   },
   {

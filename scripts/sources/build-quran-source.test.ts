@@ -7,7 +7,7 @@ const buildSource = (entry: Omit<QuranEntry, 'title' | 'topics'>) =>
 
 it('restores the punctuation of each ayah in a passage', () => {
   expect(buildSource({ number: '20:25-26', endings: ['', '."'] }).translation).toBe(
-    '[Moses] said, "My Lord, expand for me my breast [with assurance] And ease for me my task."',
+    '[Moses] said, "My Lord, expand for me my breast [with assurance]\nAnd ease for me my task."',
   );
 });
 

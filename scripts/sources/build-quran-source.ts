@@ -34,7 +34,7 @@ export function buildQuranSource(entry: QuranEntry): Source {
     .map((ayah) => (excerpt ? sliceTranslation(ayah.translation, excerpt) : ayah.translation))
     // quran-json has a stray space before some closing quotation marks.
     .map((text, index) => text.replaceAll(' " ', '" ') + (endings?.[index] ?? '.'))
-    .join(' ');
+    .join('\n');
   return {
     ...buildCommonFields('quran', entry),
     arabic: excerpt ? sliceArabic(arabic, excerpt) : arabic,
