@@ -3,9 +3,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { HomeScreen } from '@/app/home/home.screen';
 import { LibraryScreen } from '@/app/library/library.screen';
 
+import { ReminderEffects } from './reminder-effects';
 import { TabBar } from './tab-bar';
 
 export const Tabs = createBottomTabNavigator({
+  layout: ({ children }) => (
+    <>
+      {children}
+      <ReminderEffects />
+    </>
+  ),
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {

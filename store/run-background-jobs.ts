@@ -1,9 +1,11 @@
+import { rescheduleNotifications } from './prayer/reschedule-notifications';
 import type { AppThunk } from './store-types';
 import { synchronize } from './sync/synchronize';
 
-/** The jobs are independent, so one that fails does not stop the others. */
+/** Syncs first, because the other jobs read the synced settings. A failed job does not stop the rest. */
 export function runBackgroundJobs(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await Promise.allSettled([dispatch(synchronize())]);
+    await Promise.allSettled([dispatch(rescheduleNotifications())]);
   };
 }

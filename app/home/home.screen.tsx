@@ -3,7 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { HomeHero } from '@/components/home/home-hero';
 import { SosButton } from '@/components/home/sos-button';
 import { DailySourceCard } from '@/components/library/daily-source-card';
+import { NextPrayerRow } from '@/components/prayer/next-prayer-row';
+import { TimeZonePrompt } from '@/components/prayer/time-zone-prompt';
 import { RelapseSheet } from '@/components/relapse/relapse-sheet';
+import { ListGroup } from '@/components/ui/list-group';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 
@@ -13,6 +16,10 @@ export function HomeScreen(): ReactElement {
     <Screen gap="md" hero={<HomeHero onRelapsePress={() => setIsRelapseSheetOpen(true)} />}>
       <SosButton />
       <OfflineBanner />
+      <ListGroup>
+        <NextPrayerRow />
+      </ListGroup>
+      <TimeZonePrompt />
       <DailySourceCard />
       <RelapseSheet isOpen={isRelapseSheetOpen} onClose={() => setIsRelapseSheetOpen(false)} />
     </Screen>

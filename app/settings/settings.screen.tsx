@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubscriptionRow } from '@/components/billing/subscription-row';
+import { PrayerSettingsRows } from '@/components/prayer/prayer-settings-rows';
 import { AppearanceRow } from '@/components/settings/appearance-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -16,6 +17,9 @@ export function SettingsScreen(): ReactElement {
     <Screen gap="gutter" header={<ScreenHeader title={t('settings.title')} />}>
       <ListGroup title={t('settings.sections.account')}>
         <SubscriptionRow />
+      </ListGroup>
+      <ListGroup title={t('settings.sections.faith')}>
+        <PrayerSettingsRows />
       </ListGroup>
       <ListGroup title={t('settings.sections.app')}>
         <AppearanceRow />
