@@ -1,1 +1,61 @@
-export const moderation = {} as const;
+export const moderation = {
+  title: 'Moderation',
+  summary: 'Reports, bans and history',
+  sections: { queue: 'Queue', bans: 'Bans', actions: 'History' },
+  empty: {
+    queue: { title: 'Nothing to review', message: 'New reports appear here. Pull down to check again.' },
+    bans: { title: 'Nobody is banned', message: 'Bans appear here, where they can be lifted.' },
+    actions: { title: 'No actions yet', message: 'Every moderator’s decision is recorded here.' },
+  },
+  case: {
+    post: 'Post · Day {{day}} · {{time}}',
+    partner: 'Reported as a partner',
+    encouragements_one: 'Sent {{count}} preset message in the last 30 days. Partners can’t write their own.',
+    encouragements_other:
+      'Sent {{count}} preset messages in the last 30 days. Partners can’t write their own.',
+    crisis: 'Possible risk of self-harm',
+    hidden: 'Hidden until reviewed',
+    deleted: 'Deleted by its author',
+    banned: 'Already banned',
+    automatic: 'Flagged automatically',
+    deletedReporter: 'Deleted account',
+    accountAge_zero: 'Account under a day old',
+    accountAge_one: 'Account {{count}} day old',
+    accountAge_other: 'Account {{count}} days old',
+  },
+  actions: {
+    dismiss: {
+      label: 'Dismiss',
+      title: 'Dismiss these reports?',
+      message: 'A hidden post returns to the feed. Only three new reporters can hide it again.',
+      confirm: 'Dismiss reports',
+      done: 'Reports dismissed',
+    },
+    hide: {
+      label: 'Hide',
+      title: 'Hide this post?',
+      message: 'It leaves every feed for good. The author keeps their access.',
+      confirm: 'Hide post',
+      done: 'Post hidden',
+    },
+    ban: {
+      label: 'Ban',
+      title: 'Ban {{alias}}?',
+      message:
+        'Their posts are hidden, and their partnership and community access end now. SOS, their streak and their journal keep working.',
+      confirm: 'Ban member',
+      done: 'Member banned',
+    },
+    lift_ban: {
+      title: 'Lift the ban on {{alias}}?',
+      message: 'Their access and posts return, except posts that a moderator hid.',
+      confirm: 'Lift ban',
+      done: 'Ban lifted',
+    },
+  },
+  record: {
+    byModerator: '{{action}} by {{moderator}}',
+    lift: 'Lift',
+    liftAlias: 'Lift the ban on {{alias}}',
+  },
+} as const;
