@@ -1,6 +1,7 @@
 """The dev server: `python -m dev [--port N]`."""
 
 import argparse
+import logging
 import signal
 import sys
 
@@ -10,7 +11,8 @@ from flask_migrate import upgrade
 from awwab.app import create_app
 from awwab.core.environment import ConfigurationError
 from awwab.core.sockets import socketio
-from dev.databases import create_database_if_missing, get_database_url
+from dev import routes
+from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.demo_data.loader import load_demo_data
 from dev.services import create_dev_services
 from dev.settings import DEFAULT_PORT, create_dev_settings
@@ -18,11 +20,14 @@ from dev.settings import DEFAULT_PORT, create_dev_settings
 
 def run_dev_server(database_url: str, host: str, port: int) -> None:
     app = create_app(create_dev_settings(database_url, f"http://localhost:{port}"), create_dev_services())
+    app.register_blueprint(routes.blueprint)
     # The web build is served from another port.
     CORS(app, max_age=3600)
     with app.app_context():
         upgrade()
         load_demo_data()
+    logging.getLogger("werkzeug").setLevel(logging.ERROR)
+    print(f"Awwab API: http://localhost:{port}", flush=True)
     socketio.run(app, host=host, port=port, allow_unsafe_werkzeug=True)
 
 

@@ -1,12 +1,16 @@
+from datetime import timedelta
+
 from flask import Flask
 from flask_jwt_extended import JWTManager
 from jwt import Key
 
-from awwab.accounts import routes
+from awwab.accounts import routes, session_routes
 from awwab.accounts.authentication import authenticate_request
 from awwab.accounts.mail_sender import MailSender, current_mail_sender
 from awwab.accounts.socket_authentication import register_socket_authentication
+from awwab.accounts.tasks import remove_expired_credentials
 from awwab.core.settings import Settings
+from awwab.core.tasks import schedule_periodic_task
 
 
 def register_accounts(app: Flask, settings: Settings, mail_sender: MailSender) -> None:
@@ -20,3 +24,5 @@ def register_accounts(app: Flask, settings: Settings, mail_sender: MailSender) -
     app.before_request(authenticate_request)
     register_socket_authentication()
     app.register_blueprint(routes.blueprint)
+    app.register_blueprint(session_routes.blueprint)
+    schedule_periodic_task(app, remove_expired_credentials, timedelta(minutes=15))

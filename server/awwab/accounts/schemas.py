@@ -1,13 +1,12 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from awwab.core.fields import Text, TrimmedText
+from awwab.accounts.fields import BirthYear, Code, DeviceName, EmailAddress
+from awwab.core.fields import Text
 from awwab.core.schemas import RequestSchema, ResponseSchema
-
-BirthYear = Annotated[int, Field(strict=True, ge=1900, le=9999)]
-DeviceName = Annotated[TrimmedText, Field(max_length=100)]
 
 
 class AnonymousSignUpRequest(RequestSchema):
@@ -19,8 +18,52 @@ class DeviceSignInRequest(RequestSchema):
     device_token: Annotated[Text, Field(max_length=200)]
 
 
+class RecoverySignInRequest(RequestSchema):
+    recovery_code: Code
+    device_name: DeviceName | None = None
+
+
+class EmailCodeRequest(RequestSchema):
+    email: EmailAddress
+
+
+class EmailAttachmentRequest(RequestSchema):
+    email: EmailAddress
+    code: Code
+
+
+class EmailSignInRequest(RequestSchema):
+    email: EmailAddress
+    code: Code
+    birth_year: BirthYear | None = Field(
+        default=None, description="Required when the address has no account."
+    )
+    device_name: DeviceName | None = None
+
+
 class SignInResponse(ResponseSchema):
     session_token: str
     device_token: str
     user_id: UUID
     is_onboarded: bool
+
+
+class SessionTokenResponse(ResponseSchema):
+    session_token: str
+
+
+class RecoveryCodeResponse(ResponseSchema):
+    recovery_code: str
+
+
+class DeviceResponse(ResponseSchema):
+    id: UUID
+    device_name: str | None
+    created_at: datetime
+    last_used_at: datetime
+    is_current: bool
+
+
+class DeviceListResponse(ResponseSchema):
+    items: list[DeviceResponse]
+    next_cursor: str | None = None

@@ -1,6 +1,8 @@
 from dataclasses import dataclass, field
 from typing import Literal
 
+SocketAsyncMode = Literal["gevent", "threading"]
+
 
 @dataclass(frozen=True, kw_only=True)
 class Settings:
@@ -14,6 +16,6 @@ class Settings:
     public_url: str
     # None confines the server to one process: tasks run eagerly and rate limits are counted in memory.
     redis_url: str | None = field(repr=False)
-    socket_async_mode: Literal["gevent", "threading"] = "threading"
+    socket_async_mode: SocketAsyncMode = "threading"
     checks_socket_origin: bool = True
     limits_by_address: bool = True

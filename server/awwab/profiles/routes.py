@@ -1,6 +1,8 @@
 from apiflask import APIBlueprint
 
-from awwab.accounts.authentication import get_current_user
+from awwab.accounts.authentication import get_current_user, limit_by_user
+from awwab.accounts.schemas import EmailAttachmentRequest, RecoveryCodeResponse
+from awwab.profiles.credentials import replace_recovery_code, save_email
 from awwab.profiles.editing import save_onboarding, save_profile
 from awwab.profiles.schemas import OnboardingRequest, ProfileChangesRequest, ProfileResponse
 from awwab.records.schemas import WriteHeaders
@@ -31,3 +33,18 @@ def update_profile(headers: WriteHeaders, body: ProfileChangesRequest) -> Profil
 def complete_onboarding(headers: WriteHeaders, body: OnboardingRequest) -> ProfileResponse:
     commit_write(headers, save_onboarding, body)
     return ProfileResponse.model_validate(get_current_user())
+
+
+@blueprint.put("/me/email")
+@limit_by_user("20/hour")
+@blueprint.input(EmailAttachmentRequest, arg_name="body")
+@blueprint.output(ProfileResponse)
+def attach_email(body: EmailAttachmentRequest) -> ProfileResponse:
+    save_email(get_current_user(), body.email, body.code)
+    return ProfileResponse.model_validate(get_current_user())
+
+
+@blueprint.post("/me/recovery-code")
+@blueprint.output(RecoveryCodeResponse, 201)
+def create_recovery_code() -> RecoveryCodeResponse:
+    return RecoveryCodeResponse(recovery_code=replace_recovery_code(get_current_user()))

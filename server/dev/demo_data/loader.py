@@ -2,6 +2,7 @@ from awwab.core.database import db
 from dev.demo_data.billing import load_billing_demo_data
 from dev.demo_data.community import load_community_demo_data
 from dev.demo_data.library import load_library_demo_data
+from dev.demo_data.logins import load_demo_logins
 from dev.demo_data.moderation import load_moderation_demo_data
 from dev.demo_data.partners import load_partners_demo_data
 
@@ -9,6 +10,7 @@ from dev.demo_data.partners import load_partners_demo_data
 def load_demo_data() -> None:
     """Runs at every start of the dev server, so each loader is idempotent."""
     load_library_demo_data()
+    load_demo_logins()
     load_billing_demo_data()
     load_partners_demo_data()
     load_community_demo_data()
