@@ -24,6 +24,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     lat: 52.5,
     lng: -1.9,
     city: 'Birmingham',
+    countryCode: 'GB',
     tz: 'Europe/London',
     whyText: null,
     checkInReminderTime: null,
@@ -31,6 +32,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     hasEmail: false,
     hasRecoveryCode: false,
     isOnboarded: true,
+    isBanned: false,
     createdAt: '2026-01-01T12:00:00.000Z',
     ...overrides,
   };

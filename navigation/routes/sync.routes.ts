@@ -1,1 +1,3 @@
-export const syncRoutes = {};
+import { SyncScreen } from '@/app/sync/sync.screen';
+
+export const syncRoutes = { Sync: SyncScreen };

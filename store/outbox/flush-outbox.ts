@@ -25,7 +25,9 @@ export function flushOutbox(): AppThunk<Promise<void>> {
         dispatch(operationAcknowledged(operation));
       } catch (error) {
         if (!isPermanentRejection(error)) throw error;
-        await dispatch(rejectOperation(operation, getErrorCode(error)));
+        const isAlreadyAbsent = operation.write.type.startsWith('delete') && getErrorStatus(error) === 404;
+        if (isAlreadyAbsent) dispatch(operationAcknowledged(operation));
+        else await dispatch(rejectOperation(operation, getErrorCode(error)));
       }
     }
   };

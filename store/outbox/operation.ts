@@ -17,7 +17,7 @@ export type Write =
   | { type: 'deleteRelapse'; id: string }
   /** `previousJournal` is the text that the editor opened with. The server keeps any other text it holds. */
   | { type: 'putCheckIn'; checkIn: CheckIn; previousJournal: string | null }
-  | { type: 'deleteCheckIn'; localDate: string }
+  | { type: 'deleteCheckIn'; id: string; localDate: string }
   | { type: 'putSosSession'; session: SosSession }
   | { type: 'putToolSession'; session: ToolSession }
   | { type: 'putReminderSetting'; setting: ReminderSetting }
@@ -35,4 +35,20 @@ export interface Operation {
   write: Write;
   /** The API's error code once the operation is in the dead-letter queue. */
   rejectionCode: string | null;
+}
+
+/** Returns what the user typed in `write`, or an empty string. */
+export function getTypedText(write: Write): string {
+  switch (write.type) {
+    case 'updateProfile':
+      return [write.changes.alias, write.changes.whyText].filter(Boolean).join('\n');
+    case 'putRelapse':
+      return write.relapse.note ?? '';
+    case 'putCheckIn':
+      return write.checkIn.journal ?? '';
+    case 'putPlan':
+      return `${write.plan.trigger}\n${write.plan.action}`;
+    default:
+      return '';
+  }
 }

@@ -37,3 +37,8 @@ export const selectAcknowledgedOperationIds = createListSelector(
 export const selectRejectedOperations = createListSelector([selectOperations], (operations) =>
   operations.filter(({ rejectionCode }) => rejectionCode !== null),
 );
+
+/** Counts the operations that erasing the device would lose. */
+export function selectUnsyncedCount(state: RootState): number {
+  return selectUnsentOperations(state).length + selectRejectedOperations(state).length;
+}

@@ -1,63 +1,55 @@
-import { baseApi } from '@/api/base-api';
-import type { ApiRequest } from '@/api/base-query';
+import { generatedApi } from '@/api/endpoints.generated';
 
+import { callEndpoint } from '../call-endpoint';
 import type { AppThunk } from '../store-types';
 import type { Operation } from './operation';
 
-function buildRequest({ write, createdAt }: Operation): ApiRequest {
+const { endpoints } = generatedApi;
+
+export function sendOperation({ id, write, createdAt }: Operation): AppThunk<Promise<unknown>> {
+  const send: typeof callEndpoint = (endpoint, argument) =>
+    callEndpoint(endpoint, { ...argument, 'Idempotency-Key': id });
+
   switch (write.type) {
     case 'updateProfile':
-      return { method: 'PATCH', url: '/me', body: write.changes };
+      return send(endpoints.updateProfile, { profileChangesRequest: write.changes });
     case 'correctStreakStart':
-      return { method: 'PATCH', url: '/me', body: { streakStartAt: write.startAt } };
+      return send(endpoints.updateProfile, { profileChangesRequest: { streakStartAt: write.startAt } });
     case 'putRelapse':
-      return {
-        method: 'PUT',
-        url: `/relapses/${write.relapse.id}`,
-        body: { ...write.relapse, loggedAt: createdAt },
-      };
+      return send(endpoints.putRelapse, {
+        id: write.relapse.id,
+        relapseRequest: { ...write.relapse, loggedAt: createdAt },
+      });
     case 'deleteRelapse':
-      return { method: 'DELETE', url: `/relapses/${write.id}` };
+      return send(endpoints.deleteRelapse, { id: write.id });
     case 'putCheckIn':
-      return {
-        method: 'PUT',
-        url: `/check-ins/${write.checkIn.localDate}`,
-        body: { ...write.checkIn, previousJournal: write.previousJournal },
-      };
+      return send(endpoints.putCheckIn, {
+        localDate: write.checkIn.localDate,
+        checkInRequest: { ...write.checkIn, previousJournal: write.previousJournal },
+      });
     case 'deleteCheckIn':
-      return { method: 'DELETE', url: `/check-ins/${write.localDate}` };
+      return send(endpoints.deleteCheckIn, { localDate: write.localDate, id: write.id });
     case 'putSosSession':
-      return { method: 'PUT', url: `/sos-sessions/${write.session.id}`, body: write.session };
+      return send(endpoints.putSosSession, { id: write.session.id, sosSessionRequest: write.session });
     case 'putToolSession':
-      return { method: 'PUT', url: `/tool-sessions/${write.session.id}`, body: write.session };
+      return send(endpoints.putToolSession, { id: write.session.id, toolSessionRequest: write.session });
     case 'putReminderSetting':
-      return { method: 'PUT', url: `/reminder-settings/${write.setting.prayer}`, body: write.setting };
+      return send(endpoints.putReminderSetting, {
+        prayer: write.setting.prayer,
+        reminderSettingRequest: write.setting,
+      });
     case 'putBookmark':
-      return { method: 'PUT', url: `/bookmarks/${write.sourceId}` };
+      return send(endpoints.putBookmark, { sourceId: write.sourceId });
     case 'deleteBookmark':
-      return { method: 'DELETE', url: `/bookmarks/${write.sourceId}` };
+      return send(endpoints.deleteBookmark, { sourceId: write.sourceId });
     case 'putPlan':
-      return { method: 'PUT', url: `/plans/${write.plan.id}`, body: write.plan };
+      return send(endpoints.putPlan, { id: write.plan.id, planRequest: write.plan });
     case 'deletePlan':
-      return { method: 'DELETE', url: `/plans/${write.id}` };
+      return send(endpoints.deletePlan, { id: write.id });
     case 'putLessonCompletion':
-      return {
-        method: 'PUT',
-        url: `/lesson-completions/${write.completion.lessonId}`,
-        body: write.completion,
-      };
+      return send(endpoints.putLessonCompletion, {
+        lessonId: write.completion.lessonId,
+        lessonCompletionRequest: write.completion,
+      });
   }
-}
-
-const outboxApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    sendOperation: build.mutation<unknown, Operation>({
-      query: (operation) => ({ ...buildRequest(operation), headers: { 'Idempotency-Key': operation.id } }),
-    }),
-  }),
-});
-
-export function sendOperation(operation: Operation): AppThunk<Promise<unknown>> {
-  return (dispatch) =>
-    dispatch(outboxApi.endpoints.sendOperation.initiate(operation, { track: false })).unwrap();
 }

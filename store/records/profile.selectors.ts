@@ -25,3 +25,10 @@ export const selectProfile = createSelector(
     return pendingChanges.reduce<Profile>((profile, changes) => ({ ...profile, ...changes }), account);
   },
 );
+
+/** How the user can open the account without this device. */
+export function selectRecoveryMethods(state: RootState): 'none' | 'email' | 'recoveryCode' | 'both' {
+  const account = selectAccount(state);
+  if (account?.hasEmail) return account.hasRecoveryCode ? 'both' : 'email';
+  return account?.hasRecoveryCode ? 'recoveryCode' : 'none';
+}

@@ -1,6 +1,7 @@
 import { baseApi } from '@/api/base-api';
 import { generatedApi } from '@/api/endpoints.generated';
 
+import { callEndpoint } from '../call-endpoint';
 import { DEVICE_PREFIX, getUserPrefix, USER_SECTIONS } from '../storage/storage-keys';
 import type { AppThunk } from '../store-types';
 import { removeCredentials } from './credentials-storage';
@@ -29,7 +30,7 @@ export function eraseDeviceData(): AppThunk<Promise<void>> {
 /** Erases the device even when the API is unreachable; the session then expires on the server by itself. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(generatedApi.endpoints.signOut.initiate(undefined, { track: false }));
+    await dispatch(callEndpoint(generatedApi.endpoints.signOut, undefined));
     await dispatch(eraseDeviceData());
   };
 }

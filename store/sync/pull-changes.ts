@@ -1,13 +1,14 @@
 import { generatedApi } from '@/api/endpoints.generated';
 
-import type { SyncChanges, SyncCheckpoint } from '../records/record-types';
+import { callEndpoint } from '../call-endpoint';
+import type { SyncChanges } from '../records/record-types';
 import { selectHasSession } from '../session/session.selectors';
 import type { AppThunk } from '../store-types';
 import { storeChanges } from './store-changes';
 
 interface PullResult {
   /** Set when the server was restored from a backup. Nothing is stored in that case. */
-  newSyncEpoch: SyncCheckpoint['syncEpoch'] | null;
+  newSyncEpoch: string | null;
 }
 
 /** Stores all pages together, because a page can end between two streaks that one relapse changed. */
@@ -18,11 +19,8 @@ export function pullChanges(): AppThunk<Promise<PullResult>> {
     while (selectHasSession(getState())) {
       const previous = pages.at(-1) ?? checkpoint;
       const page = await dispatch(
-        generatedApi.endpoints.getSyncChanges.initiate(
-          { sinceRevision: previous?.revision ?? 0 },
-          { track: false },
-        ),
-      ).unwrap();
+        callEndpoint(generatedApi.endpoints.getSyncChanges, { sinceRevision: previous?.revision ?? 0 }),
+      );
       if (previous !== null && page.syncEpoch !== previous.syncEpoch) return { newSyncEpoch: page.syncEpoch };
       pages.push(page);
       if (page.hasMore) continue;

@@ -4,7 +4,6 @@ import { enqueueWrites } from '../outbox/enqueue-write';
 import type { Write } from '../outbox/operation';
 import { readRemainingHistory } from '../records/load-history';
 import { selectAccount, selectProfile } from '../records/profile.selectors';
-import type { SyncCheckpoint } from '../records/record-types';
 import { writeRecords } from '../records/records-storage';
 import {
   selectBookmarks,
@@ -31,7 +30,7 @@ function listWritesForAllRecords(state: RootState): Write[] {
     ...selectCheckIns(state).map((checkIn): Write => ({
       type: 'putCheckIn',
       checkIn,
-      previousJournal: null,
+      previousJournal: checkIn.journal,
     })),
     ...selectSosSessions(state).map((session): Write => ({ type: 'putSosSession', session })),
     ...selectToolSessions(state).map((session): Write => ({ type: 'putToolSession', session })),
@@ -46,7 +45,7 @@ function listWritesForAllRecords(state: RootState): Write[] {
 }
 
 /** After a backup restore, the device may hold the only copy of a record: queue them all and reset the revision. */
-export function reuploadRecords(syncEpoch: SyncCheckpoint['syncEpoch']): AppThunk<Promise<void>> {
+export function reuploadRecords(syncEpoch: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
     await dispatch(readRemainingHistory());
     await dispatch(enqueueWrites(listWritesForAllRecords(getState())));

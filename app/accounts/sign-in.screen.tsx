@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignInOption } from '@/components/accounts/sign-in-option';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { PageTitle } from '@/components/ui/page-title';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SosHeader } from '@/components/ui/sos-header';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { selectDeviceToken, selectIsSessionExpired } from '@/store/session/session.selectors';
+import { signInWithDeviceToken } from '@/store/session/sign-in';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
+  const deviceToken = useAppSelector(selectDeviceToken);
+  const { run, isRunning, errorMessage } = useAsyncAction();
+  const variant = isSessionExpired ? 'expired' : 'returning';
+  const header = isSessionExpired ? <SosHeader /> : <ScreenHeader />;
+
+  return (
+    <Screen
+      gap="xl"
+      header={header}
+      footer={
+        <Button
+          variant="text"
+          label={t('accounts.signIn.startNew')}
+          disabled={isRunning}
+          onPress={() => navigation.navigate('AgeGate')}
+        />
+      }
+    >
+      <PageTitle
+        title={t(`accounts.signIn.${variant}Title`)}
+        subtitle={t(`accounts.signIn.${variant}Subtitle`)}
+      />
+      <Column gap="md">
+        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        {deviceToken !== null && (
+          <SignInOption
+            method="device"
+            isHighlighted
+            isLoading={isRunning}
+            onPress={() => run(() => dispatch(signInWithDeviceToken(deviceToken)))}
+          />
+        )}
+        <SignInOption
+          method="email"
+          disabled={isRunning}
+          onPress={() => navigation.navigate('EmailSignIn')}
+        />
+        <SignInOption
+          method="recovery"
+          disabled={isRunning}
+          onPress={() => navigation.navigate('RecoverySignIn')}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignInOption } from '@/components/accounts/sign-in-option';
+import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { PageTitle } from '@/components/ui/page-title';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAppDispatch } from '@/hooks/use-store';
+import { signUpAnonymously } from '@/store/session/sign-in';
+
+export function SignUpScreen({ route }: StaticScreenProps<{ birthYear: number }>): ReactElement {
+  const { birthYear } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { run, isRunning, errorMessage } = useAsyncAction();
+  return (
+    <Screen gap="xl" header={<ScreenHeader />}>
+      <PageTitle title={t('accounts.signIn.newTitle')} subtitle={t('accounts.signIn.newSubtitle')} />
+      <Column gap="md">
+        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <SignInOption
+          method="anonymous"
+          isHighlighted
+          isLoading={isRunning}
+          onPress={() => run(() => dispatch(signUpAnonymously(birthYear)))}
+        />
+        <SignInOption
+          method="email"
+          disabled={isRunning}
+          onPress={() => navigation.navigate('EmailSignIn', { birthYear })}
+        />
+      </Column>
+    </Screen>
+  );
+}

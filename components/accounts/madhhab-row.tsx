@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { RadioRow } from '@/components/ui/radio-row';
+import { Sheet } from '@/components/ui/sheet';
+import { MADHHABS } from '@/domain/profile-fields';
+import type { Madhhab } from '@/domain/source';
+import { useProfile } from '@/hooks/use-profile';
+import { useWrite } from '@/hooks/use-write';
+
+export function MadhhabRow(): ReactElement {
+  const { t } = useTranslation();
+  const currentMadhhab = useProfile()?.madhhab;
+  const { write, errorMessage } = useWrite();
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function saveMadhhab(madhhab: Madhhab): Promise<void> {
+    if (await write({ type: 'updateProfile', changes: { madhhab } })) setIsOpen(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="book-open-page-variant-outline"
+        title={t('accounts.madhhab.label')}
+        subtitle={currentMadhhab && t(`accounts.madhhab.${currentMadhhab}`)}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('accounts.madhhab.label')}
+        message={t('accounts.madhhab.sheetMessage')}
+      >
+        <ListGroup>
+          {MADHHABS.map((madhhab) => (
+            <RadioRow
+              key={madhhab}
+              title={t(`accounts.madhhab.${madhhab}`)}
+              isSelected={madhhab === currentMadhhab}
+              onPress={() => saveMadhhab(madhhab)}
+            />
+          ))}
+        </ListGroup>
+        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { PressableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/layout';
+import { useTheme } from '@/hooks/use-theme';
+
+const ICONS = {
+  anonymous: 'incognito',
+  device: 'cellphone-key',
+  email: 'email-outline',
+  recovery: 'key-outline',
+} as const;
+
+interface SignInOptionProps {
+  method: keyof typeof ICONS;
+  onPress: () => unknown;
+  isHighlighted?: boolean;
+  isLoading?: boolean;
+  disabled?: boolean;
+}
+
+export function SignInOption({
+  method,
+  onPress,
+  isHighlighted,
+  isLoading = false,
+  disabled,
+}: SignInOptionProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const title = t(`accounts.signIn.${method}.title`);
+  const subtitle = t(`accounts.signIn.${method}.subtitle`);
+  return (
+    <PressableCard
+      label={title}
+      accessibilityHint={subtitle}
+      aria-busy={isLoading}
+      isHighlighted={isHighlighted}
+      disabled={isLoading || disabled}
+      onPress={() => void onPress()}
+    >
+      <Row gap="md">
+        <IconTile icon={ICONS[method]} />
+        <Column flex={1}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </Column>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Icon name="chevron-right" color="textSecondary" />
+        )}
+      </Row>
+    </PressableCard>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { PageTitle } from '@/components/ui/page-title';
+import { Screen } from '@/components/ui/screen';
+import { ONBOARDING_STEPS } from '@/domain/onboarding';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useOnboardingForm } from '@/hooks/use-onboarding-form';
+import { useAppDispatch } from '@/hooks/use-store';
+import { signOut } from '@/store/session/end-session';
+
+import { AboutStep } from './about-step';
+import { FirstDayStep } from './first-day-step';
+import { PrayerStep } from './prayer-step';
+import { WhyStep } from './why-step';
+
+const STEP_COMPONENTS = { about: AboutStep, prayer: PrayerStep, firstDay: FirstDayStep, why: WhyStep };
+
+export function OnboardingForm(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useOnboardingForm();
+  const signOutAction = useAsyncAction();
+  const errorMessage = form.errorMessage ?? signOutAction.errorMessage;
+  return (
+    <Screen
+      gap="md"
+      hero={<PageTitle title={t('accounts.onboarding.title')} subtitle={t('accounts.onboarding.subtitle')} />}
+      footer={
+        <>
+          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <Button
+            label={t(form.isFinalStep ? 'accounts.onboarding.submit' : 'common.continue')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitStep}
+          />
+        </>
+      }
+    >
+      {ONBOARDING_STEPS.map((step) => {
+        const Step = STEP_COMPONENTS[step];
+        return (
+          <Step
+            key={step}
+            step={step}
+            control={form.control}
+            draft={form.draft}
+            isOpen={step === form.currentStep}
+            isComplete={form.completedSteps.includes(step)}
+            onOpen={() => void form.openStep(step)}
+          />
+        );
+      })}
+      {form.completedSteps.length === 0 && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('accounts.onboarding.otherAccount')}
+          isLoading={signOutAction.isRunning}
+          onPress={() => signOutAction.run(() => dispatch(signOut()))}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { generatedApi } from '@/api/endpoints.generated';
+import { type OnboardingAnswers, onboardingDraftSchema } from '@/domain/onboarding';
+import { toPrayerProfileFields } from '@/domain/prayer-setup';
+
+import { callEndpoint } from '../call-endpoint';
+import { defineDeviceValue, setDeviceValue } from '../device-value';
+import type { AppThunk } from '../store-types';
+import { synchronize } from '../sync/synchronize';
+
+export const storedOnboardingDraft = defineDeviceValue({
+  key: 'onboardingDraft',
+  scope: 'user',
+  schema: onboardingDraftSchema.nullable(),
+  defaultValue: null,
+});
+
+export function completeOnboarding(answers: OnboardingAnswers): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { prayerSetup, whyText, ...profileFields } = answers;
+    const prayerFields = toPrayerProfileFields(prayerSetup, answers.madhhab);
+    if (prayerFields === null) throw new Error('answers.prayerSetup has no location');
+    const onboardingRequest = { ...profileFields, ...prayerFields, whyText: whyText || null };
+    await dispatch(callEndpoint(generatedApi.endpoints.completeOnboarding, { onboardingRequest }));
+    await dispatch(synchronize());
+    await dispatch(setDeviceValue(storedOnboardingDraft, null));
+  };
+}
