@@ -6,6 +6,7 @@ import { DailySourceCard } from '@/components/library/daily-source-card';
 import { NextPrayerRow } from '@/components/prayer/next-prayer-row';
 import { TimeZonePrompt } from '@/components/prayer/time-zone-prompt';
 import { RelapseSheet } from '@/components/relapse/relapse-sheet';
+import { SyncNotice } from '@/components/sync/sync-notice';
 import { ListGroup } from '@/components/ui/list-group';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
@@ -16,6 +17,7 @@ export function HomeScreen(): ReactElement {
     <Screen gap="md" hero={<HomeHero onRelapsePress={() => setIsRelapseSheetOpen(true)} />}>
       <SosButton />
       <OfflineBanner />
+      <SyncNotice />
       <ListGroup>
         <NextPrayerRow />
       </ListGroup>

@@ -2,9 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  AccountSafetyRow,
+  AliasRow,
+  DevicesRow,
+  StartDateRow,
+  WhyRow,
+} from '@/components/accounts/account-rows';
+import { MadhhabRow } from '@/components/accounts/madhhab-row';
+import { SignOutRow } from '@/components/accounts/sign-out-row';
 import { SubscriptionRow } from '@/components/billing/subscription-row';
 import { PrayerSettingsRows } from '@/components/prayer/prayer-settings-rows';
 import { AppearanceRow } from '@/components/settings/appearance-row';
+import { SyncRow } from '@/components/sync/sync-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -16,18 +26,32 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen gap="gutter" header={<ScreenHeader title={t('settings.title')} />}>
       <ListGroup title={t('settings.sections.account')}>
+        <AccountSafetyRow />
         <SubscriptionRow />
+      </ListGroup>
+      <ListGroup title={t('settings.sections.journey')}>
+        <AliasRow />
+        <WhyRow />
+        <StartDateRow />
       </ListGroup>
       <ListGroup title={t('settings.sections.faith')}>
         <PrayerSettingsRows />
+        <MadhhabRow />
+      </ListGroup>
+      <ListGroup title={t('settings.sections.privacy')}>
+        <DevicesRow />
       </ListGroup>
       <ListGroup title={t('settings.sections.app')}>
         <AppearanceRow />
+        <SyncRow />
         <ListRow
           icon="information-outline"
           title={t('library.about.title')}
           onPress={() => navigation.navigate('About')}
         />
+      </ListGroup>
+      <ListGroup>
+        <SignOutRow />
       </ListGroup>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WhatCounts } from '@/components/accounts/what-counts';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useRelapseForm } from '@/hooks/use-relapse-form';
@@ -35,6 +36,7 @@ export function RelapseSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'o
       >
         <KeptProgress />
         <RelapseFields control={control} />
+        <WhatCounts />
       </ConfirmSheet>
       <Sheet
         isOpen={followUp.isOpen && isFocused}
