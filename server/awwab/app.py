@@ -21,7 +21,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     register_sync(app)
     register_library(app)
     register_billing(app, services.receipt_verifier)
-    register_notifications(app)
+    register_notifications(app, services.push_sender)
     register_companion(app)
     register_partners(app)
     register_community(app)

@@ -1,4 +1,4 @@
-"""The filter for post text. Its implementation is a separate package because `accounts` applies it to aliases."""
+"""The filter for post text. It is implemented in a lower package, because aliases use it too."""
 
 from awwab.contact_details.detection import contains_contact_details, find_contact_kind
 

@@ -3,10 +3,12 @@ import re
 from awwab.contact_details.vocabulary import is_ordinary_word
 
 _PLATFORM = (
-    r"(?:[i1]nsta(?:gram)?|ig|t[e3]l[e3]gr[a4]m|tele|tg|snap(?: ?chat)?|sc|whats? ?app?|discord|tik ?tok|twitter"
+    r"(?:[i1]nsta(?:gram)?|ig|t[e3]l[e3]gr[a4]m|tele|tg|snap(?: ?chat)?|sc|whats? ?app?|discord"
+    r"|tik ?tok|twitter"
     r"|facebook|fb|messenger|signal|kik|skype|reddit|youtube|yt|wechat|viber|threema|wickr|threads|twitch|tumblr"
     r"|linkedin|bluesky|onlyfans|psn|xbox|steam|paypal|venmo|cash ?app|e-?mail|gmail|x"
-    r"|(?:ال)?(?:انست[اغقج]\w{0,4}|[تٹ][يی]?ل[يی]?[جغقگ]رام|سناب(?: شات)?|واتس\w{0,2}|تويتر|ديسكورد|انسٹا\w{0,4})ي?)"
+    r"|(?:ال)?(?:انست[اغقج]\w{0,4}|[تٹ][يی]?ل[يی]?[جغقگ]رام|سناب(?: شات)?"
+    r"|واتس\w{0,2}|تويتر|ديسكورد|انسٹا\w{0,4})ي?)"
 )
 _NAME_NOUN = r"(?:user ?name|user|handle|id|tag|name|account|acc|channel|page|profile|group|server|address|@)"
 _NAME = r"[\"']?(?P<name>[a-z][a-z0-9]{2,}(?:[.-][a-z0-9]+)*+)(?![\w'])"

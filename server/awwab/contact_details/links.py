@@ -43,8 +43,8 @@ _DOMAIN_CANDIDATE = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 _LINK_INTRODUCTION = re.compile(
-    r"\b(?:visit|(?:go|head)(?: over)? to|check(?: out)?|download|search|sign up (?:at|on)|join(?: us)?(?: at| on)?"
-    r"|(?:site|website|link|blog|url|page|domain)(?: is| called| at|:)?) $",
+    r"\b(?:visit|(?:go|head)(?: over)? to|check(?: out)?|download|search|sign up (?:at|on)"
+    r"|join(?: us)?(?: at| on)?|(?:site|website|link|blog|url|page|domain)(?: is| called| at|:)?) $",
     re.IGNORECASE,
 )
 _NOUN_PHRASE_END = re.compile(r" ?(?:$|[,!?)\n]|\.(?!\.))| (?:for|if)\b")

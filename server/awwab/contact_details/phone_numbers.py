@@ -12,7 +12,8 @@ _ORDINARY_NUMBER = re.compile(
     rf"""
       (?<!\d)\d{{1,3}}:\d{{1,3}}(?:-\d{{1,3}}(?![\d:]))?(?!:?\d)             # verse or time
     | (?<![\d+])(?<!\d[.,/-])(?:
-          {_YEAR}[./-]{_DAY}[./-]{_DAY} | {_DAY}[./-]{_DAY}[./-](?:{_YEAR}|\d\d)(?:-{_DAY}[./]{_DAY}[./]\d{{2,4}})?
+          {_YEAR}[./-]{_DAY}[./-]{_DAY}
+        | {_DAY}[./-]{_DAY}[./-](?:{_YEAR}|\d\d)(?:-{_DAY}[./]{_DAY}[./]\d{{2,4}})?
         | (?<!\d\ ){_DAY}\ {_DAY}\ {_YEAR}
         | {_YEAR}(?:\W{{1,3}}{_YEAR})+
         | [0-2]?\d\.[0-5]\d(?:-[0-2]?\d\.[0-5]\d)?                           # time
@@ -26,7 +27,8 @@ _ORDINARY_NUMBER = re.compile(
 _DIGIT_RUN = re.compile(r"(?:\+ ?|plus )?\d+(?:(?:[\W_]{1,4}|x|,? (?:dash|hyphen|dot|space) )\d+)*")
 _CONNECTING_WORDS = re.compile(r"(?<=\d),? (?:[a-z']+,? ){1,4}(?=(?:4 )?\d{3})")
 _PHONE_CONTEXT = re.compile(
-    r"\b(?:(?:call|text|ring|message|msg|reach|contact|whats ?app) (?:me|us)|my (?:phone )?(?:number|num|no|digits|cell)"
+    r"\b(?:(?:call|text|ring|message|msg|reach|contact|whats ?app) (?:me|us)"
+    r"|my (?:phone )?(?:number|num|no|digits|cell)"
     r"|(?:whats ?app|wa|signal|viber|tel|phone|mobile|cell|call|text|dial|sms)(?: is| on| at)?\W{1,3}\d{3,}"
     r"|area code|رقمي|اتصل|واتس\w*|نمبر|شماره)\b"
 )

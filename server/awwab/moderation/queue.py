@@ -1,0 +1,104 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, func, select
+from sqlalchemy.orm import aliased
+
+from awwab.accounts.models import User
+from awwab.community.models import Post
+from awwab.community.report_models import Report, ReportReason, ReportStatus
+from awwab.community.visibility import PUBLIC_ALIAS
+from awwab.core.clock import get_current_time
+from awwab.core.database import db
+from awwab.moderation.schemas import CaseReport, ModerationCase, ModerationQueuePage, QueueQuery, ReportedPost
+from awwab.partners.models import Encouragement
+
+ENCOURAGEMENT_COUNT_PERIOD = timedelta(days=30)
+
+# A report about a purged user has neither target, and forms a case by itself.
+CASE_KEY = func.coalesce(Report.post_id, Report.reported_user_id, Report.id)
+TARGET_USER_ID = func.coalesce(Post.user_id, Report.reported_user_id)
+
+ReportRow = Row[*tuple[Any, ...]]
+
+
+def read_queue_page(moderator: User, query: QueueQuery) -> ModerationQueuePage:
+    """Orders cases by detected self-harm risk, reported self-harm risk, hidden posts, then age."""
+    offset = int(query.cursor)
+    case_keys = db.session.scalars(
+        select(CASE_KEY)
+        .outerjoin(Post, Post.id == Report.post_id)
+        .where(Report.status == ReportStatus.OPEN, TARGET_USER_ID.is_distinct_from(moderator.id))
+        .group_by(CASE_KEY)
+        .order_by(
+            func.max(Report.created_at).filter(Report.is_automatic).desc().nulls_last(),
+            func.bool_or(Report.reason == ReportReason.SELF_HARM).desc(),
+            func.bool_or(Post.hidden.is_(True)).desc(),
+            func.min(Report.created_at),
+            CASE_KEY,
+        )
+        .offset(offset)
+        .limit(query.limit + 1)
+    ).all()
+    page_keys = case_keys[: query.limit]
+    rows_by_case = _load_open_reports(page_keys)
+    return ModerationQueuePage(
+        items=[_build_case(rows_by_case[key]) for key in page_keys if key in rows_by_case],
+        next_cursor=str(offset + query.limit) if len(case_keys) > query.limit else None,
+    )
+
+
+def _load_open_reports(case_keys: Sequence[UUID | None]) -> dict[UUID | None, list[ReportRow]]:
+    reporter = aliased(User)
+    encouragement_count = select(func.count()).where(
+        Encouragement.from_id == Report.reported_user_id,
+        Encouragement.at > get_current_time() - ENCOURAGEMENT_COUNT_PERIOD,
+    )
+    rows = db.session.execute(
+        select(
+            Report,
+            Post,
+            CASE_KEY.label("case_key"),
+            PUBLIC_ALIAS,
+            User.banned_at,
+            (Report.created_at - reporter.created_at).label("reporter_age"),
+            encouragement_count.label("encouragement_count"),
+        )
+        .select_from(Report)
+        .outerjoin(Post, Post.id == Report.post_id)
+        .outerjoin(User, User.id == TARGET_USER_ID)
+        .outerjoin(reporter, (reporter.id == Report.reporter_id) & reporter.deleted_at.is_(None))
+        .where(Report.status == ReportStatus.OPEN, CASE_KEY.in_(case_keys))
+        .order_by(Report.created_at)
+    )
+    rows_by_case: dict[UUID | None, list[ReportRow]] = defaultdict(list)
+    for row in rows:
+        rows_by_case[row.case_key].append(row)
+    return rows_by_case
+
+
+def _build_case(rows: list[ReportRow]) -> ModerationCase:
+    oldest = rows[0]
+    return ModerationCase(
+        id=oldest.Report.id,
+        target_type=oldest.Report.target_type,
+        alias=oldest.alias,
+        is_banned=oldest.banned_at is not None,
+        is_crisis=any(row.Report.reason == ReportReason.SELF_HARM for row in rows),
+        post=ReportedPost.model_validate(oldest.Post) if oldest.Post else None,
+        sent_encouragement_count=None if oldest.Post else oldest.encouragement_count,
+        reports=[_build_case_report(row.Report, row.reporter_age) for row in rows],
+    )
+
+
+def _build_case_report(report: Report, reporter_age: timedelta | None) -> CaseReport:
+    return CaseReport(
+        id=report.id,
+        reason=report.reason,
+        is_automatic=report.is_automatic,
+        reporter_account_age_days=None if reporter_age is None else reporter_age.days,
+        created_at=report.created_at,
+    )

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from awwab.accounts.authentication import get_current_user
+from awwab.core.pagination import PageQuery
+from awwab.notifications.delivery import delete_notification, list_undelivered_notifications
+from awwab.notifications.schemas import NotificationPage
+
+blueprint = APIBlueprint("notifications", __name__)
+
+
+@blueprint.get("/notifications")
+@blueprint.input(PageQuery, location="query", arg_name="page")
+@blueprint.output(NotificationPage)
+def list_notifications(page: PageQuery) -> NotificationPage:
+    return list_undelivered_notifications(get_current_user().id, page)
+
+
+@blueprint.delete("/notifications/<uuid:notification_id>")
+@blueprint.output({}, 204)
+def acknowledge_notification(notification_id: UUID) -> str:
+    delete_notification(get_current_user().id, notification_id)
+    return ""

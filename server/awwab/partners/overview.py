@@ -1,0 +1,82 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from awwab.accounts.models import User
+from awwab.check_ins.models import CheckIn
+from awwab.community.report_models import Report
+from awwab.core.clock import get_current_time
+from awwab.core.database import db
+from awwab.partners.encouragements import list_recent_encouragements
+from awwab.partners.models import Partnership, PartnershipStatus
+from awwab.partners.partnerships import (
+    build_membership_condition,
+    build_partner_id_column,
+    find_open_partnership,
+)
+from awwab.partners.schemas import FormerPartnership, PartnerCheckIn, PartnerProgress, PartnershipResponse
+from awwab.streaks.current_streak import find_streak_start
+
+SHARED_CHECK_IN_COUNT = 14
+LISTED_FORMER_PARTNERSHIP_COUNT = 10
+INACTIVITY_BEFORE_REMATCH = timedelta(days=7)
+
+
+def read_partnership_overview(user: User) -> PartnershipResponse:
+    now = get_current_time()
+    partnership = find_open_partnership(user.id)
+    former_partnerships = _list_former_partnerships(user.id)
+    if partnership is None or partnership.is_expired(now):
+        return PartnershipResponse(
+            status=PartnershipStatus.ENDED if former_partnerships else "none",
+            has_request_expired=partnership is not None,
+            former_partnerships=former_partnerships,
+        )
+    overview = PartnershipResponse(
+        status=partnership.status,
+        id=partnership.id,
+        expires_at=partnership.expires_at,
+        former_partnerships=former_partnerships,
+    )
+    if partnership.status == PartnershipStatus.ACTIVE:
+        partner = db.session.get_one(User, partnership.get_partner_id(user.id))
+        overview.partner = _read_progress(partner)
+        overview.is_rematch_offered = now - partner.last_active_at >= INACTIVITY_BEFORE_REMATCH
+        overview.encouragements = list_recent_encouragements(partnership.id, user.id)
+    return overview
+
+
+def _read_progress(partner: User) -> PartnerProgress:
+    # Named columns keep the journal and the triggers from being loaded or decrypted.
+    rows = db.session.execute(
+        select(CheckIn.local_date, CheckIn.mood, CheckIn.urge, CheckIn.prayers_kept, CheckIn.prayers_excused)
+        .filter_by(user_id=partner.id)
+        .order_by(CheckIn.local_date.desc())
+        .limit(SHARED_CHECK_IN_COUNT)
+    )
+    check_ins = [
+        PartnerCheckIn(
+            local_date=row.local_date,
+            mood=row.mood,
+            urge=row.urge,
+            prayers_kept=row.prayers_kept
+            if partner.shares_prayer_counts and not row.prayers_excused
+            else None,
+        )
+        for row in rows
+    ]
+    return PartnerProgress(streak_start_at=find_streak_start(partner.id), check_ins=check_ins)
+
+
+def _list_former_partnerships(user_id: UUID) -> list[FormerPartnership]:
+    is_reported = exists().where(
+        Report.reporter_id == user_id, Report.reported_user_id == build_partner_id_column(user_id)
+    )
+    rows = db.session.execute(
+        select(Partnership.id, Partnership.matched_at, Partnership.ended_at, is_reported.label("is_reported"))
+        .where(build_membership_condition(user_id), Partnership.status == PartnershipStatus.ENDED)
+        .order_by(Partnership.ended_at.desc())
+        .limit(LISTED_FORMER_PARTNERSHIP_COUNT)
+    )
+    return [FormerPartnership.model_validate(row) for row in rows]

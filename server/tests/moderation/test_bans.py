@@ -1,0 +1,109 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import delete
+
+from awwab.accounts.models import User
+from awwab.core.clock import get_current_time
+from awwab.core.database import db
+from tests.support.community import (
+    create_post,
+    create_premium_account,
+    get_partnership,
+    list_feed_ids,
+    report_from_new_accounts,
+    report_post,
+    request_partnership,
+    resolve_first_case,
+    send_post,
+)
+
+
+@pytest.fixture
+def ban_author(moderator, post_id):
+    report_from_new_accounts(post_id, 1)
+    return lambda: resolve_first_case(moderator, "ban")
+
+
+def test_ban_hides_every_post_even_after_the_account_is_purged(account, author, ban_author):
+    create_post(author)
+
+    ban_author()
+    db.session.execute(delete(User).filter_by(id=author.id))
+    db.session.commit()
+
+    assert list_feed_ids(account) == []
+
+
+def test_ban_ends_the_partnership(author, ban_author):
+    partner = create_premium_account()
+    request_partnership(partner)
+    request_partnership(author)
+
+    ban_author()
+
+    assert get_partnership(partner)["status"] == get_partnership(author)["status"] == "ended"
+
+
+def test_ban_refuses_every_social_action(author, ban_author):
+    other_post_id = create_post(create_premium_account())
+
+    ban_author()
+
+    responses = [
+        author.client.get("/feed"),
+        send_post(author),
+        author.client.put(f"/posts/{other_post_id}/reaction", json={"kind": "dua"}),
+        report_post(author, other_post_id),
+        author.client.post("/partnership"),
+        author.client.post("/partnership/encouragements", json={"presetKey": "keep_going"}),
+    ]
+    assert {(response.status_code, response.json["code"]) for response in responses} == {(403, "banned")}
+
+
+def test_ban_stops_live_posts_on_an_open_socket(author, ban_author, connect_socket):
+    socket = connect_socket(author.token)
+    ban_author()
+
+    create_post(create_premium_account())
+
+    assert socket.get_payloads("feed:new") == []
+
+
+def test_ban_removes_the_posts_from_open_feeds(account, author, ban_author, connect_socket, post_id):
+    other_post_id = create_post(author)
+    socket = connect_socket(account.token)
+
+    ban_author()
+
+    assert socket.get_payloads("feed:remove") == [{"postIds": [post_id]}, {"postIds": [other_post_id]}]
+
+
+def test_banned_user_still_syncs_their_own_records(author, ban_author):
+    ban_author()
+
+    session = {"startedAt": get_current_time().isoformat(), "stepsCompleted": 5, "outcome": "completed"}
+    author.client.put(f"/sos-sessions/{uuid4()}", json=session)
+
+    assert len(author.client.get("/sync/changes?sinceRevision=0").json["sosSessions"]) == 1
+
+
+def test_lifting_a_ban_restores_access_and_all_but_the_reported_post(author, ban_author, moderator):
+    other_post_id = create_post(author)
+    ban_author()
+    [ban] = moderator.client.get("/moderation/bans").json["items"]
+
+    moderator.client.delete(f"/moderation/bans/{ban['id']}")
+
+    assert list_feed_ids(author) == [other_post_id]
+    assert moderator.client.get("/moderation/bans").json["items"] == []
+    assert moderator.client.get("/moderation/actions").json["items"][0]["action"] == "lift_ban"
+
+
+def test_ban_moves_with_a_restored_subscription(account, author, ban_author):
+    ban_author()
+
+    receipt = {"store": "app_store", "receipt": f"dev:active:yearly-{author.id}", "isRestore": True}
+    account.client.post("/billing/receipts", json=receipt)
+
+    assert account.client.get("/feed").json["code"] == "banned"
