@@ -26,7 +26,6 @@ class ResponseSchema(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
-        validate_by_alias=False,
         serialize_by_alias=True,
         from_attributes=True,
         hide_input_in_errors=True,

@@ -1,5 +1,4 @@
 from awwab.core.database import db
-from dev.demo_data.billing import load_billing_demo_data
 from dev.demo_data.community import load_community_demo_data
 from dev.demo_data.library import load_library_demo_data
 from dev.demo_data.logins import load_demo_logins
@@ -11,7 +10,6 @@ def load_demo_data() -> None:
     """Runs at every start of the dev server, so each loader is idempotent."""
     load_library_demo_data()
     load_demo_logins()
-    load_billing_demo_data()
     load_partners_demo_data()
     load_community_demo_data()
     load_moderation_demo_data()

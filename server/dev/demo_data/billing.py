@@ -1,2 +1,0 @@
-def load_billing_demo_data() -> None:
-    pass
