@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { communityApi } from '@/api/community.api';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDateFormat } from '@/hooks/use-date-format';
+
+import { NextPageButton } from './paged-list';
+import { QueryPlaceholder } from './query-placeholder';
+
+function BlockedMemberRow({ block }: { block: BlockResponse }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const [deleteBlock] = communityApi.useDeleteBlockMutation();
+  const { run, isRunning, errorMessage } = useAsyncAction();
+  const alias = block.alias ?? t('community.formerMember');
+
+  return (
+    <ListRow
+      title={alias}
+      subtitle={
+        errorMessage ?? t('community.settings.blockedOn', { date: formatDate(block.createdAt, 'mediumDate') })
+      }
+      trailing={
+        <Button
+          label={t('community.settings.unblock')}
+          aria-label={t('community.settings.unblockAlias', { alias })}
+          variant="secondary"
+          isCompact
+          isLoading={isRunning}
+          onPress={() => run(() => deleteBlock({ blockId: block.id }).unwrap())}
+        />
+      }
+    />
+  );
+}
+
+export function BlockedMembers(): ReactElement {
+  const { t } = useTranslation();
+  const query = communityApi.useBlocksInfiniteQuery();
+  const blocks = query.data?.pages.flatMap((page) => page.items);
+  if (!blocks) return <QueryPlaceholder query={query} />;
+
+  return (
+    <ListGroup title={t('community.settings.blocked')}>
+      {blocks.length === 0 && (
+        <ListRow
+          icon="account-check-outline"
+          title={t('community.settings.nobodyBlocked')}
+          subtitle={t('community.settings.nobodyBlockedHint')}
+        />
+      )}
+      {blocks.map((block) => (
+        <BlockedMemberRow key={block.id} block={block} />
+      ))}
+      <NextPageButton query={query} />
+    </ListGroup>
+  );
+}

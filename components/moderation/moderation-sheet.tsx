@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RequestSheet, type RequestSheetProps } from '@/components/community/request-sheet';
+
+interface ModerationSheetProps extends Pick<RequestSheetProps, 'isOpen' | 'onClose' | 'sendRequest'> {
+  action: ModerationActionType;
+  alias: string | null;
+}
+
+export function ModerationSheet({ action, alias, ...sheetProps }: ModerationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RequestSheet
+      {...sheetProps}
+      isDestructive={action === 'ban'}
+      title={t(`moderation.actions.${action}.title`, { alias: alias ?? t('community.formerMember') })}
+      message={t(`moderation.actions.${action}.message`)}
+      confirmLabel={t(`moderation.actions.${action}.confirm`)}
+      successMessage={t(`moderation.actions.${action}.done`)}
+    />
+  );
+}

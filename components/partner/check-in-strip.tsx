@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { radii, space } from '@/constants/theme';
+import { useDateFormat } from '@/hooks/use-date-format';
+import { useTheme } from '@/hooks/use-theme';
+
+const ROW_NAMES = ['mood', 'urge', 'prayers'] as const;
+const MOOD_ICONS: readonly IconName[] = [
+  'emoticon-cry-outline',
+  'emoticon-sad-outline',
+  'emoticon-neutral-outline',
+  'emoticon-happy-outline',
+  'emoticon-excited-outline',
+];
+
+export const STRIP_COLUMN_COUNT = 7;
+
+/** Seven columns leave no room for larger text; each column has a full accessible label instead. */
+function Cell({ text, isLabel = false }: { text: string | number | null; isLabel?: boolean }): ReactElement {
+  return (
+    <View style={styles.cell}>
+      <AppText
+        variant={isLabel ? 'micro' : 'smallLabel'}
+        color={isLabel ? 'textSecondary' : 'text'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function CheckInColumn({ checkIn }: { checkIn: PartnerCheckIn }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatLocalDate } = useDateFormat();
+  const { localDate, mood, urge, prayersKept } = checkIn;
+  const summaryKey = prayersKept === null ? 'summary' : 'summaryWithPrayers';
+
+  return (
+    <Column
+      flex={1}
+      accessible
+      role="img"
+      aria-label={t(`partner.checkIns.${summaryKey}`, {
+        ...checkIn,
+        date: formatLocalDate(localDate, 'weekdayDate'),
+      })}
+    >
+      <Cell text={Number(localDate.slice(-2))} isLabel />
+      <View style={{ borderRadius: radii.tile, backgroundColor: colors.surface }}>
+        <View style={styles.cell}>
+          <Icon
+            name={MOOD_ICONS[mood - 1] ?? 'emoticon-neutral-outline'}
+            color={mood > 3 ? 'success' : 'primary'}
+          />
+        </View>
+        <Cell text={urge} />
+        <Cell text={prayersKept} />
+      </View>
+    </Column>
+  );
+}
+
+/** `checkIns` is oldest first and has at most STRIP_COLUMN_COUNT entries. */
+export function CheckInStrip({ checkIns }: { checkIns: readonly PartnerCheckIn[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatLocalDate } = useDateFormat();
+  const dates = checkIns.map(({ localDate }) => formatLocalDate(localDate, 'shortDate'));
+  if (dates.length === 0) return null;
+
+  return (
+    <View>
+      <AppText variant="smallLabel">
+        {dates.length === 1 ? dates[0] : t('partner.period', { start: dates[0], end: dates.at(-1) })}
+      </AppText>
+      <Row gap="xs" align="flex-end">
+        <Column aria-hidden align="flex-start" style={styles.rowNames}>
+          {ROW_NAMES.map((name) => (
+            <Cell key={name} text={t(`partner.checkIns.${name}`)} isLabel />
+          ))}
+        </Column>
+        {Array.from({ length: STRIP_COLUMN_COUNT }, (_, index) => {
+          const checkIn = checkIns[index];
+          return checkIn ? <CheckInColumn key={index} checkIn={checkIn} /> : <Column key={index} flex={1} />;
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { height: 30, alignItems: 'center', justifyContent: 'center' },
+  rowNames: { paddingEnd: space.xs },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCommunitySettings } from '@/hooks/use-community-settings';
+import { useFeatureAccess } from '@/hooks/use-feature-access';
+import { useMatchRequest } from '@/hooks/use-match-request';
+import { useUserSex } from '@/hooks/use-user-sex';
+
+import { SharingSummary } from './sharing-summary';
+
+export function MatchInvitation({ partnership }: { partnership: PartnershipResponse }): ReactElement {
+  const { t } = useTranslation();
+  const sex = useUserSex();
+  const { hasAccess, openPaywall } = useFeatureAccess('partnerMatching');
+  const { isSaving } = useCommunitySettings();
+  const requestMatch = useMatchRequest();
+  const { run, isRunning, errorMessage } = useAsyncAction();
+  const { hasRequestExpired, status } = partnership;
+
+  return (
+    <>
+      {(hasRequestExpired || status === 'ended') && (
+        <Notice message={t(hasRequestExpired ? 'partner.invitation.expired' : 'partner.invitation.ended')} />
+      )}
+      <EmptyState
+        icon="account-heart-outline"
+        title={t(`partner.invitation.title.${sex}`)}
+        message={t('partner.invitation.message')}
+      />
+      <SharingSummary />
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      {hasAccess ? (
+        <Button
+          label={t('partner.invitation.request')}
+          disabled={isSaving}
+          isLoading={isRunning}
+          onPress={() => run(requestMatch)}
+        />
+      ) : (
+        <Button label={t('partner.invitation.lockedRequest')} icon="crown" onPress={openPaywall} />
+      )}
+    </>
+  );
+}

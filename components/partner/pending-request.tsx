@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { communityApi } from '@/api/community.api';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { countRemainingRequestDays } from '@/domain/partnership';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useNow } from '@/hooks/use-now';
+import { useUserSex } from '@/hooks/use-user-sex';
+
+import { SharingSummary } from './sharing-summary';
+
+export function PendingRequest({ expiresAt }: { expiresAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const sex = useUserSex();
+  const now = useNow();
+  const [cancelRequest] = communityApi.useEndPartnershipMutation();
+  const { run, isRunning, errorMessage } = useAsyncAction();
+
+  return (
+    <>
+      <EmptyState
+        icon="account-heart-outline"
+        title={t(`partner.pending.title.${sex}`)}
+        message={t('partner.pending.message', { count: countRemainingRequestDays(new Date(expiresAt), now) })}
+      />
+      <SharingSummary />
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <Button
+        label={t('partner.pending.cancel')}
+        variant="secondary"
+        isLoading={isRunning}
+        onPress={() => run(() => cancelRequest().unwrap())}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { communityApi } from '@/api/community.api';
+import { ListRow } from '@/components/ui/list-row';
+import { useEncouragementSender } from '@/hooks/use-encouragement-sender';
+import { useIsOffline } from '@/hooks/use-is-offline';
+
+/** Renders nothing without an active partnership, because SOS never advertises Premium. */
+export function SupportRequestRow(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { data: partnership } = communityApi.useGetPartnershipQuery();
+  const { sendPreset, isSending, errorMessage } = useEncouragementSender();
+  const [isSent, setIsSent] = useState(false);
+  if (partnership?.status !== 'active') return null;
+
+  function getSubtitle(): string {
+    if (isSending) return t('partner.support.sending');
+    if (isSent) return t('partner.support.sentHint');
+    if (errorMessage !== undefined) return t('partner.support.failed');
+    return t(isOffline ? 'partner.support.offline' : 'partner.support.requestHint');
+  }
+
+  return (
+    <ListRow
+      icon={isSent ? 'check' : 'account-heart-outline'}
+      tone={isSent ? 'success' : 'primary'}
+      title={t(isSent ? 'partner.support.sent' : 'partner.support.request')}
+      subtitle={getSubtitle()}
+      disabled={isSending}
+      onPress={async () => setIsSent(await sendPreset('support_request'))}
+    />
+  );
+}

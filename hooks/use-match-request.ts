@@ -1,0 +1,22 @@
+import { getErrorCode } from '@/api/api-error';
+import { communityApi } from '@/api/community.api';
+
+import { useFeatureAccess } from './use-feature-access';
+import { useServices } from './use-services';
+
+/** Returns a function that requests a match, then asks for permission to announce it. */
+export function useMatchRequest(): () => Promise<void> {
+  const { reminders } = useServices();
+  const { openPaywall } = useFeatureAccess('partnerMatching');
+  const [requestPartnership] = communityApi.useRequestPartnershipMutation();
+
+  return async () => {
+    try {
+      await requestPartnership().unwrap();
+    } catch (error) {
+      if (getErrorCode(error) === 'premium_required') openPaywall();
+      throw error;
+    }
+    await reminders.requestPermission();
+  };
+}
