@@ -31,3 +31,8 @@ export function formatInstant(instant: Date, style: DateStyle, settings: DateFor
   formatters.set(key, formatter);
   return formatter.format(instant);
 }
+
+/** Formats a duration as m:ss. */
+export function formatDuration(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

@@ -7,6 +7,7 @@ import { NextPrayerRow } from '@/components/prayer/next-prayer-row';
 import { TimeZonePrompt } from '@/components/prayer/time-zone-prompt';
 import { RelapseSheet } from '@/components/relapse/relapse-sheet';
 import { SyncNotice } from '@/components/sync/sync-notice';
+import { ToolShortcuts } from '@/components/tools/tool-shortcuts';
 import { ListGroup } from '@/components/ui/list-group';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
         <NextPrayerRow />
       </ListGroup>
       <TimeZonePrompt />
+      <ToolShortcuts />
       <DailySourceCard />
       <RelapseSheet isOpen={isRelapseSheetOpen} onClose={() => setIsRelapseSheetOpen(false)} />
     </Screen>

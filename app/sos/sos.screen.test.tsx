@@ -2,15 +2,10 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { selectUnconfirmedWrites } from '@/store/outbox/outbox.selectors';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
+import { pressButton } from '@/testing/press-button';
 import { renderComponent } from '@/testing/render-component';
 
 import { SosScreen } from './sos.screen';
-
-async function pressButton(name: string, pressCount = 1) {
-  for (let index = 0; index < pressCount; index += 1) {
-    await fireEventAsync.press(screen.getByRole('button', { name }));
-  }
-}
 
 afterEach(() => jest.useRealTimers());
 

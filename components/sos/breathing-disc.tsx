@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { brandColors } from '@/constants/theme';
+import { type BreathPattern, computeBreathState } from '@/domain/breathing';
+import { type Stopwatch, useAnimationClock } from '@/hooks/use-stopwatch';
 
 /** Radii as fractions of half the canvas, when contracted and when expanded. */
 const HALOS = [
@@ -12,13 +14,14 @@ const HALOS = [
 ];
 const CORE = { minRadius: 0.47, maxRadius: 0.6, opacity: 1 };
 
-interface BreathingDiscProps {
+interface DiscLayerProps {
+  layer: typeof CORE;
   size: number;
   /** From 0 to 1. */
   expansion: SharedValue<number>;
 }
 
-function DiscLayer({ size, expansion, layer }: BreathingDiscProps & { layer: typeof CORE }): ReactElement {
+function DiscLayer({ size, expansion, layer }: DiscLayerProps): ReactElement {
   const center = size / 2;
   const radius = useDerivedValue(
     () => center * (layer.minRadius + (layer.maxRadius - layer.minRadius) * expansion.get()),
@@ -34,7 +37,15 @@ function DiscLayer({ size, expansion, layer }: BreathingDiscProps & { layer: typ
   );
 }
 
-export function BreathingDisc({ size, expansion }: BreathingDiscProps): ReactElement {
+export interface BreathingDiscProps {
+  size: number;
+  pattern: BreathPattern;
+  stopwatch: Stopwatch;
+}
+
+export function BreathingDisc({ size, pattern, stopwatch }: BreathingDiscProps): ReactElement {
+  const clockMs = useAnimationClock(stopwatch);
+  const expansion = useDerivedValue(() => computeBreathState(pattern, clockMs.get() / 1000).expansion);
   return (
     <Canvas style={{ width: size, height: size }}>
       {[...HALOS, CORE].map((layer) => (

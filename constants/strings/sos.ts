@@ -10,7 +10,7 @@ export const sos = {
   breathe: { title: 'Breathe', subtitle: 'This wave will pass. Stay with your breath.' },
   ground: {
     title: 'Ground',
-    subtitle: 'Come back to the room. Tap each one as you find it.',
+    subtitle: 'Come back to the room. Tap as you go.',
     senses: {
       sight: { title: 'Three things you see', subtitle: 'A shape, a shadow, a colour' },
       touch: { title: 'Two things you feel', subtitle: 'The floor, the air, your sleeve' },
@@ -39,7 +39,7 @@ export const sos = {
     title: 'Reconnect',
     subtitle: 'You don’t have to carry this alone.',
     nextAction: 'Your next step: {{action}}',
-    dua: { title: 'Speak to Allah', subtitle: 'In your own words. No signal needed.' },
+    dua: { title: 'Speak to Allah', subtitle: 'In your own words, right now' },
     duaPrompt: 'Say what this moment is like and ask for what you need, in any language.',
     companion: { title: 'Talk to your companion', subtitle: 'Private, at any hour' },
     needsConnection: 'Needs a connection',

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { PressableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/layout';
+import { SectionHeader } from '@/components/ui/section-header';
+import { space } from '@/constants/theme';
+import { type Tool, TOOLS } from '@/domain/exercises';
+import { useToolLauncher } from '@/hooks/use-tool-launcher';
+
+import { TOOL_APPEARANCE } from './tool-appearance';
+
+function ToolShortcut({ tool }: { tool: Tool }): ReactElement {
+  const { t } = useTranslation();
+  const { isLocked, launchTool } = useToolLauncher(tool);
+  const title = t(`tools.${tool}.shortTitle`);
+  return (
+    <PressableCard
+      label={isLocked ? `${title}, ${t('billing.premium')}` : title}
+      onPress={launchTool}
+      style={styles.tile}
+    >
+      <IconTile icon={TOOL_APPEARANCE[tool].icon} />
+      <AppText variant="smallLabel" numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </AppText>
+      {isLocked && (
+        <View style={styles.crown}>
+          <Icon name="crown" size={13} color="accent" />
+        </View>
+      )}
+    </PressableCard>
+  );
+}
+
+export function ToolShortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Column>
+      <SectionHeader
+        title={t('tools.title')}
+        action={{ label: t('tools.seeAll'), onPress: () => navigation.navigate('Tools') }}
+      />
+      <Row gap="sm" align="stretch">
+        {TOOLS.map((tool) => (
+          <ToolShortcut key={tool} tool={tool} />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignItems: 'center', gap: space.sm, paddingHorizontal: 0, paddingVertical: space.md },
+  crown: { position: 'absolute', top: space.xs, end: 6 },
+});
