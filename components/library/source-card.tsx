@@ -27,11 +27,7 @@ export const SourceCard = memo(function SourceCard({ source }: { source: Source 
       >
         <SourceKindBadge kind={source.kind} />
         <SourceArabic source={source} fontSize={22} />
-        {source.kind === 'dua' && (
-          <AppText variant="label" color="primary">
-            {source.transliteration}
-          </AppText>
-        )}
+        {source.kind === 'dua' && <AppText color="primary">{source.transliteration}</AppText>}
         <AppText>{source.translation}</AppText>
         <AppText variant="smallLabel" color="textSecondary">
           {citation}
