@@ -12,7 +12,7 @@ test('a reminder changed in airplane mode is rescheduled at once', async ({ page
 
   await page.getByRole('button', { name: / at \d.*, In \d/ }).click();
   await page.getByRole('button', { name: /^Fajr.*At the time/ }).click();
-  await page.getByRole('radio', { name: '10 minutes before' }).click();
+  await page.getByRole('radiogroup', { name: 'Minutes before' }).getByRole('radio', { name: '10' }).click();
 
   await expect.poll(findFajrReminder).toMatchObject({ body: 'Fajr begins in 10 minutes.' });
 });
@@ -41,7 +41,7 @@ test('a user whose phone is in another time zone is asked for the new city', asy
   const user = await createUser(KARACHI);
   await device.openApp({ user });
 
-  await page.getByRole('button', { name: 'Update my city' }).click();
+  await page.getByRole('button', { name: 'Change city' }).click();
   await pickCity(page, 'birmingham', 'Birmingham, UK');
 
   await expect(page.getByText('Your time zone changed')).toBeHidden();

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { getCityTable } from '@/data/cities';
-import { findNearestCity } from '@/domain/city-search';
-import { getDefaultCalcMethod } from '@/domain/prayer-methods';
 import type { PrayerSettings } from '@/domain/prayer-settings';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
+import { findDefaultMethod } from '@/store/prayer/default-method';
 import type { Profile } from '@/store/records/record-types';
 
 import { CityPickerSheet } from './city-picker-sheet';
@@ -24,8 +22,8 @@ export function CalculationSettings({ profile, settings }: CalculationSettingsPr
   const { changeLocation, changeCalculation } = usePrayerSettingsActions();
   const [openSheet, setOpenSheet] = useState<'city' | 'method' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { lat, lng } = settings;
-  const countryCode = useMemo(() => findNearestCity(getCityTable(), { lat, lng }).countryCode, [lat, lng]);
+  const { madhhab, lat, lng } = profile;
+  const suggestedMethod = useMemo(() => findDefaultMethod({ madhhab, lat, lng }), [madhhab, lat, lng]);
 
   return (
     <>
@@ -48,7 +46,7 @@ export function CalculationSettings({ profile, settings }: CalculationSettingsPr
         isOpen={openSheet === 'method'}
         onClose={closeSheet}
         value={settings}
-        suggestedMethod={getDefaultCalcMethod(profile.madhhab, countryCode)}
+        suggestedMethod={suggestedMethod}
         onChange={changeCalculation}
       />
     </>

@@ -28,7 +28,7 @@ function CityPicker({ onSelect }: CityPickerProps): ReactElement {
 
   return (
     <Column gap="md" style={{ minHeight: height * MIN_HEIGHT_FRACTION }}>
-      <SearchField label={t('prayer.location.search')} onSearch={setQuery} autoFocus />
+      <SearchField label={t('prayer.location.search')} onSearch={setQuery} />
       {query.trim() === '' ? (
         <>
           {failure && <Notice tone="danger" message={t(`prayer.location.${failure}`)} />}

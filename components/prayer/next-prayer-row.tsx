@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
+import { listRemindedPrayers } from '@/domain/notification-plan';
 import type { PrayerSettings } from '@/domain/prayer-settings';
 import { useNextPrayer } from '@/hooks/use-next-prayer';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { usePrayerFormat } from '@/hooks/use-prayer-format';
 import { usePrayerSettings } from '@/hooks/use-prayer-settings';
+import { useReminderSettings } from '@/hooks/use-synced-records';
 
 import { PRAYER_ICONS } from './prayer-icons';
 
@@ -17,15 +20,21 @@ function CountdownRow({
   settings: PrayerSettings;
   onPress: () => void;
 }): ReactElement {
+  const { t } = useTranslation();
   const { nextPrayer, now } = useNextPrayer(settings);
   const { describePrayer, formatCountdown } = usePrayerFormat(settings.tz);
+  const { status } = useNotificationPermission();
+  const hasReminder = listRemindedPrayers(useReminderSettings()).length > 0;
+  // A refused permission was the user's choice; these two states would otherwise go unnoticed.
+  const hasWarning = hasReminder && (status === 'inexact' || status === 'failed');
+  const countdown = formatCountdown(nextPrayer, now);
 
   return (
     <ListRow
       icon={PRAYER_ICONS[nextPrayer.prayer]}
       tone="accent"
       title={describePrayer(nextPrayer)}
-      subtitle={formatCountdown(nextPrayer, now)}
+      subtitle={hasWarning ? `${countdown} · ${t(`prayer.permission.${status}.title`)}` : countdown}
       onPress={onPress}
     />
   );

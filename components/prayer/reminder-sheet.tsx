@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/layout';
+import { ChoiceTiles } from '@/components/ui/choice-tiles';
+import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { MAX_OFFSET_MINUTES, type ReminderSetting } from '@/domain/prayer-settings';
 
 import { describeReminder } from './describe-settings';
 
-const PRESET_OFFSETS_MINUTES = [-30, -15, -10, -5, 0, 15];
+const PRESET_OFFSETS_MINUTES = { before: [-30, -15, -10, -5, 0], after: [5, 10, 15, 20, 30] };
 
 interface ReminderSheetProps {
   isOpen: boolean;
@@ -24,7 +25,7 @@ interface ReminderSheetProps {
 /** Choosing an offset also turns the reminder on. */
 export function ReminderSheet({ setting, onChange, ...sheetProps }: ReminderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const applyOffset = (offsetMin: number): ReminderSetting => ({ ...setting, enabled: true, offsetMin });
+  const changeOffset = (offsetMin: number): unknown => onChange({ ...setting, enabled: true, offsetMin });
 
   return (
     <Sheet {...sheetProps} message={t('prayer.reminder.question')}>
@@ -35,20 +36,25 @@ export function ReminderSheet({ setting, onChange, ...sheetProps }: ReminderShee
           valueText={describeReminder(setting, t)}
           min={-MAX_OFFSET_MINUTES}
           max={MAX_OFFSET_MINUTES}
-          onChange={(offsetMin) => onChange(applyOffset(offsetMin))}
+          onChange={changeOffset}
         />
       </Card>
-      <Row role="radiogroup" aria-label={t('prayer.reminder.question')} gap="xs" wrap>
-        {PRESET_OFFSETS_MINUTES.map(applyOffset).map((preset) => (
-          <Chip
-            key={preset.offsetMin}
-            role="radio"
-            label={describeReminder(preset, t)}
-            isSelected={setting.enabled && preset.offsetMin === setting.offsetMin}
-            onPress={() => onChange(preset)}
+      {(['before', 'after'] as const).map((direction) => (
+        <Column key={direction} gap="sm">
+          <AppText role="heading" variant="smallLabel" color="textSecondary">
+            {t(`prayer.reminder.presets.${direction}`)}
+          </AppText>
+          <ChoiceTiles
+            label={t(`prayer.reminder.presets.${direction}`)}
+            options={PRESET_OFFSETS_MINUTES[direction].map((value) => ({
+              value,
+              label: String(Math.abs(value)),
+            }))}
+            value={setting.enabled ? setting.offsetMin : null}
+            onChange={changeOffset}
           />
-        ))}
-      </Row>
+        </Column>
+      ))}
       <Button label={t('common.done')} onPress={sheetProps.onClose} />
     </Sheet>
   );

@@ -48,7 +48,7 @@ export const prayer = {
   },
   method: {
     title: 'Calculation method',
-    message: 'If you’re unsure, choose the one your mosque uses.',
+    message: 'If unsure, follow your mosque.',
     suggested: 'Suggested for you · {{region}}',
     change: 'Change calculation method',
   },
@@ -80,7 +80,7 @@ export const prayer = {
   travel: {
     title: 'Your time zone changed',
     message: 'Are you somewhere new? Prayer times still use “{{city}}”.',
-    update: 'Update my city',
+    update: 'Change city',
     keep: 'Keep this city',
     updated: 'Prayer times updated: {{city}}',
   },
@@ -89,7 +89,7 @@ export const prayer = {
     reminderCount: '{{enabledCount}} of 5 on',
     reminders: 'Prayer reminders',
     adjustments: 'Match your mosque (minutes)',
-    adjustmentsNote: 'Move a time by up to 30 minutes. Its reminder moves with it.',
+    adjustmentsNote: 'Reminders move with the adjusted times.',
     adjustmentLabel: '{{prayer}} adjustment',
     hijriNote:
       'The Hijri date follows the Umm al-Qura calendar and can differ by a day or two from local moon sighting.',
@@ -98,6 +98,7 @@ export const prayer = {
     label: '{{prayer}} reminder',
     hint: 'Changes when you are reminded',
     question: 'When would you like it?',
+    presets: { before: 'Minutes before', after: 'Minutes after' },
     timing: 'reminder time',
     off: 'Reminder off',
     atStart: 'At the time',
