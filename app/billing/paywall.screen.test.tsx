@@ -99,12 +99,12 @@ it('loads prices on retry after the store times out', async () => {
 });
 
 it.each([
-  ['Get urgent help', 'CrisisHelp'],
-  ['SOS', 'Sos'],
-])('offers "%s" from chat without waiting for the store', async (name, route) => {
+  ['In crisis? Get help', 'link', 'CrisisHelp'],
+  ['SOS', 'button', 'Sos'],
+])('offers "%s" from chat without waiting for the store', async (name, role, route) => {
   const { onNavigate } = await renderPaywall({ connection: 'unresponsive' }, 'unlimitedChat');
 
-  await pressButton(name);
+  await userEvent.press(screen.getByRole(role, { name }));
 
   expect(onNavigate).toHaveBeenCalledWith(route, undefined);
 });

@@ -33,14 +33,8 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
   const [selectedPlan, setSelectedPlan] = useState<Plan>();
   const offer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
   const feature = route.params?.feature;
-  // The message that reached the chat limit may express a crisis that the server did not detect.
-  const hero = (
-    <PaywallHero
-      checkout={checkout}
-      canRestore={!isPremium}
-      hasCrisisShortcuts={feature === 'unlimitedChat'}
-    />
-  );
+  const isOpenedByChat = feature === 'unlimitedChat';
+  const hero = <PaywallHero checkout={checkout} canRestore={!isPremium} isOpenedByChat={isOpenedByChat} />;
 
   if (isPremium) {
     return (
@@ -53,6 +47,9 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
     );
   }
 
+  // Wherever the comparison would push the plans out of view, it comes after them.
+  const arePlansFirst =
+    isCompact || isOpenedByChat || (checkout.outcome !== null && checkout.outcome !== 'cancelled');
   const comparison = <TierComparison highlightedFeature={feature} />;
   const footer = (
     <Column>
@@ -69,14 +66,14 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
     <Screen hero={hero} footer={footer} gap="md" contentKey={checkout.outcome ?? undefined}>
       <CheckoutNotice checkout={checkout} />
       <OfflineBanner />
-      {!isCompact && comparison}
+      {!arePlansFirst && comparison}
       <PlanPicker
         offers={offers}
         selectedPlan={offer?.plan}
         disabled={checkout.runningAction !== null}
         onSelect={setSelectedPlan}
       />
-      {isCompact && comparison}
+      {arePlansFirst && comparison}
       {isCompact && <LegalLinks />}
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { SosPill } from '@/components/ui/sos-pill';
+import { space } from '@/constants/theme';
 
 export function CrisisShortcuts(): ReactElement {
   const { t } = useTranslation();
@@ -22,10 +23,11 @@ export function CrisisShortcuts(): ReactElement {
           {t('billing.crisis.message')}
         </AppText>
       </Column>
-      <Row gap="sm" wrap>
+      <Row gap="sm" align="stretch">
         <Button
           isCompact
-          label={t('billing.crisis.link')}
+          role="link"
+          label={t('companion.crisis.link')}
           onPress={() => navigation.navigate('CrisisHelp')}
           style={styles.helpButton}
         />
@@ -35,4 +37,4 @@ export function CrisisShortcuts(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ helpButton: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ helpButton: { flex: 1, paddingHorizontal: space.sm } });

@@ -15,10 +15,10 @@ import { CrisisShortcuts } from './crisis-shortcuts';
 interface PaywallHeroProps {
   checkout: Checkout;
   canRestore: boolean;
-  hasCrisisShortcuts: boolean;
+  isOpenedByChat: boolean;
 }
 
-export function PaywallHero({ checkout, canRestore, hasCrisisShortcuts }: PaywallHeroProps): ReactElement {
+export function PaywallHero({ checkout, canRestore, isOpenedByChat }: PaywallHeroProps): ReactElement {
   const { t } = useTranslation();
   const restoreButton = (
     <Button
@@ -33,9 +33,10 @@ export function PaywallHero({ checkout, canRestore, hasCrisisShortcuts }: Paywal
   return (
     <>
       <ScreenHeader isModal trailing={canRestore && restoreButton} />
-      {hasCrisisShortcuts && <CrisisShortcuts />}
+      {/* The message that reached the limit may express a crisis that the server did not detect. */}
+      {isOpenedByChat && <CrisisShortcuts />}
       <Column align="center">
-        {!hasCrisisShortcuts && (
+        {!isOpenedByChat && (
           <View style={styles.crown}>
             <Icon name="crown" size={sizes.touchTarget} color="accent" />
           </View>
@@ -44,7 +45,7 @@ export function PaywallHero({ checkout, canRestore, hasCrisisShortcuts }: Paywal
           {t('billing.title')}
         </AppText>
         <AppText color="textSecondary" isCentered>
-          {t('billing.tagline')}
+          {t(isOpenedByChat ? 'billing.chatTagline' : 'billing.tagline')}
         </AppText>
       </Column>
     </>

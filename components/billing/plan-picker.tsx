@@ -12,7 +12,7 @@ import { radii, sizes, space } from '@/constants/theme';
 import { formatMonthlyPrice, type Offer, type Plan, PLANS } from '@/domain/offers';
 
 const MIN_CARD_WIDTH = 130;
-const SKELETON_HEIGHT = 92;
+const SKELETON_HEIGHT = 98;
 
 interface PlanPickerProps {
   /** Null while loading; empty when the store is unavailable. */

@@ -90,6 +90,6 @@ const useStyles = createStyles(({ colors }) => ({
   row: { paddingVertical: space.sm },
   inlineRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   inlineName: { flex: 1 },
-  inlineCells: { width: 132 },
+  inlineCells: { width: 138 },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -3,6 +3,7 @@ import { terms } from './terms';
 export const billing = {
   title: 'Awwab Premium',
   tagline: 'The essentials stay free, always.',
+  chatTagline: 'Your 10 free messages come back each day.',
   free: 'Free',
   premium: 'Premium',
   seePremium: 'See Premium',
@@ -12,8 +13,7 @@ export const billing = {
   privacyLink: 'Privacy',
   crisis: {
     title: 'Need help right now?',
-    message: 'These are always free, and work offline.',
-    link: 'Get urgent help',
+    message: 'Help and SOS are always free.',
   },
   comparison: {
     rowLabel: '{{feature}}. Free: {{free}}. Premium: {{premium}}.',
