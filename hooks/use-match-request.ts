@@ -2,11 +2,11 @@ import { getErrorCode } from '@/api/api-error';
 import { communityApi } from '@/api/community.api';
 
 import { useFeatureAccess } from './use-feature-access';
-import { useServices } from './use-services';
+import { useNotificationPermission } from './use-notification-permission';
 
 /** Returns a function that requests a match, then asks for permission to announce it. */
 export function useMatchRequest(): () => Promise<void> {
-  const { reminders } = useServices();
+  const { requestPermission } = useNotificationPermission();
   const { openPaywall } = useFeatureAccess('partnerMatching');
   const [requestPartnership] = communityApi.useRequestPartnershipMutation();
 
@@ -17,6 +17,6 @@ export function useMatchRequest(): () => Promise<void> {
       if (getErrorCode(error) === 'premium_required') openPaywall();
       throw error;
     }
-    await reminders.requestPermission();
+    await requestPermission();
   };
 }

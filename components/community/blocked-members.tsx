@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community.api';
+import type { BlockResponse } from '@/api/endpoints.generated';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';

@@ -1,5 +1,8 @@
 import { type ReactElement, useCallback, useState } from 'react';
 
+import { communityApi } from '@/api/community.api';
+import type { FeedPost } from '@/api/endpoints.generated';
+
 import { ComposerPrompt } from './composer-prompt';
 import { EmptyFeed } from './empty-feed';
 import { PagedList } from './paged-list';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { CaseReport, ModerationCase, ResolutionRequest } from '@/api/endpoints.generated';
 import { AuthorHeader } from '@/components/community/author-header';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';

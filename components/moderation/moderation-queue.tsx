@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community.api';
+import type { ModerationCase } from '@/api/endpoints.generated';
 import { PagedList } from '@/components/community/paged-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useSheetSelection } from '@/hooks/use-sheet-selection';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community.api';
+import type { ModerationActionResponse, ModerationActionType } from '@/api/endpoints.generated';
 import { PagedList } from '@/components/community/paged-list';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ModerationActionType } from '@/api/endpoints.generated';
 import { RequestSheet, type RequestSheetProps } from '@/components/community/request-sheet';
 
 interface ModerationSheetProps extends Pick<RequestSheetProps, 'isOpen' | 'onClose' | 'sendRequest'> {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PartnerProgress, PartnershipResponse } from '@/api/endpoints.generated';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -10,6 +11,7 @@ import { useNow } from '@/hooks/use-now';
 
 import { EncouragementHistory } from './encouragement-history';
 import { EncouragementPicker } from './encouragement-picker';
+import { NotificationsOffNotice } from './notifications-off-notice';
 import { PartnerCheckIns } from './partner-check-ins';
 import type { PartnerSheetName } from './partner-sheets';
 import { PartnerStreakCard } from './partner-streak-card';
@@ -56,6 +58,7 @@ export function ActivePartnership({
       <EncouragementHistory encouragements={partnership.encouragements} />
       <EncouragementPicker />
       <PartnerCheckIns checkIns={progress.checkIns} />
+      <NotificationsOffNotice />
       <SharingSummary />
       <ListGroup>
         <SupportRequestRow />

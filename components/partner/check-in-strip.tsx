@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { PartnerCheckIn } from '@/api/endpoints.generated';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -72,12 +73,13 @@ export function CheckInStrip({ checkIns }: { checkIns: readonly PartnerCheckIn[]
   const { t } = useTranslation();
   const { formatLocalDate } = useDateFormat();
   const dates = checkIns.map(({ localDate }) => formatLocalDate(localDate, 'shortDate'));
-  if (dates.length === 0) return null;
+  const [start, end] = [dates[0], dates.at(-1)];
+  if (start === undefined || end === undefined) return null;
 
   return (
     <View>
       <AppText variant="smallLabel">
-        {dates.length === 1 ? dates[0] : t('partner.period', { start: dates[0], end: dates.at(-1) })}
+        {dates.length === 1 ? start : t('partner.period', { start, end })}
       </AppText>
       <Row gap="xs" align="flex-end">
         <Column aria-hidden align="flex-start" style={styles.rowNames}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PartnerCheckIn } from '@/api/endpoints.generated';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 

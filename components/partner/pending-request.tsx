@@ -10,6 +10,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useNow } from '@/hooks/use-now';
 import { useUserSex } from '@/hooks/use-user-sex';
 
+import { NotificationsOffNotice } from './notifications-off-notice';
 import { SharingSummary } from './sharing-summary';
 
 export function PendingRequest({ expiresAt }: { expiresAt: string }): ReactElement {
@@ -26,6 +27,7 @@ export function PendingRequest({ expiresAt }: { expiresAt: string }): ReactEleme
         title={t(`partner.pending.title.${sex}`)}
         message={t('partner.pending.message', { count: countRemainingRequestDays(new Date(expiresAt), now) })}
       />
+      <NotificationsOffNotice />
       <SharingSummary />
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       <Button

@@ -10,7 +10,8 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 export function SupportRequestRow(): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { data: partnership } = communityApi.useGetPartnershipQuery();
+  // Reads the cache without a request, because SOS also opens with no session.
+  const { data: partnership } = communityApi.endpoints.getPartnership.useQueryState();
   const { sendPreset, isSending, errorMessage } = useEncouragementSender();
   const [isSent, setIsSent] = useState(false);
   if (partnership?.status !== 'active') return null;

@@ -1,5 +1,6 @@
 export const partner = {
   overline: 'Your partner',
+  notificationsOff: 'Notifications are off, so you’ll only see news from a partner here.',
   period: '{{start}} to {{end}}',
   invitation: {
     title: { man: 'Walk with a brother', woman: 'Walk with a sister' },
