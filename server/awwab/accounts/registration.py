@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from flask import Flask
 from flask_jwt_extended import JWTManager
+from flask_mail import Mail
 from jwt import Key
 
 from awwab.accounts import routes, session_routes
@@ -17,9 +18,11 @@ def register_accounts(app: Flask, settings: Settings, mail_sender: MailSender) -
     app.config.update(
         JWT_SECRET_KEY=Key.from_secret(settings.jwt_secret_key, "HS256"),
         EMAIL_HASH_KEY=settings.email_hash_key,
+        MAIL_SUPPRESS_SEND=False,
         PUBLIC_URL=settings.public_url,
     )
     JWTManager(app)
+    Mail(app)
     current_mail_sender.bind(app, mail_sender)
     app.before_request(authenticate_request)
     register_socket_authentication()

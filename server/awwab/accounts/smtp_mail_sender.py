@@ -2,7 +2,8 @@ import smtplib
 import ssl
 from typing import Literal
 
-from flask_mail import Connection, Mail, Message
+from flask import current_app
+from flask_mail import Connection, Message
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -25,7 +26,7 @@ class VerifiedConnection(Connection):
     """Flask-Mail's own connection has no timeout, verifies no certificate and can print its traffic."""
 
     def __init__(self, settings: MailSettings) -> None:
-        super().__init__(Mail())
+        super().__init__(current_app.extensions["mail"])
         self._settings = settings
 
     def configure_host(self) -> smtplib.SMTP:

@@ -3,11 +3,13 @@ from functools import partial
 
 from blinker import Signal
 from flask import request, session
-from flask_socketio import ConnectionRefusedError, disconnect, join_room
-from sqlalchemy import ColumnElement, delete
+from flask_socketio import disconnect, join_room
+from socketio.exceptions import ConnectionRefusedError
+from sqlalchemy import ColumnElement, delete, select
 
 from awwab.accounts.authentication import authenticate_token, get_current_user
-from awwab.accounts.models import SocketConnection, User
+from awwab.accounts.models import DeviceSession, SocketConnection, User
+from awwab.accounts.session_tokens import InvalidSessionError, SessionClaims
 from awwab.core.database import db, run_after_commit
 from awwab.core.errors import UnauthorizedError
 from awwab.core.sockets import get_user_room, socketio
@@ -46,15 +48,23 @@ def _accept_connection(auth: object = None) -> None:
     token = str(auth.get("token")) if isinstance(auth, dict) else ""
     try:
         claims = authenticate_token(token)
+        _store_connection(claims)
     except UnauthorizedError as error:
         raise ConnectionRefusedError(error.code, {"code": error.code}) from None
     session["token"] = token
+    join_room(get_user_room(claims.user_id))
+    socket_connected.send(get_current_user())
+
+
+def _store_connection(claims: SessionClaims) -> None:
+    # The share lock makes a concurrent revocation wait, so that it finds this socket.
+    active_session = select(DeviceSession.id).filter_by(id=claims.session_id, revoked_at=None)
+    if db.session.scalar(active_session.with_for_update(read=True)) is None:
+        raise InvalidSessionError
     db.session.add(
         SocketConnection(sid=get_socket_id(), session_id=claims.session_id, expires_at=claims.expires_at)
     )
     db.session.commit()
-    join_room(get_user_room(claims.user_id))
-    socket_connected.send(get_current_user())
 
 
 def _delete_connection(reason: str) -> None:

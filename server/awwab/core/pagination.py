@@ -2,7 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -30,8 +30,9 @@ def encode_cursor(sort_key: SortKey) -> str:
 
 def decode_cursor(cursor: str) -> SortKey:
     try:
-        return _sort_key_adapter.validate_json(urlsafe_b64decode(cursor))
-    except ValueError:
+        timestamp, row_id = _sort_key_adapter.validate_json(urlsafe_b64decode(cursor))
+        return timestamp.astimezone(UTC), row_id
+    except (ValueError, OverflowError):
         raise UnprocessableError("invalid_cursor", "cursor is not the nextCursor of a page") from None
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from flask import Flask
 from flask_socketio import SocketIO
-from socketio import RedisManager
+from socketio import RedisManager, Server
 
 from awwab.core.database import run_after_commit
 from awwab.core.logs import log_exception
@@ -13,7 +13,13 @@ from awwab.core.settings import Settings
 MAX_MESSAGE_BYTES = 64 * 1024
 REDIS_CONNECT_TIMEOUT_SECONDS = 1
 
-socketio = SocketIO()
+
+class SocketExtension(SocketIO):
+    # Flask-SocketIO's type stubs omit this attribute.
+    server: Server
+
+
+socketio = SocketExtension()
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -29,15 +35,28 @@ def emit_after_commit(event: str, payload: ResponseSchema, user_ids: Iterable[UU
         run_after_commit(lambda: socketio.server.emit(event, data, to=rooms))
 
 
-def _handle_socket_error(error: Exception) -> bool:
+def _handle_socket_error(error: BaseException) -> bool:
     log_exception("Unhandled error in a socket handler", error)
     # This replaces the handler's result, and any other result of `connect` accepts the connection.
     return False
 
 
+def _limit_buffered_message_size() -> None:
+    """Engine.IO checks a message's size after buffering it and does not expose simple-websocket's limit."""
+    engine = socketio.server.eio
+    websocket_class = engine._async["websocket"]
+
+    def create_websocket(*arguments: object) -> object:
+        websocket = websocket_class(*arguments)
+        websocket.server_args["max_message_size"] = MAX_MESSAGE_BYTES
+        return websocket
+
+    engine._async = engine._async | {"websocket": create_websocket}
+
+
 def register_sockets(app: Flask, settings: Settings) -> None:
     redis_options = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS}
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode=settings.socket_async_mode,
         client_manager=RedisManager(settings.redis_url, redis_options=redis_options)
@@ -47,4 +66,5 @@ def register_sockets(app: Flask, settings: Settings) -> None:
         cors_allowed_origins=[settings.public_url] if settings.checks_socket_origin else "*",
         max_http_buffer_size=MAX_MESSAGE_BYTES,
     )
+    _limit_buffered_message_size()
     socketio.on_error_default(_handle_socket_error)

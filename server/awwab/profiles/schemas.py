@@ -1,15 +1,17 @@
 from datetime import datetime
-from typing import Self
+from typing import Any, Self
 from uuid import UUID
 
-from pydantic import Field, field_validator, model_validator
-from pydantic.json_schema import SkipJsonSchema
+from pydantic import Field, model_validator
 
 from awwab.accounts.enums import AsrMethod, CalcMethod, Madhhab, Role, Sex
 from awwab.core.fields import ClientTimestamp, TimeZoneName
 from awwab.core.schemas import RequestSchema, ResponseSchema
 from awwab.profiles.fields import Alias, City, CountryCode, Latitude, LocalTime, Longitude, WhyText
 from awwab.reminders.schemas import MinuteOffset
+
+# The default of a field that can be omitted but not null. Pydantic does not validate defaults.
+OMITTED: Any = None
 
 
 class PrayerAdjustmentsRequest(RequestSchema):
@@ -28,19 +30,10 @@ class OptionalProfileFields(RequestSchema):
     lng: Longitude | None = None
     city: City | None = None
     country_code: CountryCode | None = None
-    asr_method: AsrMethod | SkipJsonSchema[None] = None
-    prayer_adjustments: PrayerAdjustmentsRequest | SkipJsonSchema[None] = None
+    asr_method: AsrMethod = OMITTED
+    prayer_adjustments: PrayerAdjustmentsRequest = OMITTED
     check_in_reminder_time: LocalTime | None = None
     hardest_hour_reminder_time: LocalTime | None = None
-
-    @field_validator(
-        "alias", "madhhab", "calc_method", "tz", "asr_method", "prayer_adjustments", check_fields=False
-    )
-    @classmethod
-    def reject_null(cls, value: object) -> object:
-        if value is None:
-            raise ValueError("value cannot be null")
-        return value
 
     @model_validator(mode="after")
     def require_coordinate_pair(self) -> Self:
@@ -59,12 +52,12 @@ class OnboardingRequest(OptionalProfileFields):
 
 
 class ProfileChangesRequest(OptionalProfileFields):
-    alias: Alias | SkipJsonSchema[None] = None
-    madhhab: Madhhab | SkipJsonSchema[None] = None
-    calc_method: CalcMethod | SkipJsonSchema[None] = None
-    tz: TimeZoneName | SkipJsonSchema[None] = None
-    streak_start_at: ClientTimestamp | SkipJsonSchema[None] = Field(
-        default=None, description="Corrects the start of the first streak."
+    alias: Alias = OMITTED
+    madhhab: Madhhab = OMITTED
+    calc_method: CalcMethod = OMITTED
+    tz: TimeZoneName = OMITTED
+    streak_start_at: ClientTimestamp = Field(
+        default=OMITTED, description="Corrects the start of the first streak."
     )
 
 

@@ -35,7 +35,7 @@ def _build_tombstone_key(user: User, model: type[SyncedRecord], record_id: Recor
     return {"user_id": user.id, "table_name": model.__tablename__, "id": str(record_id)}
 
 
-def upsert_record(user: User, model: type[SyncedRecord], record_id: RecordId, **columns: object) -> None:
+def upsert_record(user: User, model: type[SyncedRecord], record_id: RecordId, /, **columns: object) -> None:
     """Inserts the record or replaces all of its columns."""
     row = {**columns, "user_id": user.id, "id": record_id, "revision": user.revision}
     db.session.connection().execute(_build_upsert(model), row)

@@ -19,7 +19,12 @@ def mark_streak_changed(user: User, streak: Streak) -> None:
     """Includes `streak` in the next pull, which also evaluates its awards again."""
     streak.revision = user.revision
     streak.has_final_awards = False
-    user.next_award_at = streak.start_at
+    first_award_at = compute_earned_at(streak, MILESTONE_DAYS[0])
+    user.next_award_at = min(user.next_award_at or first_award_at, first_award_at)
+
+
+def may_have_due_award(user: User, now: datetime) -> bool:
+    return user.next_award_at is not None and user.next_award_at <= now
 
 
 def grant_due_awards(user: User, now: datetime) -> None:

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 
 from awwab.accounts.models import User
 from awwab.core.database import db
@@ -15,18 +15,30 @@ from awwab.streaks.awards import (
     grant_due_awards,
     list_awards,
     mark_streak_changed,
+    may_have_due_award,
     transfer_awards,
 )
 from awwab.streaks.first_streak import find_first_streak, start_first_streak
 from awwab.streaks.models import Streak
 from awwab.streaks.schemas import RelapseRequest
 
+# Relapses at the same instant are ordered by id.
+PREVIOUS_STREAK = (
+    select(Streak)
+    .where(Streak.user_id == bindparam("user_id"), Streak.start_at <= bindparam("occurred_at"))
+    .where(
+        or_(Streak.is_first, Streak.start_at < bindparam("occurred_at"), Streak.id < bindparam("relapse_id"))
+    )
+    .order_by(Streak.start_at.desc(), Streak.is_first, Streak.id.desc())
+    .limit(1)
+)
+
 
 def save_relapse(user: User, relapse_id: UUID, relapse: RelapseRequest) -> None:
     """Logs the relapse, or corrects its time and note when `relapse_id` exists."""
     if find_tombstone(user, Streak, relapse_id):
         return
-    if relapse.logged_at:
+    if relapse.logged_at and may_have_due_award(user, relapse.logged_at):
         grant_due_awards(user, relapse.logged_at)
     if stored_streak := _find_streak_started_by(user, relapse_id):
         _merge_into_previous_streak(user, stored_streak)
@@ -54,14 +66,8 @@ def _find_streak_started_by(user: User, relapse_id: UUID) -> Streak | None:
 
 
 def _get_previous_streak(user: User, relapse_id: UUID, occurred_at: datetime) -> Streak:
-    """Relapses at the same instant are ordered by id."""
-    previous = db.session.scalar(
-        select(Streak)
-        .where(Streak.user_id == user.id, Streak.start_at <= occurred_at)
-        .where(or_(Streak.is_first, Streak.start_at < occurred_at, Streak.id < relapse_id))
-        .order_by(Streak.start_at.desc(), Streak.is_first, Streak.id.desc())
-        .limit(1)
-    )
+    parameters = {"user_id": user.id, "relapse_id": relapse_id, "occurred_at": occurred_at}
+    previous = db.session.scalar(PREVIOUS_STREAK, parameters)
     if previous is None and find_first_streak(user):
         raise UnprocessableError("relapse_before_start", "occurredAt is before the start of the first streak")
     return previous or start_first_streak(user, occurred_at)

@@ -1,7 +1,8 @@
 from collections.abc import Sequence
-from typing import Any
+from functools import cache
+from typing import Any, TypeVar
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 
 from awwab.accounts.models import User
 from awwab.bookmarks.models import Bookmark
@@ -13,9 +14,11 @@ from awwab.programme.models import LessonCompletion, Plan
 from awwab.records.models import SyncedRecord, Tombstone
 from awwab.records.revisions import start_revision
 from awwab.reminders.models import ReminderSetting
-from awwab.streaks.awards import grant_due_awards
+from awwab.streaks.awards import grant_due_awards, may_have_due_award
 from awwab.streaks.models import MilestoneAward, Streak
 from awwab.sync.schemas import SyncChangesResponse
+
+RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 # A revision changes a few records, so this bounds the size of a page.
 REVISIONS_PER_PAGE = 200
@@ -30,15 +33,6 @@ MODELS_BY_COLLECTION: dict[str, type[SyncedRecord]] = {
     "bookmarks": Bookmark,
     "plans": Plan,
     "lesson_completions": LessonCompletion,
-}
-
-RANGE_SELECTS = {
-    model: select(model)
-    .where(
-        model.user_id == bindparam("user_id"), model.revision.between(bindparam("first"), bindparam("last"))
-    )
-    .order_by(model.revision)
-    for model in (*MODELS_BY_COLLECTION.values(), Tombstone)
 }
 
 
@@ -60,15 +54,21 @@ def pull_changes(user: User, since_revision: int) -> SyncChangesResponse:
 
 def _commit_due_awards(user: User) -> None:
     now = get_current_time()
-    if user.next_award_at and user.next_award_at <= now:
+    if may_have_due_award(user, now):
         start_revision(user)
         grant_due_awards(user, now)
         # No `sync:update`: every device derives the same awards from its streaks.
         db.session.commit()
 
 
-def _list_records(user: User, model: type[SyncedRecord], revisions: range) -> Sequence[Any]:
+def _list_records(user: User, model: type[RecordT], revisions: range) -> Sequence[RecordT]:
     if not revisions:
         return []
     parameters = {"user_id": user.id, "first": revisions[0], "last": revisions[-1]}
-    return db.session.scalars(RANGE_SELECTS[model], parameters).all()
+    return db.session.scalars(_build_range_select(model), parameters).all()
+
+
+@cache
+def _build_range_select(model: type[SyncedRecord]) -> Select[Any]:
+    is_in_range = model.revision.between(bindparam("first"), bindparam("last"))
+    return select(model).where(model.user_id == bindparam("user_id"), is_in_range).order_by(model.revision)

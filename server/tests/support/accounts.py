@@ -6,6 +6,8 @@ from flask.testing import FlaskClient
 from awwab.accounts.models import User
 from awwab.accounts.sessions import start_session
 
+EMAIL = "amina@example.com"
+
 
 def build_headers(session_token):
     return {"Authorization": f"Bearer {session_token}"}
