@@ -33,8 +33,10 @@ export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
       headers: { ...(sessionToken !== null && { Authorization: `Bearer ${sessionToken}` }), ...headers },
       signal,
     });
-    dispatch(apiReachabilityChanged(true));
-    return { data: response.data ?? null };
+    // The API answers with JSON or nothing. A captive portal's page must not pass for an accepted write.
+    const isApiResponse = typeof response.data !== 'string' || response.data === '';
+    dispatch(apiReachabilityChanged(isApiResponse));
+    return isApiResponse ? { data: response.data ?? null } : { error: { kind: 'network' } };
   } catch (cause) {
     if (!isAxiosError(cause)) throw cause;
     const error = toApiError(cause);

@@ -38,5 +38,7 @@ export function createAppStore(services: AppServices, preloadedState?: Partial<R
       getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
+    // The default batches by animation frame, and none runs while the app is in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }

@@ -1,6 +1,7 @@
+import { baseApi } from '@/api/base-api';
 import type { AppServices } from '@/services/app-services';
 import { networkConnectionChanged } from '@/store/connection.slice';
-import { createAppStore } from '@/store/create-app-store';
+import { type AppStore, createAppStore } from '@/store/create-app-store';
 import { mergeChanges } from '@/store/records/partitions';
 import type { Partition, Profile } from '@/store/records/record-types';
 import { writeRecords } from '@/store/records/records-storage';
@@ -9,20 +10,31 @@ import { startSession } from '@/store/session/start-session';
 import type { AppThunk } from '@/store/store-types';
 import { getSocket } from '@/store/sync/connect-socket';
 
-import { createTestServices } from './create-test-services';
+import { createTestServices, type TestServices } from './create-test-services';
 import { createFakeApi, type FakeHandlers } from './fake-api';
 import { createFakeSocket } from './fake-socket';
 import { buildProfile, buildStreak } from './record-builders';
 
 export interface TestStoreOptions<Services extends Partial<AppServices> = Partial<AppServices>> {
   services?: Services;
-  /** Null starts from what storage holds: signed out, or a restart when `services` is an earlier store's. */
+  /** Null signs nobody in. */
   profile?: Partial<Profile> | null;
   /** Records as if pulled from the server. The default is one streak that starts now. */
   records?: Partition;
   /** API handlers that exist before the first render, keyed like `api.on`. */
   handlers?: FakeHandlers;
 }
+
+const stores: AppStore[] = [];
+
+export async function waitForQueuedTasks(store: AppStore) {
+  await store.dispatch((_dispatch, _getState, { storageQueue, syncQueue }) =>
+    syncQueue(() => storageQueue(() => Promise.resolve())),
+  );
+}
+
+// RTK Query's cache timers would otherwise keep Jest running.
+afterAll(() => stores.forEach((store) => store.dispatch(baseApi.util.resetApiState())));
 
 function signInWithRecords(account: Profile, records: Partition): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
@@ -45,10 +57,16 @@ export async function createTestStore<Services extends Partial<AppServices> = ob
   Object.entries(options.handlers ?? {}).forEach(([route, handler]) => api.on(route, handler));
 
   const store = createAppStore(services);
+  stores.push(store);
   services.connectivity.subscribe((isConnected) => store.dispatch(networkConnectionChanged(isConnected)));
   await store.dispatch(loadDeviceState());
   if (options.profile !== null) {
     await store.dispatch(signInWithRecords(buildProfile(options.profile), options.records ?? {}));
   }
   return { store, services, api, socket: createFakeSocket(store.dispatch(getSocket())) };
+}
+
+/** A cold start: a new store over the storage that an earlier store with `services` left behind. */
+export function restartTestStore(services: TestServices, handlers?: FakeHandlers) {
+  return createTestStore({ services, handlers, profile: null });
 }

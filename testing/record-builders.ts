@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'expo-crypto';
 
 import type { Streak } from '@/domain/streaks';
-import type { CheckIn, Profile, SosSession } from '@/store/records/record-types';
+import type { CheckIn, Plan, Profile, SosSession } from '@/store/records/record-types';
 
 export const TEST_USER_ID = '00000000-0000-4000-8000-000000000001';
 
@@ -66,6 +66,16 @@ export function buildSosSession(overrides: Partial<SosSession> = {}): SosSession
     outcome: 'completed',
     tz: 'Europe/London',
     urgeEased: null,
+    ...overrides,
+  };
+}
+
+export function buildPlan(overrides: Partial<Plan> = {}): Plan {
+  return {
+    id: randomUUID(),
+    trigger: 'Awake after midnight',
+    action: 'Make wudu',
+    createdAt: getTimeDaysAgo(0),
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useListDevicesQuery, useSignOutOtherDevicesMutation } from '@/api/endpoints.generated';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorState } from '@/components/ui/error-state';

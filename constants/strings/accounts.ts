@@ -35,7 +35,7 @@ export const accounts = {
   },
   email: {
     title: 'What’s your email?',
-    subtitle: 'Our message is plain, and never says what Awwab is for.',
+    subtitle: 'Our message is plain, and never names the app.',
     label: 'Email',
     hint: 'We keep only a fingerprint of your address.',
     invalid: 'Enter an email address, like name@example.com.',

@@ -1,3 +1,5 @@
+import { communityErrors } from './community';
+
 const UNREACHABLE = 'We can’t reach Awwab right now. Check your connection and try again.';
 
 /** Keyed by the API's error code, or by the kind of a transport failure. */
@@ -18,7 +20,7 @@ export const errors = {
   rate_limited: 'Too many attempts. Please wait a while and try again.',
   service_unavailable: 'Awwab is unavailable for a moment. Please try again soon.',
   validation_failed: 'Something in what you entered wasn’t accepted. Please check it.',
-  contact_details: 'Links, phone numbers, emails and handles aren’t allowed in an alias or a post.',
+  contact_details: 'An alias can’t include a link, phone number, email or handle.',
   sex_immutable: 'Man or woman was already set for this account, and can’t be changed.',
   relapse_before_start: 'Its time is before your start date.',
   start_after_relapse: 'That start date is after your first streak ended.',
@@ -26,4 +28,5 @@ export const errors = {
   check_in_in_future: 'That day hasn’t begun yet. Check your phone’s date and time.',
   check_in_deleted: 'That check-in was deleted on another device.',
   journal_too_long: 'The journal text is too long.',
+  ...communityErrors,
 } as const;

@@ -2,8 +2,11 @@ import { createListSelector } from '../create-list-selector';
 import type { RootState } from '../store-types';
 import type { Operation } from './operation';
 
+const NO_OPERATIONS: Operation[] = [];
+
+/** Empty after a refused token: SOS still opens then, and must not show a pending plan. */
 function selectOperations(state: RootState): Operation[] {
-  return state.outbox.operations;
+  return state.session.credentials?.sessionToken ? state.outbox.operations : NO_OPERATIONS;
 }
 
 function selectAcknowledgedSequence(state: RootState): number {
@@ -11,7 +14,7 @@ function selectAcknowledgedSequence(state: RootState): number {
 }
 
 export function selectNextSequence(state: RootState): number {
-  return Math.max(selectAcknowledgedSequence(state), selectOperations(state).at(-1)?.sequence ?? 0) + 1;
+  return Math.max(selectAcknowledgedSequence(state), state.outbox.operations.at(-1)?.sequence ?? 0) + 1;
 }
 
 /** The operations that screens apply on top of the stored records: unsent, or sent and not yet pulled. */

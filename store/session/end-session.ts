@@ -1,7 +1,6 @@
 import { baseApi } from '@/api/base-api';
 import { generatedApi } from '@/api/endpoints.generated';
 
-import { callEndpoint } from '../call-endpoint';
 import { DEVICE_PREFIX, getUserPrefix, USER_SECTIONS } from '../storage/storage-keys';
 import type { AppThunk } from '../store-types';
 import { removeCredentials } from './credentials-storage';
@@ -27,17 +26,19 @@ export function eraseDeviceData(): AppThunk<Promise<void>> {
     });
 }
 
-/** Erases the device even when the API is unreachable; the session then expires on the server by itself. */
+/** Erases the device without waiting for the revocation. If that fails, nobody holds the tokens any more. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(callEndpoint(generatedApi.endpoints.signOut, undefined));
+    void dispatch(generatedApi.endpoints.signOut.initiate(undefined, { track: false }));
     await dispatch(eraseDeviceData());
   };
 }
 
 export function endRefusedSession(refusal: { sessionToken: string; code: string }): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (refusal.sessionToken !== selectSessionToken(getState())) return;
+  return async (dispatch, getState, { storageQueue }) => {
+    // Reading in the queue lets a sign-out in progress finish, so that it ends at Welcome.
+    const currentToken = await storageQueue(() => Promise.resolve(selectSessionToken(getState())));
+    if (refusal.sessionToken !== currentToken) return;
     if (refusal.code === ACCOUNT_DELETED_CODE) return dispatch(eraseDeviceData());
     dispatch(sessionExpired());
     dispatch(baseApi.util.resetApiState());

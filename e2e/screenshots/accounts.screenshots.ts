@@ -1,0 +1,101 @@
+import {
+  answerAboutStep,
+  attachEmailThroughApi,
+  chooseCity,
+  enterEmailAndCode,
+  pressButton,
+  signUpAnonymously,
+  submitBirthYear,
+} from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { createUser } from '../support/users';
+
+test('sign-up', async ({ page, device }) => {
+  await device.openApp();
+  await device.captureScreen('accounts-welcome');
+  await pressButton(page, 'Begin');
+  await device.captureScreen('accounts-age-gate');
+  await submitBirthYear(page, 18);
+  await device.captureScreen('accounts-age-birthday');
+  await pressButton(page, 'Not yet');
+  await device.captureScreen('accounts-age-blocked');
+  await device.navigate('SignUp', { birthYear: 1995 });
+  device.setServerDown(true);
+  await pressButton(page, 'Continue anonymously');
+  await device.captureScreen('accounts-sign-up-offline');
+});
+
+test('onboarding', async ({ page, device }) => {
+  await device.openApp();
+  await signUpAnonymously(page);
+  await device.captureScreen('onboarding-1-about');
+  await answerAboutStep(page);
+  await chooseCity(page);
+  await device.captureScreen('onboarding-2-prayer');
+  await pressButton(page, 'Continue');
+  await page.getByRole('radio', { name: 'Earlier' }).click();
+  await pressButton(page, 'What counts?');
+  await device.captureScreen('onboarding-3-first-day');
+  await pressButton(page, 'Continue');
+  await device.captureScreen('onboarding-4-why');
+});
+
+test('account safety', async ({ page, device }) => {
+  const email = await attachEmailThroughApi(await createUser());
+  await device.openApp({ user: await createUser(), screen: 'Settings' });
+  await pressButton(page, 'Sign out');
+  await device.captureScreen('accounts-sign-out');
+  await pressButton(page, 'Keep my account first');
+  await device.captureScreen('accounts-safety');
+  await pressButton(page, /^Add an email/);
+  await enterEmailAndCode(page, email);
+  await device.captureScreen('accounts-email-code');
+  await pressButton(page, 'Add email');
+  await expect(page.getByRole('button', { name: 'Keep this journey' })).toBeVisible();
+  await device.captureScreen('accounts-email-conflict');
+});
+
+test('recovery code and devices', async ({ page, device }) => {
+  const user = await createUser();
+  await device.openApp({ user, screen: 'RecoveryCode' });
+  await device.captureScreen('accounts-recovery-intro');
+  await pressButton(page, 'Create a recovery code');
+  const recoveryCode = await page.getByText(/^(\w{4}-){4}\w{4}$/).innerText();
+  await device.captureScreen('accounts-recovery-code');
+  await user.callApi('POST /auth/recovery', { recoveryCode, deviceName: 'Pixel 9' });
+  await device.navigate('Devices');
+  await expect(page.getByText('Pixel 9')).toBeVisible();
+  await device.captureScreen('accounts-devices');
+  await user.callApi('DELETE /auth/session');
+  await expect(page.getByRole('heading', { name: 'Please sign in again' })).toBeVisible();
+  await device.captureScreen('accounts-sign-in-again');
+});
+
+test('profile', async ({ device }) => {
+  await device.openApp({
+    user: await createUser({ streakDays: 40, whyText: 'To stand in prayer with a clear heart.' }),
+  });
+  await device.navigate('EditAlias');
+  await device.captureScreen('accounts-edit-alias');
+  await device.navigate('EditWhy');
+  await device.captureScreen('accounts-edit-why');
+  await device.navigate('EditStartDate');
+  await device.captureScreen('accounts-edit-start-date');
+});
+
+test('sync', async ({ page, device }) => {
+  const user = await createUser();
+  await device.openApp({ user, screen: 'Sync' });
+  await device.captureScreen('sync-up-to-date');
+  await device.navigate('EditAlias');
+  await page.getByRole('textbox', { name: 'Alias' }).fill('www.example.com');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Profile change' })).toBeVisible();
+  await device.captureScreen('sync-rejected');
+  await page.evaluate(
+    (userId) => localStorage.setItem(`awwab/users/${userId}/records/checkpoint`, 'corrupt'),
+    user.userId,
+  );
+  await device.restartApp();
+  await device.captureScreen('sync-storage-error');
+});

@@ -1,0 +1,67 @@
+import {
+  answerAboutStep,
+  chooseCity,
+  createEmailAddress,
+  enterEmailAndCode,
+  pressButton,
+  signUpAnonymously,
+  submitBirthYear,
+} from './support/accounts';
+import { expect, test } from './support/fixtures';
+
+test('a 16-year-old cannot sign up', async ({ page, device }) => {
+  await device.openApp();
+  await pressButton(page, 'Begin');
+
+  await submitBirthYear(page, 16);
+
+  await expect(page.getByRole('heading', { name: 'Awwab is for ages 18 and over' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Continue/ })).toHaveCount(0);
+});
+
+test('a new member signs up anonymously and reaches a streak that survives a restart', async ({
+  page,
+  device,
+}) => {
+  await device.openApp();
+  await signUpAnonymously(page);
+  await answerAboutStep(page);
+  await chooseCity(page);
+  await pressButton(page, 'Continue');
+  await pressButton(page, /^Your why/);
+  await page.getByRole('textbox', { name: 'Your why' }).fill('For my family');
+  await pressButton(page, 'Begin my journey');
+  const streakRing = page.getByRole('img', { name: 'Current streak: 0 days, 0 hours' });
+  await expect(streakRing).toBeVisible();
+
+  device.setServerDown(true);
+  await device.restartApp();
+
+  await expect(streakRing).toBeVisible();
+});
+
+test('onboarding keeps typed answers when the app is killed', async ({ page, device }) => {
+  await device.openApp();
+  await signUpAnonymously(page);
+  await answerAboutStep(page);
+  await chooseCity(page);
+
+  await device.restartApp();
+
+  await expect(page.getByRole('textbox', { name: 'Alias' })).toHaveValue('QuietCedar');
+});
+
+test('signing in with an unknown email passes the age gate before it creates an account', async ({
+  page,
+  device,
+}) => {
+  await device.openApp();
+  await pressButton(page, 'I already have an account');
+  await pressButton(page, 'Continue with email');
+  await enterEmailAndCode(page, createEmailAddress());
+  await pressButton(page, 'Sign in');
+
+  await submitBirthYear(page, 30);
+
+  await expect(page.getByRole('heading', { name: 'Make it yours' })).toBeVisible();
+});
