@@ -1,3 +1,4 @@
+import { useCommunityEvents } from '@/hooks/use-community-events';
 import { useEntitlementSync } from '@/hooks/use-entitlement-sync';
 import { useEmailLinkNavigation } from '@/navigation/use-email-link-navigation';
 
@@ -5,5 +6,6 @@ import { useEmailLinkNavigation } from '@/navigation/use-email-link-navigation';
 export function AppEffects(): null {
   useEntitlementSync();
   useEmailLinkNavigation();
+  useCommunityEvents();
   return null;
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CommunityScreen } from '@/app/community/community.screen';
 import { HomeScreen } from '@/app/home/home.screen';
 import { LibraryScreen } from '@/app/library/library.screen';
 
@@ -17,6 +18,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: HomeScreen,
+    Community: CommunityScreen,
     Library: LibraryScreen,
   },
 });

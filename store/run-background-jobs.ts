@@ -1,3 +1,4 @@
+import { deliverNotifications } from './community/deliver-notifications';
 import { rescheduleNotifications } from './prayer/reschedule-notifications';
 import type { AppThunk } from './store-types';
 import { synchronize } from './sync/synchronize';
@@ -6,6 +7,6 @@ import { synchronize } from './sync/synchronize';
 export function runBackgroundJobs(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await Promise.allSettled([dispatch(synchronize())]);
-    await Promise.allSettled([dispatch(rescheduleNotifications())]);
+    await Promise.allSettled([dispatch(rescheduleNotifications()), dispatch(deliverNotifications())]);
   };
 }

@@ -12,6 +12,7 @@ import {
 import { MadhhabRow } from '@/components/accounts/madhhab-row';
 import { SignOutRow } from '@/components/accounts/sign-out-row';
 import { SubscriptionRow } from '@/components/billing/subscription-row';
+import { CommunitySettingsRows } from '@/components/community/community-settings-rows';
 import { PrayerSettingsRows } from '@/components/prayer/prayer-settings-rows';
 import { AppearanceRow } from '@/components/settings/appearance-row';
 import { SyncRow } from '@/components/sync/sync-row';
@@ -37,6 +38,9 @@ export function SettingsScreen(): ReactElement {
       <ListGroup title={t('settings.sections.faith')}>
         <PrayerSettingsRows />
         <MadhhabRow />
+      </ListGroup>
+      <ListGroup title={t('settings.sections.community')}>
+        <CommunitySettingsRows />
       </ListGroup>
       <ListGroup title={t('settings.sections.privacy')}>
         <DevicesRow />

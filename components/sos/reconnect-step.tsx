@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CrisisHelpLink } from '@/components/crisis/crisis-help-link';
 import { SourceQuote } from '@/components/library/source-quote';
+import { SupportRequestRow } from '@/components/partner/support-request-row';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
@@ -19,6 +20,7 @@ export function ReconnectStep({ chosenAction }: { chosenAction: string | null })
   return (
     <>
       <ListGroup>
+        <SupportRequestRow />
         <ListRow
           icon="hand-heart-outline"
           title={t('sos.reconnect.dua.title')}
