@@ -1,13 +1,12 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { selectUnconfirmedWrites } from '@/store/outbox/outbox.selectors';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { pressButton } from '@/testing/press-button';
 import { renderComponent } from '@/testing/render-component';
+import { skipSeconds } from '@/testing/skip-seconds';
 
 import { SosScreen } from './sos.screen';
-
-afterEach(() => jest.useRealTimers());
 
 it.each([0, 1, 2, 3, 4])('gives every control of step %d a role and a label', async (stepIndex) => {
   await renderComponent(<SosScreen />);
@@ -16,13 +15,12 @@ it.each([0, 1, 2, 3, 4])('gives every control of step %d a role and a label', as
 });
 
 it('stays on the step when its timer ends', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   await renderComponent(<SosScreen />);
   await pressButton('Next');
 
-  await act(() => jest.advanceTimersByTimeAsync(25_000));
+  skipSeconds(25);
 
-  expect(screen.getByRole('timer')).toHaveTextContent('Move on when you’re ready');
+  await screen.findByText('Move on when you’re ready');
   expect(screen.getByRole('heading', { name: 'Ground' })).toBeOnTheScreen();
 });
 
