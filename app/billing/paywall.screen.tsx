@@ -18,6 +18,7 @@ import type { Plan } from '@/domain/offers';
 import { useCheckout } from '@/hooks/use-checkout';
 import { useEntitlement } from '@/hooks/use-entitlement';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useOffers } from '@/hooks/use-offers';
 
 type PaywallScreenProps = StaticScreenProps<{ feature?: PremiumFeature } | undefined>;
@@ -26,6 +27,7 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
   const checkout = useCheckout();
   const { offers, reloadOffers } = useOffers();
   const { isPremium } = useEntitlement();
@@ -47,11 +49,11 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
     );
   }
 
-  // Wherever the comparison would push the plans out of view, it comes after them.
-  const arePlansFirst =
-    isCompact || isOpenedByChat || (checkout.outcome !== null && checkout.outcome !== 'cancelled');
+  // Where space is limited, a pinned purchase button would cover the plans or the crisis help.
+  const hasNotice = checkout.outcome !== null && checkout.outcome !== 'cancelled';
+  const isSpaceLimited = isCompact || isLargeText || isOpenedByChat || hasNotice;
   const comparison = <TierComparison highlightedFeature={feature} />;
-  const footer = (
+  const actions = (
     <Column>
       <PurchaseButton
         offer={offer}
@@ -59,22 +61,27 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
         checkout={checkout}
         onReloadOffers={reloadOffers}
       />
-      {!isCompact && <LegalLinks />}
+      <LegalLinks />
     </Column>
   );
   return (
-    <Screen hero={hero} footer={footer} gap="md" contentKey={checkout.outcome ?? undefined}>
+    <Screen
+      hero={hero}
+      footer={!isSpaceLimited && actions}
+      gap="md"
+      contentKey={checkout.outcome ?? undefined}
+    >
       <CheckoutNotice checkout={checkout} />
       <OfflineBanner />
-      {!arePlansFirst && comparison}
+      {!isSpaceLimited && comparison}
       <PlanPicker
         offers={offers}
         selectedPlan={offer?.plan}
         disabled={checkout.runningAction !== null}
         onSelect={setSelectedPlan}
       />
-      {arePlansFirst && comparison}
-      {isCompact && <LegalLinks />}
+      {isSpaceLimited && actions}
+      {isSpaceLimited && comparison}
     </Screen>
   );
 }

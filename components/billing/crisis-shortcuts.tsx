@@ -23,7 +23,7 @@ export function CrisisShortcuts(): ReactElement {
           {t('billing.crisis.message')}
         </AppText>
       </Column>
-      <Row gap="sm" align="stretch">
+      <Row gap="sm">
         <Button
           isCompact
           role="link"

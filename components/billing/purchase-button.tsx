@@ -62,7 +62,7 @@ function RenewalDisclosure({ offer }: { offer: Offer }): ReactElement {
   const date = formatDate(computeRenewalDate(offer, useNow()), 'longDate');
   const price = t(`billing.plans.${offer.plan}.price`, { price: offer.formattedPrice });
   return (
-    <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+    <AppText variant="caption" color="textSecondary" isCentered>
       {t(offer.trialDays === null ? 'billing.purchaseDisclosure' : 'billing.trialDisclosure', {
         price,
         date,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { space } from '@/constants/theme';
 import type { PremiumFeature } from '@/domain/entitlement';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { createStyles } from '@/hooks/use-theme';
 
 const ROWS = [
@@ -19,7 +20,6 @@ const ROWS = [
   { feature: 'certificateExport', free: 'excluded', premium: 'included' },
 ] as const;
 const TIERS = ['free', 'premium'] as const;
-const MAX_INLINE_FONT_SCALE = 1.15;
 
 type TierValue = (typeof ROWS)[number][(typeof TIERS)[number]];
 
@@ -30,7 +30,7 @@ export function TierComparison({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const rowStyle = [styles.row, !isStacked && styles.inlineRow];
   const cellsStyle = !isStacked && styles.inlineCells;
 
