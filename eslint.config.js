@@ -80,7 +80,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
-    files: ['index.ts', 'scripts/**/*.ts'],
+    files: ['scripts/**/*.ts'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: ['**/dev/**'] }] },
+  },
+  {
+    files: ['index.ts'],
     rules: {
       '@typescript-eslint/no-restricted-imports': ['error', { patterns: PRODUCTION_IMPORT_RESTRICTIONS }],
     },

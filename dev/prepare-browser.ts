@@ -5,6 +5,9 @@ export async function prepareBrowser(): Promise<void> {
   // BottomSheetTextInput calls this, and react-native-web has only its deprecated name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+  // Hinting rounds glyph widths, so text would wrap differently than on a phone.
+  document.head.insertAdjacentHTML('beforeend', '<style>* { text-rendering: geometricPrecision }</style>');
+
   await loadScript('/canvaskit.js');
   Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: (fileName) => `/${fileName}` }) });
 }

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 
 import { copyCanvasKit } from './copy-canvaskit';
+import { EXPO_ENVIRONMENT } from './expo-environment';
 
 const API_PORT = 8000;
 const POLL_INTERVAL_MS = 200;
@@ -23,7 +24,7 @@ async function startDevelopment(): Promise<void> {
 
   copyCanvasKit();
   const expoArguments = [require.resolve('expo/bin/cli'), 'start', 'dev', ...process.argv.slice(2)];
-  superviseProcess(spawn(process.execPath, expoArguments, { stdio: 'inherit' }));
+  superviseProcess(spawn(process.execPath, expoArguments, { stdio: 'inherit', env: EXPO_ENVIRONMENT }));
 }
 
 function isApiPortServing(): Promise<boolean> {

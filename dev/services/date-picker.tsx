@@ -22,7 +22,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
       defaultValue={format(value, pattern)}
       min={minimumDate && format(minimumDate, pattern)}
       max={maximumDate && format(maximumDate, pattern)}
-      style={{ colorScheme, font: '16px sans-serif', padding: 12, borderRadius: 12, borderWidth: 1 }}
+      style={{ colorScheme, font: '16px sans-serif', padding: 12, borderRadius: 12, border: '1px solid' }}
       onChange={({ target }) => {
         if (target.value && target.validity.valid) onChange(parseInput(target.value, props));
       }}

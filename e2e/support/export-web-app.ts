@@ -4,6 +4,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import path from 'node:path';
 
 import { copyCanvasKit } from '@/scripts/copy-canvaskit';
+import { EXPO_ENVIRONMENT } from '@/scripts/expo-environment';
 
 const OUTPUT_DIRECTORY = 'dev/dist';
 const SOURCE_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'source-hash.txt');
@@ -32,7 +33,7 @@ export function exportWebApp(): string {
     execFileSync(
       'npx',
       ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', 'dist', 'dev'],
-      { stdio: 'inherit' },
+      { stdio: 'inherit', env: EXPO_ENVIRONMENT },
     );
     writeFileSync(SOURCE_HASH_PATH, sourceHash);
   }
@@ -40,11 +41,9 @@ export function exportWebApp(): string {
 }
 
 function hashSources(): string {
-  const sourcePaths = SOURCE_DIRECTORIES.filter(existsSync)
-    .flatMap((directory) =>
-      readdirSync(directory, { recursive: true, encoding: 'utf8' }).map((name) => path.join(directory, name)),
-    )
-    .filter((sourcePath) => !UNBUNDLED_PATH_PATTERN.test(sourcePath) && statSync(sourcePath).isFile());
+  const sourcePaths = SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory, { recursive: true, encoding: 'utf8' }).map((name) => path.join(directory, name)),
+  ).filter((sourcePath) => !UNBUNDLED_PATH_PATTERN.test(sourcePath) && statSync(sourcePath).isFile());
 
   const hash = createHash('sha256');
   for (const sourcePath of ['package-lock.json', ...sourcePaths]) {

@@ -3,6 +3,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { EXPO_ENVIRONMENT } from '../expo-environment';
+
 /** The directory is deleted when the process exits. */
 export function createTemporaryDirectory(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'awwab-'));
@@ -23,7 +25,7 @@ export function runExpo(expoArguments: string[], projectDirectory = '.'): void {
 
   execFileSync('npx', ['expo', ...expoArguments], {
     cwd: projectDirectory,
-    env: { ...process.env, ...settings },
+    env: { ...EXPO_ENVIRONMENT, ...settings },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
