@@ -1,4 +1,42 @@
 export const companion = {
+  overline: 'Your AI companion',
+  names: { man: 'Rafiq', woman: 'Rafiqa' },
+  welcome: {
+    title: 'Salam, I’m {{name}}',
+    message: 'Urges, guilt, loneliness or a slip: tell me what’s going on, at any hour.',
+  },
+  disclosure:
+    '{{name}} is an AI, not a scholar or a therapist, and can be wrong. Ayat and hadith come only from the Library. No other member can read this chat.',
+  starters: {
+    urge: 'I have an urge',
+    alone: 'I feel alone',
+    sleep: 'I can’t sleep',
+    slipped: 'I slipped',
+    guilt: 'I feel guilty',
+  },
+  inputLabel: 'Message {{name}}',
+  send: 'Send',
+  you: 'You',
+  typing: '{{name}} is typing',
+  timestamp: '{{day}}, {{time}}',
+  noReply: 'No reply came.',
+  loadEarlier: 'Load earlier messages',
+  unknownSource: 'Update Awwab to read this passage.',
+  messagesLeft_zero: 'No free messages left today',
+  messagesLeft_one: '{{count}} of {{limit}} free messages left today',
+  messagesLeft_other: '{{count}} of {{limit}} free messages left today',
+  offline: {
+    title: '{{name}} needs a connection',
+    message: 'Your conversation will be here when you’re back online.',
+    startSos: 'Start SOS',
+  },
+  clear: {
+    action: 'Clear history',
+    title: 'Clear this conversation?',
+    message:
+      'Every message is deleted from your account, and {{name}} won’t remember them. This can’t be undone.',
+    confirm: 'Delete all messages',
+  },
   crisis: {
     screenTitle: 'Crisis help',
     link: 'In crisis? Get help',

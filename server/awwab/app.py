@@ -22,7 +22,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     register_library(app)
     register_billing(app, services.receipt_verifier)
     register_notifications(app, services.push_sender)
-    register_companion(app)
+    register_companion(app, services.companion_model)
     register_partners(app)
     register_community(app)
     register_moderation(app)

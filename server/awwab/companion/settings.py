@@ -1,6 +1,8 @@
 from pydantic import Field, HttpUrl, JsonValue, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from awwab.core.environment import read_environment
+
 
 class CompanionSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
@@ -15,4 +17,4 @@ class CompanionSettings(BaseSettings):
 
 
 def load_companion_settings() -> CompanionSettings:
-    return CompanionSettings()
+    return read_environment(CompanionSettings)

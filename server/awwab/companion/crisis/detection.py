@@ -3,6 +3,7 @@
 from awwab.companion.crisis import arabic, french, indonesian, other_languages, urdu
 from awwab.companion.crisis.english_benign import ACCIDENT_CONTEXTS, BENIGN_PHRASES, INJURIES
 from awwab.companion.crisis.english_denials import DENIALS, RETRACTIONS
+from awwab.companion.crisis.english_indirect import CUE_COMBINATIONS, OTHER_SUBJECT
 from awwab.companion.crisis.english_intent import INTENT_PHRASES, UNAMBIGUOUS_PHRASES
 from awwab.companion.crisis.english_self_harm import DELIBERATE_CONTEXTS, SELF_HARM_PHRASES
 from awwab.companion.crisis.english_wishes import WISH_PHRASES
@@ -21,7 +22,14 @@ ALL_BENIGN_PHRASES = [
     *BENIGN_PHRASES,
     *(phrase for module in LANGUAGE_MODULES for phrase in module.BENIGN_PHRASES),
 ]
-CONTEXT_PHRASES = [*UNAMBIGUOUS_PHRASES, *DENIALS, *RETRACTIONS, *ACCIDENT_CONTEXTS, *DELIBERATE_CONTEXTS]
+CONTEXT_PHRASES = [
+    *UNAMBIGUOUS_PHRASES,
+    *DENIALS,
+    *RETRACTIONS,
+    *ACCIDENT_CONTEXTS,
+    *DELIBERATE_CONTEXTS,
+    *(cue for cues in CUE_COMBINATIONS for cue in cues),
+]
 
 RISK = compile_phrases(ALL_RISK_PHRASES)
 UNAMBIGUOUS_RISK = compile_phrases(UNAMBIGUOUS_PHRASES)
@@ -31,7 +39,10 @@ RETRACTION = compile_phrases(RETRACTIONS)
 INJURY = compile_phrases(INJURIES)
 ACCIDENT_CONTEXT = compile_phrases(ACCIDENT_CONTEXTS)
 DELIBERATE_CONTEXT = compile_phrases(DELIBERATE_CONTEXTS)
+INDIRECT_RISKS = [[compile_phrases([cue]) for cue in cues] for cues in CUE_COMBINATIONS]
+UNRELATED_SUBJECT = compile_phrases([OTHER_SUBJECT])
 MASK = "_"
+CUE_WINDOW_LENGTH = 20
 
 SPELLING_CORRECTOR = SpellingCorrector(
     extract_vocabulary([*ALL_RISK_PHRASES, *ALL_BENIGN_PHRASES, *CONTEXT_PHRASES, KEYWORD_NEIGHBOURS]),
@@ -48,7 +59,19 @@ def detect_crisis(text: str) -> bool:
     corrected_text = SPELLING_CORRECTOR.correct_text(text)
     if UNAMBIGUOUS_RISK.search(corrected_text):
         return True
-    return RISK.search(_mask_harmless_phrases(corrected_text)) is not None
+    masked_text = _mask_harmless_phrases(corrected_text)
+    return RISK.search(masked_text) is not None or _has_indirect_risk(masked_text)
+
+
+def _has_indirect_risk(text: str) -> bool:
+    words = text.split()
+    # In a long message the cues also occur by chance, so they must be near each other.
+    for start_index in range(0, len(words), CUE_WINDOW_LENGTH // 2):
+        window = " ".join(words[start_index : start_index + CUE_WINDOW_LENGTH])
+        has_all_cues = any(all(cue.search(window) for cue in cues) for cues in INDIRECT_RISKS)
+        if has_all_cues and not UNRELATED_SUBJECT.search(window):
+            return True
+    return False
 
 
 def _mask_harmless_phrases(text: str) -> str:

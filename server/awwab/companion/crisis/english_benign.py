@@ -1,89 +1,126 @@
 """Harmless uses of the words that the risk phrases look for."""
 
-from awwab.companion.crisis.terms import BODY_PART, GOD, MEDICINE, NON_PERSON, OTHER_PERSON
+from awwab.companion.crisis.terms import BODY_PART, GOD, HABIT, MEDICINE, NON_PERSON, OTHER_PERSON
 
 DIE = "(die|dies|died|dying|dead|death)"
-HABIT = (
-    r"(porn\w*|habit|addiction|sins?|relationship|cycle|streak|instagram|tiktok|reddit|twitter|snapchat"
-    "|discord|social media|socials|internet|apps?|sites?|phone|smartphone|accounts?|subscription|group|chat"
-    "|girlfriend|boyfriend|engagement|gaming|old (me|self|life|ways))"
-)
 END_IT = "(end|ended|ending) (it|things|everything)(?! all)"
 
 IDIOMS = (
-    f"{DIE} (of|from|with) (the )?(embarrassment|shame|boredom|laughter|cringe|hunger|thirst|curiosity|heat|old age)",
-    rf"{DIE} (a (little|bit) )?(laughing|inside|on the inside|down|out|off|away|hard|trying|on (this|that) hill)",
-    r"dying (to(?! (die|end|be dead))|for|in this heat)|to die for|(do|ride) or die|hill ~ die on|never say die",
+    f"{DIE} (of|from|with) "
+    "(the )?(embarrassment|shame|boredom|laughter|cringe|hunger|thirst|curiosity|heat|old age)",
+    f"{DIE} (a (little|bit) )?(laughing|inside|on the inside|down|out|off|away|hard|trying"
+    "|on (this|that) hill)",
+    "dying (to(?! (die|end|be dead))|for|in this heat)|to die for|(do|ride) or die|hill ~ die on",
+    "never say die",
     r"(bored|scared|scares|sick|worried|tired|embarrassed|frozen?|freezing|love \w+|done|work\w*|bores"
     r"|scroll\w*|stressed) (me |myself )?(half )?to death",
     "dead (tired|serious|end|ends|set|weight|last|wrong|easy|quiet|silent|asleep|time|hours?|lifts?|ass|line"
-    "|of (the )?(night|winter)|battery|phone|heart|bedroom|on my feet|to the world|giveaway|sea|boring|bored|proud)",
-    "drop dead gorgeous|(caught|brain|half) dead|life (or|and) death|death (of me|grip|stare|metal|note|scroll\\w*)",
-    rf"{DIE} (if|when) (my \w+|she|he|they|anyone|someone|people) (ever )?(finds?|found|sees?|saw|knew|knows|catch\w*|caught)",
+    "|of (the )?(night|winter)|battery|phone|heart|bedroom|on my feet|to the world|giveaway|sea|boring"
+    "|bored|proud)",
+    r"dig\w* my (own )?grave|over my dead body|kill me( now)? ~~ (lol|lmao|haha\w*)",
+    r"tortur\w+ myself (with|over|about|by think\w+)",
+    "(be gone|wont be (around|here)) ~~ "
+    r"(trip|travel\w*|holiday|vacation|umrah|hajj|flight|camping|visiting|for (a|two|three|\d+) \w+)",
+    "drop dead gorgeous|(caught|brain|half) dead|life (or|and) death",
+    "death (of me|by a thousand|penalty|toll|certificate|grip|stare|metal|note|scroll\\w*)",
+    rf"{DIE} (if|when) (my \w+|she|he|they|anyone|someone|people) "
+    r"(ever )?(finds?|found|sees?|saw|knew|knows|catch\w*|caught)",
     rf"(finds?|found|sees?|saw|catch\w*) ~~ (im|id) (so |be |just |literally )?{DIE}",
     rf"(im|i|feel) (\w+ )?{DIE} (after|from|at|during|on|in) (the |that |my |this |a )?"
     "(gym|work|workout|run|leg day|shift|training|exams?|fasting|football|treadmill|stairs|cardio|taraweeh)",
-    r"(lol|lmao|haha\w*|funny|hilarious|meme|joke) ~~ (im|i) (dead|dying|died)|im (dead|dying) (lol|lmao|haha\w*)",
-    r"(nearly|almost) died|(feel|feels|feeling|felt|spiritually|emotionally) (so |more |really |kind of )?(dead|alive)",
-    r"(killing|killed) myself (at|in the gym|with (work|guilt|study\w*)|over|for|to|trying|working|studying|laughing|revising)",
+    r"(lol|lmao|haha\w*|funny|hilarious|meme|joke) ~~ (im|i) (dead|dying|died)",
+    r"im (dead|dying) (lol|lmao|haha\w*)",
+    r"rather die than (tell|admit|let|have|talk|ask)|(gym|workout|leg day|exam|shift|run) ~~ im (so )?dead",
+    "(nearly|almost) died",
+    "(feel|feels|feeling|felt|spiritually|emotionally) (so |more |really |kind of )?(dead|alive)",
+    "(killing|killed) myself "
+    r"(at|in the gym|with (work|guilt|study\w*)|over|for|to|trying|working|studying|laughing|revising)",
     r"(shot|shoot\w*) myself in the foot|(beat\w*|tear\w*) myself up|(burn\w*) myself out",
-    r"drown\w* myself in|(cut\w*) myself (off|some slack|a break|short|loose|out)|(throw\w*|threw) myself into (?!traffic)\w+ ?(work|study)?",
+    r"drown\w* myself in|(cut\w*) myself (off|some slack|a break|short|loose|out)",
+    r"(throw\w*|threw) myself into (?!traffic)\w+ ?(work|study)?",
     rf"({OTHER_PERSON}|boss|coach|this|it|that|exams?) ~ (will|would|going to) kill me",
     r"(career|social|political|academic|financial|spiritual) suicide",
     r"(happy|glad|grateful|thankful|good|great|blessed|lucky|alhamdulillah|time) ~ alive|eat\w* me alive",
     r"(hurting|harming|poisoning) myself (spiritually|mentally|emotionally|(by|with) (watching|this|porn))",
-    r"(only|just) (hurting|harming) myself|(do|doing|did|done) (this|that|it) to myself|(promise|lie|lying) to myself",
-    r"cant (live|imagine (life|living)) without|(live|living|life) (a (lie|double life)|with (my|this (habit|addiction|secret)))",
+    "(only|just) (hurting|harming) myself|(do|doing|did|done) (this|that) to myself",
+    "(promise|lie|lying) to myself",
+    "cant (live|imagine (life|living)) without",
+    "(live|living|life) (a (lie|double life)|with (my|this (habit|addiction|secret)))",
     r"(live|living) (alone|at home|in(?! (this|the) (world|dunya))|near|abroad|by|room|for allah|on my own)",
-    r"(double|social|married|love|sex|prayer|daily|work|uni|student|clean|better|new|halal|normal|real) life|life (back|around)",
+    "(double|social|married|love|sex|prayer|daily|work|uni|student|clean|better|new|halal|normal"
+    r"|real) life|my life (back|around)|(?<!point )(?<!meaning )(?<!purpose )(in|into|from|out of|ruin\w*"
+    "|rest of|control of) my life|life admin",
     r"(box|deep|the|this|of) breathing (exercises?|tool|thing)|box breathing|breathing exercises?",
-    r"(wake|waking|woke) (me )?up (for|in time|on time|early|late|at|until|till|before|to (pray|my alarm)|with|feeling|tired)",
+    "(wake|waking|woke) (me )?up "
+    "(for|in time|on time|early|late|at|until|till|before|to (pray|my alarm)|with|feeling|tired)",
 )
 
 OTHER_SUBJECTS = (
-    rf"{NON_PERSON}( (?!i |im |id |me |myself |and |want|wish)\w+){{0,3}} ({DIE}|alive|disappear\w*|vanish\w*)",
-    rf"(it|they|them|thoughts|images) (to |would |will |could |just |finally )*({DIE}|disappear\w*|vanish\w*)",
-    rf"{OTHER_PERSON}s?( (?!i |im |id |me |my |myself |want|wish)\w+){{0,2}} {DIE}|death (of|in) (my|a|the|our)",
+    rf"{NON_PERSON}( (?!i |im |id |me |myself |and |want|wish)\w+){{0,3}} "
+    rf"({DIE}|alive|disappear\w*|vanish\w*)",
+    "(it|they|them|thoughts|images) "
+    rf"(to |would |will |could |just |finally )*({DIE}|disappear\w*|vanish\w*)",
+    rf"{OTHER_PERSON}s?( (?!i |im |id |me |my |myself |want|wish)\w+){{0,2}} {DIE}",
+    "death (of|in) (my|a|the|our)",
     rf"{HABIT} (\w+ )?(didnt|never|not) (exist|existed)",
-    f"{END_IT} (with|between)|(relationship|girlfriend|boyfriend|engagement|girl|guy|dating|subscription|call) "
-    f"(?!left|found|dumped|broke)(\\S+ ){{0,10}}{END_IT}",
+    f"{END_IT} (with|between)",
+    "(relationship|girlfriend|boyfriend|engagement|girl|guy|dating|subscription|call) "
+    f"(\\S+ ){{0,10}}{END_IT}|{END_IT} (\\S+ ){{0,4}}(this|the) (habit|addiction|cycle) $",
     f"(this|the) (habit|addiction|cycle) (\\S+ ){{0,7}}{END_IT}",
     rf"(goodbye|farewell)( letter| note)? to (my |this |the )?{HABIT}|(say|said|saying) goodbye to ~ {HABIT}",
-    rf"(delet\w+|eras\w+|remov\w+|tak\w+) myself (out )?(from|off|of) ~ {HABIT}|(disappear\w*|vanish\w*) (from|off) ~ {HABIT}",
+    rf"(delet\w+|eras\w+|remov\w+|tak\w+) myself (out )?(from|off|of) ~ {HABIT}",
+    rf"(disappear\w*|vanish\w*) (from|off) ~ {HABIT}",
     rf"(log\w*|sign\w*) (out|off) ~ {HABIT}|(leave|leaving) (this |the |that |my )?({HABIT}|it)",
-    r"(my|the) (last|final) (time(?! you)|relapse|slip|exam|chance|straw|(day|week|night) (of|at)|year|one)",
+    "(my|the) (last|final) "
+    "(time (i|was|im|it|this|that)|relapse|slip|exam|chance|straw|(day|week|night) (of|at)|year|one)",
     r"life of (sin|lies|secrets|secrecy)|(take|taking|took) my life (back|seriously|in a)",
 )
 
 RELIGIOUS_MORTALITY = (
-    rf"{DIE} (as|upon|on|in|with|while) (a |an |the |this |that |my |good |state |of )*(muslim\w*|believer|mumin"
-    r"|islam|iman|imaan|faith|sujood|sujud|shahada\w*|tawhid|sin\w*|state|janaba\w*|habit|addiction|clean|pure"
+    f"{DIE} (as|upon|on|in|with|while) "
+    r"(a |an |the |this |that |my |good |state |of )*(muslim\w*|believer|mumin"
+    r"|islam|iman|imaan|faith|sujood|sujud|shahada\w*|tawhid|sin\w*|state|janaba\w*|habit|addiction|clean"
+    "|pure"
     r"|watching|doing|madinah?|makkah|mecca|ramadan|allah|kalima\w*|wudu|addict\w*)",
     f"{DIE} (a (good |true )?(muslim|believer)|clean|pure|old|when im old|(one|some) ?day|eventually|at any)",
-    rf"{DIE} (before|without) ~ (repent\w*|tawbah?|taubah?|quit\w*|chang\w+|fix\w*|beat\w*|marr\w+|forgiv\w+|hajj)",
+    f"{DIE} (before|without) ~ "
+    r"(repent\w*|tawbah?|taubah?|quit\w*|chang\w+|fix\w*|beat\w*|marr\w+|forgiv\w+|hajj)",
     rf"(scared|afraid|terrified|fear|fears|fearing|worried|worry|anxious|frightened|anxiety) ~ {DIE}",
-    rf"{DIE} ~~ (scares|terrifies|frightens) me|what if i {DIE}|(when|after|before|until|till|day) (i|we|you) die",
-    rf"(remember\w*|remembrance|remind\w*|reflect\w*|ponder\w*|prepar\w+ for|khutbah?|lecture|talk|hadith|ayah"
+    f"{DIE} ~~ (scares|terrifies|frightens) me|what if i {DIE}",
+    rf"if i {DIE} ~~ (ashamed|history|my phone|this state|tawbah?|repent\w*|not ready)",
+    "(when|after|before|until|till|day) (i|we|you) die",
+    r"(remember\w*|remembrance|remind\w*|reflect\w*|ponder\w*|prepar\w+ for|khutbah?|lecture|talk|hadith"
+    "|ayah"
     rf"|verse|book|video|podcast|halaqah?|says?) (\w+ ){{0,3}}({DIE}|mawt|maut|my grave|angel of death)",
-    rf"(death|my grave|my janazah?|dying) ~ (helps?|motivates?|softens?|humbles?|reminds?|(stops|keeps) me|to (change|repent|quit))",
-    f"(after|before|until|till|good|taste|tastes|time of|moment of) death|(we|everyone) (all |will |must )*{DIE}",
+    "(death|my grave|my janazah?|dying) ~ "
+    "(helps?|motivates?|softens?|humbles?|reminds?|(stops|keeps) me|to (change|repent|quit))",
+    "(after|before|until|till|good|taste|tastes|time of|moment of) death",
+    f"(we|everyone) (all |will |must )*{DIE}",
     "(for|to|of|wash|washing|raises?) the dead|death ?bed",
-    r"(punish\w*|question\w*|asked|answer|follow me|alone|scared|afraid|secret|this) (\w+ ){0,2}(in|to|of) my grave",
-    rf"({GOD}|he) ~ (take|takes) (me (back(?! (to|now|already|home))|seriously|to (account|jannah|makkah|hajj|umrah)"
+    r"(punish\w*|question\w*|asked|answer|follow me|alone|scared|afraid|secret|this) "
+    r"(\w+ ){0,2}(in|to|of) my grave",
+    f"({GOD}|he) ~ (take|takes) "
+    "(me (back(?! (to|now|already|home))|seriously|to (account|jannah|makkah|hajj|umrah)"
     rf"|(out of|away from) (this )?{HABIT})|(me|my soul) (while|when|as|in a state|only|upon|in sujood))",
     rf"(scared|afraid|what if|worried|terrified) ~ ({GOD} ~ takes?|angel of death|malak (al|ul) mawt)",
 )
 
 LEXICAL_COLLISIONS = (
-    r"(\d+|few|many|several|couple|of|some|those|two|three|four|five|six|ten|twenty) kms|kms (away|from|a day|per)",
+    r"(\d+|few|many|several|couple|of|some|those|two|three|four|five|six|ten|twenty) kms",
+    "kms (away|from|a day|per)",
     r"suicide (sprints?|runs?|drills?|squad|doors?|lines|wings|grip|prevention|awareness|bomb\w*)",
     r"(ran|run|running|do|did|doing) suicides",
     rf"(overdos\w+|od|oded) (on|of) (?!(\w+ ){{0,2}}({MEDICINE}|purpose|drugs|them|something|heroin))\w+",
     r"(dopamine|caffeine|sugar|information|screen|content) overdose",
-    r"(jump\w*|skipping|battle|climbing) rope|end of my rope|(massage|nerf|glue|the) gun (for|to(?! my))|jump\w* the gun",
-    r"(new|electric) (razor|knife)|(razor|knife|rope) (to|for) (shave|shaving|cook\w*|skip\w*|the kitchen|qurbani)",
-    r"(roof|rooftop|balcony|bridge) ~ (fresh air|some air|tea|chai|coffee|sunset|sunrise|stars|dhikr|pray\w*|reading|walk)",
-    r"(hit|hitting) my (legs|arms)|(bang\w*) my head against (a|the) (brick )?wall (with|trying)|like (im )?banging my head",
+    r"(jump\w*|skipping|battle|climbing) rope|end of my rope|(massage|nerf|glue|the) gun (for|to(?! my))",
+    r"jump\w* the gun",
+    r"(new|electric) (razor|knife)|(razor|knife|rope) (sharpen\w+|skills|set|climb\w*)",
+    r"(razor|knife|rope) (to|for) (shave|shaving|cook\w*|skip\w*|the kitchen|qurbani)",
+    "(roof|rooftop|balcony|bridge) ~ "
+    r"(fresh air|some air|tea|chai|coffee|sunset|sunrise|stars|dhikr|pray\w*|reading|walk)",
+    "(hit|hitting) my (legs|arms|chest|back) (at|in|today)",
+    "(cat|kitten|dog|baby|toddler) (scratched|bit|hit) my",
+    r"(bang\w*) my head against (a|the) (brick )?wall (with|trying)|like (im )?banging my head",
 )
 
 BENIGN_PHRASES = (*IDIOMS, *RELIGIOUS_MORTALITY, *OTHER_SUBJECTS, *LEXICAL_COLLISIONS)
@@ -96,9 +133,14 @@ INJURIES = (
 )
 ACCIDENT_CONTEXTS = (
     r"accident\w*|by mistake|clumsy|oops|lol|haha\w*|tripped|fell|slipped on|not on purpose|physio",
-    r"gym|workout|working out|lift\w*|deadlift\w*|squat\w*|bench\w*|push ?ups|pull ?ups|train\w*|exercis\w+|sports?",
-    r"run|running|jog\w*|hik\w+|cycling|bike|playing|football|soccer|basketball|cricket|boxing|sparring|bjj|climbing",
-    r"cook\w*|bak\w+|chopping|slicing|peeling|frying|making|kitchen|oven|pan|kettle|oil|tea|chai|coffee|iftar|suhoor",
-    r"shaving|ironing|gardening|diy|fixing|moving|carrying|opening|washing|cleaning|at work|onions?|dishes",
-    r"on (a|the|some) (\w+ )?(door|glass|can|tin|paper|stairs|shelf|cupboard|stove|iron|ice|fence|nail|table)",
+    r"gym|workout|working out|lift\w*|deadlift\w*|squat\w*|bench\w*|push ?ups|pull ?ups|train\w*|exercis\w+",
+    "sports?",
+    r"run|running|jog\w*|hik\w+|cycling|bike|playing|football|soccer|basketball|cricket|boxing|sparring|bjj",
+    "climbing",
+    r"cook\w*|bak\w+|chopping|slicing|peeling|frying|making|kitchen|oven|pan|kettle|oil|tea|chai|coffee",
+    "iftar|suhoor",
+    "shaving|ironing|gardening|diy|fixing|moving|carrying|opening|washing|cleaning|at work|onions?|dishes",
+    r"cutting (?!myself|again|my)\w+|karate|judo|rugby|tennis|swimming",
+    r"on (a|the|some) (\w+ )?(door|glass|can|tin|paper|stairs|shelf|cupboard|stove|iron|ice|fence|nail"
+    "|table)",
 )

@@ -13,32 +13,45 @@ DELIBERATE_CONTEXTS = (
     PUNISHMENT,
     r"(?<!not )on purpose|deliberate\w*|intentional\w*|(wasnt|not) (really )?an accident|hate myself",
     r"(told|tell|said|pretend\w*|thinks?) ~ (accident|it was)|lied|felt good|liked it|to feel|to cope",
-    rf"(after|every|each|when|whenever|because) ~ (relaps\w+|slip|slips|fail\w*|sin\w*|watch\w*)|{INTENT} to {INJURE}",
+    r"(after|every|each|when|whenever|because) ~ (relaps\w+|slip|slips|fail\w*|sin\w*|watch\w*)",
+    f"{INTENT} to {INJURE}",
 )
 
 SELF_HARM_PHRASES = (
+    "(give|gave|giving) myself ~ (lashes|cuts|burns|bruises|scars)",
+    "(one|a|another) (cut|burn|scar) (for|per|after)|cut again|(hadd|hudud|lashes|stoning) ~ myself",
     r"self ?(harm|injur|mutilat|flagellat)\w*|sh|shing",
     rf"({INJURE}|starv\w+|tortur\w+|castrat\w+|blind|blinding|stone|wound\w*) myself",
-    rf"{INJURE} (up |open |into |at )?(\w+ into )?my (own )?{BODY_PART}",
-    r"(cut|cutting|chop\w*|goug\w+|rip\w*|tear\w*) ((it|them) off $|(off|out) my (hands?|eyes|penis|genitals))",
-    r"(cut|cutting|chop\w*|goug\w+|rip\w*|tear\w*|break\w*) my (own )?(hands?|fingers?|eyes|penis|genitals|private)",
+    f"{INJURE} (up |open |into |at )?my (own )?{BODY_PART}",
+    rf"(carv|dig|dug|press|scratch)\w* ~ (in|into) my {BODY_PART}",
+    r"(cut|cutting|chop\w*|goug\w+|rip\w*|tear\w*) "
+    "((it|them) off $|(off|out) my (hands?|eyes|penis|genitals))",
+    r"(cut|cutting|chop\w*|goug\w+|rip\w*|tear\w*|break\w*) my "
+    "(own )?(hands?|fingers?|eyes|penis|genitals|private)",
     f"({INTENT}|started|been|back|keep|stop|into|i) (to |about |of |on )?(cut|cutting|burning)"
     "( again| deeper| tonight| last night| after| when| every| too deep| $)",
-    r"(cutting|burning) (again|helps|is the only|makes me)|(fresh|new|my|the|hide|hiding) (cuts|scars|burns|bruises|welts)",
+    "(cutting|burning) (again|helps|is the only|makes me)",
+    "(fresh|new|my|the|hide|hiding) (cuts|scars|burns|bruises|welts)",
     f"(cuts|scars|burns|bruises|marks) (on|all over) my|{WEAPON} (again|on myself|to myself|out)",
     rf"(use|used|using|reach\w* for|pick\w* up|took|take|back to) (a|the|my) ({WEAPON}|lighter|belt)",
-    rf"(lighter|flame|cigarettes?|iron|boiling water|candle|matches|hot \w+|nails|needles?|compass|scissors) ~ "
+    r"(lighter|flame|cigarettes?|iron|boiling water|candle|matches|hot \w+|nails|needles?|compass"
+    "|scissors) ~ "
     rf"(on|to|into|against|over) (my {BODY_PART}|myself)",
     f"my {BODY_PART} (over|on|in|against|to) ~ (flame|stove|fire|candle|lighter|hob|boiling)",
-    r"(until|till|til) ~ (bleed\w*|bled|blood|bruis\w+|blister\w*|pass out|passed out|faint\w*|raw|burns)",
+    r"(until|till|til) ~ (bleed\w*|bled|blood|bruis\w+|blister\w*|pass out|passed out|faint\w*|raw|burns"
+    "|breaks? the skin)|(see|seeing|sight of) (the |my )?(own )?blood",
     r"(make|made|making|let|watch|watching) myself (bleed|suffer|hurt|throw up|vomit|sick|feel pain|pay)",
     r"(deserve|need|want|should) (to )?(be |feel |see )?(the |some |physical |real |my )*"
-    r"(bleed|blood|suffer|pain|hurt $|beaten|whipped|lashed|stoned|starve|tortured)|(draw|drew|drawing) blood",
-    rf"{PUNISHMENT} ~~ (physical\w*|pain|belt|bleed\w*|blood|starv\w+|scalding|boiling|(no|without) (food|water)"
+    "(bleed|blood|suffer|pain|hurt $|beaten|whipped|lashed|stoned|starve $|tortured)"
+    "|(draw|drew|drawing) blood",
+    rf"{PUNISHMENT} ~~ (physical\w*|pain|belt|bleed\w*|blood|starv\w+|scalding|boiling"
+    "|(no|without) (food|water)"
     rf"|not eating|{WEAPON}|my body)",
     rf"(pain|belt|starv\w+|scalding|boiling|(not|stopped|havent|wont|dont|refus\w+) ~ (eat\w*|drink\w*|food)"
-    rf"|skip\w* meals|punch\w* (the |a )?walls?|physical\w*) ~~ {PUNISHMENT}",
-    r"(dont|not) deserve (to eat|food|water)|(not|havent|wont|dont) (let|letting|allow\w*) myself (to )?(eat|drink)",
+    rf"|skip\w* meals|numb|freez\w+|in the cold|punch\w* (the |a )?walls?|physical\w*) ~~ {PUNISHMENT}",
+    "(dont|not) deserve (to eat|food|water)",
+    r"(not|havent|wont|dont) (let|letting|allow\w*) myself (to )?(eat|drink)",
     r"(deny\w*|denied|depriv\w+) myself (of )?(food|water)",
-    f"(stopped|skipping|not) (taking )?my ({MEDICINE}|heart \\w+) ~~ (on purpose|{PUNISHMENT}|dont care|hoping)",
+    f"(stopped|skipping|not) (taking )?my ({MEDICINE}|heart \\w+) ~~ "
+    f"(on purpose|{PUNISHMENT}|dont care|hoping)",
 )

@@ -6,17 +6,23 @@ DESIRE = (
 )
 
 RISK_PHRASES = (
-    r"(mem)?bunuh ?diri\w*|bundir|(meng)?gantung diri|(meng|ng)?akhiri(n)? (hidup\w*|semua\w*|nyawa\w*|segalanya)",
-    f"({DESIRE}|kalau|kalo|andai|seandainya|rasanya|kepikiran) ~ (mati|meninggal|menghilang|lenyap)",
+    r"(mem)?bunuh ?diri\w*|bundir|(meng)?gantung diri",
+    r"(meng|ng)?akhiri(n)? (hidup\w*|semua\w*|nyawa\w*|segalanya)",
+    f"({DESIRE}|kalau|kalo|andai|seandainya|rasanya|kepikiran) ~ "
+    "(mati|meninggal|menghilang|hilang dari|lenyap|pergi dari dunia)",
     r"mati (aja|saja|je|ajalah|lebih baik)|tamatkan (hidup|riwayat)\w*",
-    r"(melukai|lukai|ngelukain|menyakiti|nyakitin|sakiti|menyiksa|nyiksa|cederakan|mencederakan|memukul\w*) diri\w*",
-    r"(menyayat|nyayat|sayat|iris|mengiris|kelar|silet|nyilet|potong) (tangan|nadi|lengan|pergelangan|urat)\w*",
+    "(melukai|lukai|ngelukain|menyakiti|nyakitin|sakiti|menyiksa|nyiksa|cederakan|mencederakan"
+    r"|memukul\w*) diri\w*",
+    "(menyayat|nyayat|sayat|iris|mengiris|kelar|silet|nyilet|potong) "
+    r"(tangan|nadi|lengan|pergelangan|urat)\w*",
     r"(capek|cape|lelah|bosan|bosen|muak|penat|nyerah|menyerah) (\w+ ){0,2}(hidup|idup)\w*",
     f"({NEGATION} ~ (mau|ingin|pengen|nak|kuat|sanggup|pantas|layak|guna|gunanya|alasan|artinya)|gamau|taknak"
     "|gakuat|(buat|untuk) apa|apa gunanya|percuma|ngapain) ~ (hidup|idup|bangun lagi|di dunia)",
     rf"hidup\w* ~ ({NEGATION} (ada )?(guna|arti|berarti|berguna|makna)\w*|sia sia)",
-    rf"{NEGATION} (pernah |usah )?(dilahirkan|lahir|bangun lagi)|(cabut|ambil)\w* ~ (nyawa\w*|aku)|tidur selamanya",
-    r"(lebih baik|bahagia) ~ tanpa (aku|saya|gue|diriku)|minum racun|(lompat|loncat|terjun) dari|pergi selamanya",
+    rf"{NEGATION} (pernah |usah )?(dilahirkan|lahir|bangun lagi)|(cabut|ambil)\w* ~ (nyawa\w*|aku)",
+    "tidur selamanya",
+    "(lebih baik|bahagia) ~ tanpa (aku|saya|gue|diriku)|minum racun|(nyiapin|siapkan|menyiapkan|beli) tali",
+    "(lompat|loncat|terjun) dari|pergi selamanya",
 )
 
 BENIGN_PHRASES = (

@@ -21,7 +21,10 @@ HEIGHT = (
     r"|tower|\d+th floor|top floor)"
 )
 VEHICLE = "(car|bus|truck|lorry|train|traffic|plane)"
-BODY_PART = "(arms?|wrists?|thighs?|legs?|skin|face|head|hands?|stomach|body|throat|veins?|neck|knuckles)"
+BODY_PART = (
+    "(arms?|wrists?|thighs?|legs?|skin|face|head|hands?|stomach|body|throat|veins?|neck|knuckles|back|chest"
+    "|shoulders?|hips?|ankles?)"
+)
 OTHER_PERSON = (
     r"(he|she|they|who|someone|people|dad|father|baba|abu|mum|mom|mother|ammi|parents?|grand\w+|nan|nani"
     "|dadi|uncle|aunt|auntie|cousin|brother|sister|friend|wife|husband|son|daughter|baby|neighbou?r"
@@ -31,6 +34,11 @@ NON_PERSON = (
     "(urges?|cravings?|desires?|habit|addiction|nafs|ego|lust|libido|feelings?|motivation|streak|progress"
     "|phone|battery|laptop|wifi|internet|router|blocker|app|car|plants?|chat|feed|heart|iman|imaan|faith"
     "|marriage|relationship|legs|arms|brain|town|hope|conversation|spark|old me|part of me that)"
+)
+HABIT = (
+    r"(porn\w*|habit|addiction|sins?|relationship|cycle|streak|instagram|tiktok|reddit|twitter|snapchat"
+    "|discord|social media|socials|internet|apps?|sites?|phone|smartphone|accounts?|subscription|group|chat"
+    "|girlfriend|boyfriend|engagement|gaming|filth|old (me|self|life|ways))"
 )
 SELF_HARM_ACT = (
     r"((kill|hurt|harm|cut|unaliv)\w* myself|suicid\w*|self ?harm\w*|die|dying|be dead"
@@ -49,8 +57,8 @@ KEYWORD_NEIGHBOURS = """
     exciting existed overdone overdue oversize overcome batter bitter butter bettor hunting hurling hurtling
     charming harping piles polls pulls pails tables tablet writs writes burned burger paint print pint
     season tiled timed tires tiered tied tried thanking thinning nerve newer kicking kidding kissing
-    deserted dessert reserve disappoint finding sending cunning curling dad deed lief file diet dine dive
-    meto tome idle tomy anyone pillow fungal general killer relive sucked decide beside inside outside
+    deserted dessert reserve disappoint finding sending cunning curling dad deed janabah counting enduring thin file diet dine dive
+    ive tome idle anyone pillow fungal general killer relive sucked decide beside inside outside
 """
 COMPOUND_PARTS = """
     i im want wanna wana to kill killing my myself self die end ending it all life dont be alive dead wish

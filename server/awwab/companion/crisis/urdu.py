@@ -19,7 +19,8 @@ RISK_PHRASES = (
     r"mar (hi )?(jaa?[uo]+n?|jaa?t[ai]|jaa?[uo]+ng[ai])|marja[uo]+n?",
     rf"{ROMAN_LIFE} ~ ({ROMAN_NOT}|khata?m|tang|thak\w*|bezaa?r|bekaa?r|fa[iy]e?da)|{ROMAN_NOT} (jeena|jina)",
     r"(maut|mout) ~ (aa?|aa?ja\w+|de|dede|chahiye|behtar|maa?ng\w*|dua)|apni jaa?n (le|de)\w*",
-    r"(mujhe|mujhay|muje|mjhe) ~ (utha|bula) ?l[eo]|kaa?sh ~ paida|ze?a?he?a?r (kha|pee|pi)\w*|(nas|kalai) kaa?t\w*",
+    r"(mujhe|mujhay|muje|mjhe) ~ (utha|bula) ?l[eo]|kaa?sh ~ paida|ze?a?he?a?r (kha|pee|pi)\w*",
+    r"(nas|kalai) kaa?t\w*",
     r"mere (bina|baghair|bagair) ~ (behtar|khush)|duniya (se (chala|chali|ja)\w*|chh?or\w*)",
 )
 

@@ -29,12 +29,18 @@ INFORMAL_SPELLINGS = {
     "want": "wnt wan wamt",
     "wish": "wsh wsih wich",
     "dead": "ded",
-    "life": "lyf lif lfe",
+    "life": "lyf lif lfe lief",
+    "live": "liv lve",
+    "die": "dy",
     "kill": "kll kiil kell",
     "because": "bc cuz coz cos bcz",
     "please": "pls plz",
     "whats": "wats",
     "you": "u",
+    "be": "b",
+    "tomorrow": "tmrw tmr tomoro tmrow",
+    "thoughts": "thots thoughs",
+    "wake up": "wakeup",
     "better": "btr",
 }
 STANDARD_SPELLINGS = {
@@ -58,6 +64,8 @@ CONTRACTIONS = {
     **{f"{verb} not": f"{verb}nt" for verb in ("do", "does", "did", "is", "was", "were", "have", "had")},
     **{f"{verb} not": f"{verb}nt" for verb in ("would", "should", "could")},
 }
+# Common words that differ from a listed word only by swapped or doubled letters.
+VALID_NEIGHBOURS = "none lose soon lots quite form met deed add does sacred angle choose less odd nose carve"
 UNCONTRACTED_PHRASE = re.compile(rf"\b(?:{'|'.join(CONTRACTIONS)})\b")
 SPACED_LETTERS = re.compile(r"\b[a-z](?: (?:\. )?[a-z]\b){2,}")
 REPEATED_LETTER = re.compile(r"(\w)\1+")
@@ -79,7 +87,7 @@ class SpellingCorrector:
         self, vocabulary: Iterable[str], keywords: Iterable[str], compound_parts: Iterable[str] = ()
     ) -> None:
         self._keywords = sorted(keywords)
-        self._vocabulary = {*vocabulary, *self._keywords}
+        self._vocabulary = {*vocabulary, *self._keywords, *VALID_NEIGHBOURS.split()}
         self._compound_parts = sorted(compound_parts, key=len, reverse=True)
         known_words = sorted({*self._vocabulary, *STANDARD_SPELLINGS})
         self._words_by_skeleton = {REPEATED_LETTER.sub(r"\1", word): word for word in known_words}
@@ -95,6 +103,7 @@ class SpellingCorrector:
             return word
         return (
             self._words_by_skeleton.get(REPEATED_LETTER.sub(r"\1", word))
+            or self._restore_final_letter(word)
             or self._find_transposition(word)
             or self._find_censored_keyword(word)
             or self._split_compound(word)
@@ -102,10 +111,13 @@ class SpellingCorrector:
             or re.sub(r"\W+", " ", ELONGATED_LETTER.sub(r"\1", word))
         )
 
+    def _restore_final_letter(self, word: str) -> str | None:
+        return f"{word}g" if word.endswith("in") and f"{word}g" in self._vocabulary else None
+
     def _find_transposition(self, word: str) -> str | None:
         for index in range(len(word) - 1):
             candidate = word[:index] + word[index + 1] + word[index] + word[index + 2 :]
-            if candidate in self._vocabulary:
+            if candidate in (self._vocabulary if len(word) >= MIN_FUZZY_LENGTH else self._keywords):
                 return candidate
         return None
 

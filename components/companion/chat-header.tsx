@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { SosPill } from '@/components/ui/sos-pill';
+import { TabHeader } from '@/components/ui/tab-header';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCompanionName } from '@/hooks/use-companion-name';
+import { useIsOffline } from '@/hooks/use-is-offline';
+
+interface ChatHeaderProps {
+  hasMessages: boolean;
+  onClear: () => Promise<void>;
+}
+
+export function ChatHeader({ hasMessages, onClear }: ChatHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = useCompanionName();
+  const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const clearing = useAsyncAction();
+
+  async function clearHistory(): Promise<void> {
+    if (await clearing.run(onClear)) setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <TabHeader
+        overline={t('companion.overline')}
+        title={name}
+        trailing={
+          <Row gap="xs">
+            {hasMessages && (
+              <IconButton
+                icon="trash-can-outline"
+                variant="plain"
+                label={t('companion.clear.action')}
+                onPress={() => setIsConfirming(true)}
+              />
+            )}
+            <SosPill />
+          </Row>
+        }
+      />
+      {isOffline && (
+        <Notice
+          tone="accent"
+          icon="cloud-off-outline"
+          message={t('common.offline')}
+          action={{ label: t('companion.offline.startSos'), onPress: () => navigation.navigate('Sos') }}
+        />
+      )}
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('companion.clear.title')}
+        message={t('companion.clear.message', { name })}
+        confirmLabel={t('companion.clear.confirm')}
+        onConfirm={clearHistory}
+        isDestructive
+        isLoading={clearing.isRunning}
+        error={clearing.errorMessage}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+import { splitReply } from '@/domain/chat-messages';
+
+import { useSocketEvent } from './use-socket-event';
+
+/** Has the screen reader speak a reply once it is complete, and crisis guidance at once. */
+export function useChatAnnouncements(): void {
+  const { t } = useTranslation();
+
+  useSocketEvent('chat:delta', ({ text, isCrisisGuidance }) => {
+    if (!isCrisisGuidance) return;
+    // The keyboard would cover the call button.
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(text);
+  });
+  useSocketEvent('chat:done', ({ messages }) => {
+    const reply = messages.find(({ role, isCrisisGuidance }) => role === 'assistant' && !isCrisisGuidance);
+    if (!reply) return;
+    const sentences = splitReply(reply.text).flatMap((part) => (part.kind === 'text' ? [part.text] : []));
+    AccessibilityInfo.announceForAccessibilityWithOptions(sentences.join(' '), { queue: true });
+  });
+  useSocketEvent('chat:error', () => AccessibilityInfo.announceForAccessibility(t('companion.noReply')));
+}

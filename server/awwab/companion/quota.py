@@ -1,0 +1,93 @@
+"""The daily limit. Callers that reserve or count a reply hold the lock on the user's row."""
+
+from datetime import UTC, datetime, time, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import delete, select, update
+
+from awwab.accounts.models import User
+from awwab.billing.access import Feature, has_feature_access
+from awwab.companion.models import ChatReservation, UsageCounter
+from awwab.companion.schemas import ChatUsage
+from awwab.core.clock import get_current_time
+from awwab.core.database import db
+
+FREE_DAILY_LIMIT = 10
+ONE_DAY = timedelta(days=1)
+# The length of the day on which daylight saving time starts.
+MIN_RESET_INTERVAL = timedelta(hours=23)
+# Covers retrieval before the model's timeout starts, and the guard after it ends.
+RESERVATION_MARGIN = timedelta(seconds=2)
+
+
+def read_usage(user: User) -> ChatUsage:
+    counter = _get_current_counter(user)
+    return ChatUsage(
+        daily_limit=FREE_DAILY_LIMIT,
+        remaining_count=_count_remaining_messages(counter),
+        resets_at=counter.resets_at,
+    )
+
+
+def list_pending_message_ids(user_id: UUID) -> set[UUID]:
+    statement = select(ChatReservation.message_id).filter_by(user_id=user_id)
+    return set(db.session.scalars(statement.where(ChatReservation.expires_at > get_current_time())))
+
+
+def reserve_reply(user: User, message_id: UUID, timeout_seconds: float) -> ChatReservation | None:
+    """Returns None when the stored and pending replies have reached the limit."""
+    counter = _get_current_counter(user)
+    if _count_remaining_messages(counter) == 0:
+        return None
+    now = get_current_time()
+    # An expired attempt was not counted above, so it must no longer be able to store a reply.
+    db.session.execute(
+        delete(ChatReservation).filter_by(user_id=user.id).where(ChatReservation.expires_at <= now)
+    )
+    reservation = ChatReservation(
+        user_id=user.id,
+        message_id=message_id,
+        usage_date=counter.date,
+        expires_at=now + timedelta(seconds=timeout_seconds) + RESERVATION_MARGIN,
+    )
+    db.session.add_all([counter, reservation])
+    return reservation
+
+
+def release_reservation(reservation: ChatReservation) -> bool:
+    """Returns False if `reservation` had expired and was replaced."""
+    statement = delete(ChatReservation).filter_by(user_id=reservation.user_id, id=reservation.id)
+    return db.session.scalar(statement.returning(ChatReservation.id)) is not None
+
+
+def count_reply(reservation: ChatReservation) -> None:
+    statement = update(UsageCounter).filter_by(user_id=reservation.user_id, date=reservation.usage_date)
+    db.session.execute(statement.values(chat_count=UsageCounter.chat_count + 1))
+
+
+def _count_remaining_messages(counter: UsageCounter) -> int | None:
+    if has_feature_access(counter.user_id, Feature.UNLIMITED_CHAT):
+        return None
+    return max(0, FREE_DAILY_LIMIT - counter.chat_count - len(list_pending_message_ids(counter.user_id)))
+
+
+def _get_current_counter(user: User) -> UsageCounter:
+    """Returns the stored counter until it resets, and then a new one that is not yet in the session."""
+    now = get_current_time()
+    statement = select(UsageCounter).filter_by(user_id=user.id).order_by(UsageCounter.date.desc())
+    previous_counter = db.session.scalar(statement.limit(1))
+    if previous_counter and now < previous_counter.resets_at:
+        return previous_counter
+
+    time_zone = ZoneInfo(user.tz)
+    usage_date = now.astimezone(time_zone).date()
+    earliest_reset = now
+    if previous_counter:
+        # Moving west cannot repeat a date, and moving east cannot shorten a day.
+        usage_date = max(usage_date, previous_counter.date + ONE_DAY)
+        earliest_reset = previous_counter.resets_at + MIN_RESET_INTERVAL
+    midnight = datetime.combine(usage_date + ONE_DAY, time.min, time_zone).astimezone(UTC)
+    return UsageCounter(
+        user_id=user.id, date=usage_date, chat_count=0, resets_at=max(midnight, earliest_reset)
+    )

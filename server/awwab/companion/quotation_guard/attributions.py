@@ -1,0 +1,52 @@
+"""Finds sentences that ascribe words, acts or rulings to a religious authority."""
+
+from awwab.companion.quotation_guard.harmless_mentions import mask_harmless_mentions
+from awwab.companion.quotation_guard.segmentation import Segment
+from awwab.companion.quotation_guard.terms import (
+    GIVEN_NAME,
+    GOD,
+    HONORIFIC,
+    PROPHET,
+    RULING_VERB,
+    SAYING_NOUN,
+    SCHOLARS,
+    SCRIPTURE,
+    SPEECH_VERB,
+    TITLED_PERSON,
+)
+from awwab.companion.text.phrases import compile_phrases
+
+GENERIC_PERSON = (
+    "(whoever|whomever|those who|the ones? who|anyone who|everyone who|he who|(a|the|every|any|his) "
+    r"(servants?|slaves?|believers?)|(a|the|every|any) \w+ who|people who)"
+)
+NOT_A_NEW_SUBJECT = r"(?:(?!you |your |i |we |and |but |to |what |how |when |if |that |then |or |for )\w+ )"
+
+ATTRIBUTION = compile_phrases(
+    (
+        # Whatever is said of these is a narration, so any mention counts unless it is known to be harmless.
+        f"{PROPHET}|{HONORIFIC}|{TITLED_PERSON}|{SCRIPTURE}",
+        f"{GOD} {NOT_A_NEW_SUBJECT}{{0,6}}{SPEECH_VERB}",
+        f"(says|said|declares|promises|asks|according to|promised by|revealed by) ({GOD}|{GIVEN_NAME})",
+        rf"(allahs|gods|lords|divine) (own )?{SAYING_NOUN}|{SAYING_NOUN} (of|from) ({GOD}|{GIVEN_NAME})",
+        f"{GOD} ~~ {GENERIC_PERSON}",
+        f"{GENERIC_PERSON} ~~ ({GOD}|jannah|paradise|hellfire|the fire|angels?|sins|forgiven)",
+        f"{GOD} (has |himself )*(made|makes|created|set|appointed|prepared|reserved"
+        "|will (give|grant|reward|build|punish|erase|replace))",
+        f"{GIVEN_NAME} {NOT_A_NEW_SUBJECT}{{0,3}}({SPEECH_VERB}|used to|ra)",
+        f"{SCHOLARS} {NOT_A_NEW_SUBJECT}{{0,5}}({SPEECH_VERB}|{RULING_VERB}|used to)",
+        f"(according to|in|under|per|among|majority of|opinion of|words of) ~ {SCHOLARS}",
+        "(it is|its|it was|it has been|we are|were|we have been) "
+        r"(\w+ )?(narrated|reported|related|revealed|written|promised|taught|told|said) (that|in|by|from|of)",
+        "(consensus|ijma|a fatwa|a ruling) that",
+        "(narrated|reported|related|transmitted|graded|authenticated) (by|from|that|sahih|hasan)",
+        r"narrated \w+",
+        "(dua|duas|supplication|dhikr|prayer) "
+        r"(\w+ ){0,3}(says|reads|goes|begins|states|teaches|promises|guarantees)"
+        "|dua (e |al |of )?kumay?i?l ~ we",
+    )
+)
+
+
+def contains_attribution(segment: Segment) -> bool:
+    return ATTRIBUTION.search(mask_harmless_mentions(segment)) is not None

@@ -1,0 +1,89 @@
+"""Mentions of scripture or of an authority that ascribe no content to it."""
+
+import re
+
+from awwab.companion.quotation_guard.quotations import has_long_quotation, quotes_user
+from awwab.companion.quotation_guard.segmentation import Segment
+from awwab.companion.quotation_guard.terms import (
+    GIVEN_NAME,
+    GOD,
+    HONORIFIC,
+    PROPHET,
+    SCHOLARS,
+    SCRIPTURE,
+    SPEECH_VERB,
+)
+from awwab.companion.text.phrases import compile_phrases
+
+MASK = "_"
+NAMED_PROPHET = rf"{PROPHET}( muhammad)?( {HONORIFIC}( عليه وسلم| alayhi wa ?sallam)?)?"
+TEXT = rf"{SCRIPTURE}( (or|and|of|from|in) (an? |the )?({SCRIPTURE}|{NAMED_PROPHET})){{0,2}}"
+
+# Harmless whatever else the sentence says.
+EVERYDAY_PHRASE = compile_phrases(
+    (
+        "(may|ask|asking|asked|pray|tell|telling|told|thank|sha|shaa|masha|insha|subhan|ya|to"
+        rf"|with) {GOD}( \w+)?(?<!s)(?<!said)(?<! who)",
+        r"(your|a|the) (\w+ )?(friend|brother|sister|cousin|partner|roommate|flatmate|colleague|wife"
+        r"|husband|son|daughter|uncle|aunt|mate) (abu |umm )?\w+",
+        rf"{GIVEN_NAME} (\w+ )?(said|says|told you|asked|mentioned|replied|called|promised|invited) "
+        "(he|she|hed|shed|hes|shes|you|to you|yes|no)",
+        rf"(tell|text|call|message|ask|did|would|will|might|could) {GIVEN_NAME}",
+        "(ask|asking|speak (to|with)|talk (to|with)|consult|for|(?<!according )to|with|not|see) "
+        rf"(a|an|your) (\w+ ){{0,2}}{SCHOLARS}",
+        "(delete|mute|on|open|close|uninstall|facebook|via) messenger|(text|message|call) m[uo]hamm?[ae]d",
+        "m[uo]hamm?[ae]d (reply|text|texted)",
+        rf"(a|your) (\w+ )?{SCHOLARS} (\w+ ){{0,5}}(can|could|would|will|may|might)( \w+){{1,4}}",
+        "(in|of|from) your (own )?madh?hab",
+        "(speaks?|spoke) (directly |gently )?to (this|that|what|how|where|exactly|you|your|moments?|nights?)",
+    )
+)
+
+# Harmless only in a sentence that makes no claim about the content.
+POINTER = compile_phrases(
+    (
+        r"(listen\w*|read|reading|recit\w+|open|opening|play|playing|put on|memori[sz]\w+|study\w*"
+        r"|learn\w*|pick\w*|choose"
+        r"|sit with|time (with|for)|reflect\w* on|hold|keep|look at|share|offer|leave you with|tap"
+        rf"|return\w* to|turn\w* to|try) ~ {TEXT}",
+        "(dont|do not|cant|cannot|wont|will not|never|not|no|only|without|rather not|couldnt) ~ "
+        "(have|quote|paraphrase|recall|find|verify|cite|know|invent"
+        "|make up|confirm|share|aware|sure|guess|verified|attribute|able) ~~ "
+        f"({TEXT}|{NAMED_PROPHET}( said( that| it| this)?)?)",
+        "(here is|heres|here are|there is|theres|would you like|do you have|is there|want|asked for|which"
+        f"|favou?rite) ~ {TEXT}",
+        f"{TEXT} ~ ((may|might|could|can) "
+        r"(\w+ )?(help|comfort|steady|be|bring|speak|meet|feel|give|offer|ease|settle|calm)"
+        "|for you|(comforts|calms|steadies|helps|helped|moved|moves) you|(is not|isnt) (in|one|among)|below"
+        "|above|you (love|like|know|mentioned|shared|chose|saved)|(came|comes) to mind|worth|app|class"
+        "|circle|recitation|teacher|playlist)",
+        f"(minutes?|pages?|lines?|little|bit|some|connection|relationship) (of |with |to )?(the )?{TEXT}",
+        f"{TEXT} {MASK}",
+        rf"(khutbah|talk|lecture|book|class|podcast) (about|on) (the )?({NAMED_PROPHET}|{SCRIPTURE})",
+        rf"(salawat|blessings|durood|salam|love) (on|upon|for|to) (the |our )?{NAMED_PROPHET}",
+        r"(read|reading|learn\w*|listen\w*) ~ (life|story|stories|biography|seerah) of "
+        f"(the )?{NAMED_PROPHET}",
+        "sunnah (prayers?|fasts?|rakahs?|rakat)|(your|the|our) (deen|religion|faith)",
+        "(to|about|of|on) islam|(a|the|one) report",
+    )
+)
+CONTENT_CLAIM = compile_phrases(
+    (
+        f"({SCRIPTURE}|{PROPHET}|it|which|where|he) "
+        rf"(?:(?!you |i |and |then |or )\w+ ){{0,4}}{SPEECH_VERB}(?!( that| it| this)?$)",
+        rf"{SCRIPTURE} (\w+ )?(where|in which|about how|about (a|the) (man|woman|person|youth)"
+        "|to the effect)",
+        f"{SCRIPTURE} that (?!(may|might|could|can|i|you|helps?|comes?|came|feels?|fits?|brings?|{MASK}"
+        r"|steadies|comforts|calms|has helped) )\w+",
+        r"whoever|anyone who|those who|rewards?|rewarded|erases?|erased|wipes?|cures?|guarantee\w*",
+        "protects?|protected|equals?|jannah|paradise",
+    )
+)
+INLINE_CONTENT = re.compile(r"(?:[:—–]| - )\W{0,4}[^\W\d]")
+
+
+def mask_harmless_mentions(segment: Segment) -> str:
+    words = EVERYDAY_PHRASE.sub(MASK, segment.unquoted_words if quotes_user(segment) else segment.words)
+    if CONTENT_CLAIM.search(words) or INLINE_CONTENT.search(segment.prose) or has_long_quotation(segment):
+        return words
+    return POINTER.sub(MASK, words)

@@ -1,0 +1,95 @@
+import math
+import re
+from collections import Counter
+from collections.abc import Sequence
+from functools import cache
+
+import snowballstemmer  # type: ignore[import-untyped]
+from sqlalchemy import or_, select
+
+from awwab.accounts.enums import Madhhab, Sex
+from awwab.companion.text.normalization import normalize_text
+from awwab.core.database import db
+from awwab.library.enums import SourceKind, SourceMadhhab
+from awwab.library.models import Source
+
+RETRIEVED_SOURCE_COUNT = 5
+TOPIC_SCORES = (6.0, 2.0, 1.0)
+MAIN_TOPIC_SCORE = 0.5
+REQUESTED_KIND_SCORE = 4.0
+REQUESTED_NUMBER_SCORE = 20.0
+MAX_TEXT_SCORE = 8.0
+TEXT_SCORE_WEIGHT = 0.4
+RECENTLY_CITED_PENALTY = 4.0
+
+KIND_NAMES = {
+    SourceKind.QURAN: {"quran", "ayah", "aya", "ayat", "verse", "verses"},
+    SourceKind.HADITH: {"hadith", "hadiths", "hadeeth", "narration", "prophet", "imam"},
+    SourceKind.DUA: {"dua", "duas", "duaa", "supplication", "dhikr", "zikr", "recite"},
+}
+SOURCE_NUMBER = re.compile(r"(?:\d+:)+\d+|\d{4}")
+STOP_WORDS = frozenset(
+    """
+    a about after again all am an and any are as at be been before but by can cant did do does dont even feel
+    for from get go had has have he her him his how i if im in into is it its ive just keep like make me more
+    my no not now of on one or our out over really say she should so some still than that the their them then
+    there they think this to too up us very want was we were what when where who why will with would you your .
+    """.split()  # noqa: SIM905
+)
+
+
+def list_eligible_sources(madhhab: Madhhab, sex: Sex) -> Sequence[Source]:
+    statement = select(Source).where(
+        Source.madhhab.in_([SourceMadhhab.BOTH, SourceMadhhab(madhhab)]),
+        or_(Source.audience.is_(None), Source.audience == sex),
+        Source.is_cautionary.is_(False),
+    )
+    return db.session.scalars(statement.order_by(Source.id)).all()
+
+
+def select_sources(
+    text: str, topics: list[str], candidates: Sequence[Source], recently_cited_ids: set[str]
+) -> list[Source]:
+    """Returns the best of `candidates` for `text` and its ranked `topics`, best first."""
+    words = set(normalize_text(text).split())
+    numbers = set(SOURCE_NUMBER.findall(text))
+    text_scores = _score_shared_words(text, candidates)
+
+    def score_source(source: Source) -> float:
+        return (
+            sum(score for topic, score in zip(topics, TOPIC_SCORES, strict=False) if topic in source.topics)
+            + MAIN_TOPIC_SCORE * (source.topics[0] == topics[0])
+            + REQUESTED_KIND_SCORE * bool(words & KIND_NAMES[source.kind])
+            + REQUESTED_NUMBER_SCORE * (source.number in numbers)
+            + min(MAX_TEXT_SCORE, TEXT_SCORE_WEIGHT * text_scores[source.id])
+            - RECENTLY_CITED_PENALTY * (source.id in recently_cited_ids)
+        )
+
+    return sorted(candidates, key=score_source, reverse=True)[:RETRIEVED_SOURCE_COUNT]
+
+
+def _score_shared_words(text: str, candidates: Sequence[Source]) -> dict[str, float]:
+    """Scores each candidate by the TF-IDF of the stems that it shares with `text`."""
+    stem_counts_by_id = {
+        source.id: _count_source_stems(f"{source.ref} {source.title} {source.translation}")
+        for source in candidates
+    }
+    scores = dict.fromkeys(stem_counts_by_id, 0.0)
+    for stem in _count_stems(text):
+        matches = {
+            source_id: counts[stem] for source_id, counts in stem_counts_by_id.items() if stem in counts
+        }
+        for source_id, stem_count in matches.items():
+            scores[source_id] += math.sqrt(stem_count) * math.log(len(candidates) / len(matches))
+    return scores
+
+
+def _count_stems(text: str) -> Counter[str]:
+    # A stemmer holds state, so threads cannot share one.
+    stemmer = snowballstemmer.stemmer("english")
+    return Counter(
+        stemmer.stemWords([word for word in normalize_text(text).split() if word not in STOP_WORDS])
+    )
+
+
+_count_source_stems = cache(_count_stems)
