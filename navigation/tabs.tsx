@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { CommunityScreen } from '@/app/community/community.screen';
+import { CompanionScreen } from '@/app/companion/companion.screen';
 import { HomeScreen } from '@/app/home/home.screen';
 import { LibraryScreen } from '@/app/library/library.screen';
 
@@ -18,6 +19,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: HomeScreen,
+    Companion: CompanionScreen,
     Community: CommunityScreen,
     Library: LibraryScreen,
   },

@@ -82,7 +82,9 @@ export function SosScreen(): ReactElement {
       {step === 'ground' && <GroundStep />}
       {step === 'remember' && <RememberStep />}
       {step === 'redirect' && <RedirectStep chosenAction={chosenAction} onChoose={setChosenAction} />}
-      {step === 'reconnect' && <ReconnectStep chosenAction={chosenAction} />}
+      {step === 'reconnect' && (
+        <ReconnectStep chosenAction={chosenAction} onLeave={() => recordProgress(SOS_STEPS.length)} />
+      )}
     </Screen>
   );
 }

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SourceQuote } from '@/components/library/source-quote';
+import { CompanionRow } from '@/components/sos/companion-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import { TAWBAH_DUA_IDS } from '@/data/featured-sources';
 import { useProfile } from '@/hooks/use-profile';
@@ -32,6 +34,9 @@ export function RelapseFollowUp({ relapseId, onClose }: RelapseFollowUpProps): R
       <Card>
         <SourceQuote sourceId={TAWBAH_DUA_IDS[madhhab]} />
       </Card>
+      <ListGroup>
+        <CompanionRow onOpen={onClose} />
+      </ListGroup>
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       <Button label={t('common.done')} onPress={onClose} />
       <Button

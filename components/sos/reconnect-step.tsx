@@ -12,15 +12,24 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
 
+import { CompanionRow } from './companion-row';
+
 const NEARNESS_AYAH_ID = 'quran-2-186';
 
-export function ReconnectStep({ chosenAction }: { chosenAction: string | null }): ReactElement {
+interface ReconnectStepProps {
+  chosenAction: string | null;
+  /** Called when an option ends SOS by opening another screen. */
+  onLeave: () => void;
+}
+
+export function ReconnectStep({ chosenAction, onLeave }: ReconnectStepProps): ReactElement {
   const { t } = useTranslation();
   const [isDuaOpen, setIsDuaOpen] = useState(false);
   return (
     <>
       <ListGroup>
         <SupportRequestRow />
+        <CompanionRow onOpen={onLeave} />
         <ListRow
           icon="hand-heart-outline"
           title={t('sos.reconnect.dua.title')}

@@ -15,7 +15,7 @@ import { ExerciseStage } from './exercise-stage';
 const OUTLINE_MARGIN = 48;
 
 function BoxStage({ onComplete }: PlayerProps): ReactElement {
-  const size = useIsCompactScreen() ? 260 : 320;
+  const size = useIsCompactScreen() ? 250 : 300;
   const clock = useExerciseClock();
   const clockMs = useAnimationClock(clock.stopwatch);
   const onEnd = (): void => onComplete({ durationSec: clock.getDurationSec() });

@@ -13,7 +13,6 @@ export const relapse = {
   logged: {
     title: 'You came back',
     message: 'That took honesty. Here are words to begin with.',
-    companion: 'Talk to your companion',
     undo: 'Undo, I logged this by mistake',
     undone: 'Your streak is back as it was.',
   },

@@ -41,7 +41,7 @@ export const sos = {
     nextAction: 'Your next step: {{action}}',
     dua: { title: 'Speak to Allah', subtitle: 'In your own words, right now' },
     duaPrompt: 'Say what this moment is like and ask for what you need, in any language.',
-    companion: { title: 'Talk to your companion', subtitle: 'Private, at any hour' },
+    companion: { title: 'Talk to {{name}}', subtitle: 'Your AI companion, at any hour' },
     needsConnection: 'Needs a connection',
   },
 } as const;
