@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { SOS_STEPS } from '@/domain/sos';
 
-import { useProfile } from './use-profile';
 import { useTimeZone } from './use-time-zone';
 import { useWrite } from './use-write';
 
@@ -13,13 +12,12 @@ import { useWrite } from './use-write';
  */
 export function useSosSession(): (stepsCompleted: number) => void {
   const { write } = useWrite();
-  const isSignedIn = useProfile() !== null;
   const tz = useTimeZone();
   const [identity] = useState(() => ({ id: randomUUID(), startedAt: new Date().toISOString(), tz }));
   const recordedStepCount = useRef(-1);
 
   function recordProgress(stepsCompleted: number): void {
-    if (!isSignedIn || stepsCompleted <= recordedStepCount.current) return;
+    if (stepsCompleted <= recordedStepCount.current) return;
     recordedStepCount.current = stepsCompleted;
     const outcome = stepsCompleted === SOS_STEPS.length ? 'completed' : 'abandoned';
     void write({ type: 'putSosSession', session: { ...identity, stepsCompleted, outcome, urgeEased: null } });
