@@ -55,3 +55,10 @@ export interface Source {
   /** Cautionary sources are excluded from SOS, the relapse sheet, Home and the companion. */
   isCautionary: boolean;
 }
+
+/** Tanzil puts a space before each pause mark, where a line break would separate it from its word. */
+const SPACE_BEFORE_PAUSE_MARK = / (?=[\u06d6-\u06db])/g;
+
+export function getDisplayArabic(source: Source): string {
+  return source.arabic.replace(SPACE_BEFORE_PAUSE_MARK, '\u00a0');
+}

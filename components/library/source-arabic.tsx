@@ -1,10 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { ArabicText } from '@/components/ui/arabic-text';
-import type { Source } from '@/domain/source';
-
-/** Tanzil puts a space before each pause mark, where a line break would separate it from its word. */
-const SPACE_BEFORE_PAUSE_MARK = / (?=[\u06d6-\u06db])/g;
+import { getDisplayArabic, type Source } from '@/domain/source';
 
 interface SourceArabicProps extends Omit<ComponentProps<typeof ArabicText>, 'children' | 'isQuran'> {
   source: Source;
@@ -14,7 +11,7 @@ interface SourceArabicProps extends Omit<ComponentProps<typeof ArabicText>, 'chi
 export function SourceArabic({ source, ...textProps }: SourceArabicProps): ReactElement {
   return (
     <ArabicText isQuran={source.collection === 'quran'} {...textProps}>
-      {source.arabic.replace(SPACE_BEFORE_PAUSE_MARK, '\u00a0')}
+      {getDisplayArabic(source)}
     </ArabicText>
   );
 }

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import type { LocalDate } from '@/domain/local-date';
+import { useCheckInForm } from '@/hooks/use-check-in-form';
+import { useToast } from '@/hooks/use-toast';
+import { playHaptic } from '@/services/haptics';
+
+import { JournalField } from './journal-field';
+import { MoodField } from './mood-field';
+import { PrayersField } from './prayers-field';
+import { TriggersField } from './triggers-field';
+import { UrgeField } from './urge-field';
+import { ValidationSummary } from './validation-summary';
+
+export function CheckInForm({ localDate }: { localDate: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { control, journalLimit, isCarriedOver, submit, isSaving, errorMessage } = useCheckInForm(
+    localDate,
+    () => {
+      playHaptic('success');
+      showToast(t('journal.checkIn.saved'));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader isModal title={t('journal.checkIn.title')} />}
+      footer={
+        <>
+          <ValidationSummary control={control} />
+          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <Button label={t('journal.checkIn.save')} isLoading={isSaving} onPress={submit} />
+        </>
+      }
+    >
+      {isCarriedOver && <Notice icon="weather-night" message={t('journal.checkIn.carriedOver')} />}
+      <MoodField control={control} />
+      <UrgeField control={control} />
+      <TriggersField control={control} localDate={localDate} />
+      <PrayersField control={control} />
+      <JournalField control={control} maxCharacters={journalLimit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SourceArabic } from '@/components/library/source-arabic';
+import { AppText } from '@/components/ui/app-text';
+import { GradientSurface } from '@/components/ui/gradient-surface';
+import { Column } from '@/components/ui/layout';
+import { brandColors, radii, space } from '@/constants/theme';
+import type { Certificate } from '@/domain/certificate';
+
+import { Medal } from './medal';
+
+export function CertificateCard({ days, title, keptBy, alias, ayah, dateLines }: Certificate): ReactElement {
+  return (
+    <GradientSurface hasPattern style={styles.surface}>
+      <Column gap="lg" style={styles.frame}>
+        <Column align="center">
+          <Medal days={days} size={108} />
+        </Column>
+        <Column gap="xs">
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {keptBy}
+          </AppText>
+          <AppText variant="subtitle" color="primary" isCentered>
+            {alias}
+          </AppText>
+        </Column>
+        <View style={styles.divider} />
+        <Column gap="xs">
+          <SourceArabic source={ayah} fontSize={22} isCentered />
+          <AppText color="textSecondary" isCentered>
+            {ayah.translation}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {ayah.ref}
+          </AppText>
+        </Column>
+        <AppText variant="smallLabel" isCentered>
+          {dateLines.join('\n')}
+        </AppText>
+      </Column>
+    </GradientSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { padding: space.md, borderRadius: radii.feature },
+  frame: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xl,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: brandColors.gold,
+  },
+  divider: { width: '50%', height: 1, alignSelf: 'center', opacity: 0.5, backgroundColor: brandColors.gold },
+});
