@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const color = isSelected ? 'primary' : 'textSecondary';
         const selectTab = (): void => {
           const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
         };
         return (
           <Touchable

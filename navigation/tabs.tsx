@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CommunityScreen } from '@/app/community/community.screen';
 import { CompanionScreen } from '@/app/companion/companion.screen';
 import { HomeScreen } from '@/app/home/home.screen';
+import { JourneyScreen } from '@/app/journey/journey.screen';
 import { LibraryScreen } from '@/app/library/library.screen';
 
 import { ReminderEffects } from './reminder-effects';
@@ -19,6 +20,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: HomeScreen,
+    Journey: JourneyScreen,
     Companion: CompanionScreen,
     Community: CommunityScreen,
     Library: LibraryScreen,

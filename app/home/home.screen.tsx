@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { CheckInRow } from '@/components/check-in/check-in-row';
 import { HomeHero } from '@/components/home/home-hero';
 import { SosButton } from '@/components/home/sos-button';
 import { DailySourceCard } from '@/components/library/daily-source-card';
+import { CelebrationCard } from '@/components/milestones/celebration-card';
 import { NextPrayerRow } from '@/components/prayer/next-prayer-row';
 import { TimeZonePrompt } from '@/components/prayer/time-zone-prompt';
 import { RelapseSheet } from '@/components/relapse/relapse-sheet';
@@ -19,7 +21,9 @@ export function HomeScreen(): ReactElement {
       <SosButton />
       <OfflineBanner />
       <SyncNotice />
+      <CelebrationCard />
       <ListGroup>
+        <CheckInRow />
         <NextPrayerRow />
       </ListGroup>
       <TimeZonePrompt />

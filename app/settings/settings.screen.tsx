@@ -12,6 +12,7 @@ import {
 import { MadhhabRow } from '@/components/accounts/madhhab-row';
 import { SignOutRow } from '@/components/accounts/sign-out-row';
 import { SubscriptionRow } from '@/components/billing/subscription-row';
+import { CheckInReminderRow } from '@/components/check-in/check-in-reminder-row';
 import { CommunitySettingsRows } from '@/components/community/community-settings-rows';
 import { PrayerSettingsRows } from '@/components/prayer/prayer-settings-rows';
 import { AppearanceRow } from '@/components/settings/appearance-row';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactElement {
         <AliasRow />
         <WhyRow />
         <StartDateRow />
+        <CheckInReminderRow />
       </ListGroup>
       <ListGroup title={t('settings.sections.faith')}>
         <PrayerSettingsRows />

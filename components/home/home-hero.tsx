@@ -42,7 +42,9 @@ export function HomeHero({ onRelapsePress }: { onRelapsePress: () => void }): Re
         {startAt && (
           <NextMilestoneChip
             startAt={startAt}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Journey', params: { section: 'milestones' } })
+            }
           />
         )}
         <Chip icon="restore" label={t('home.relapse')} onPress={onRelapsePress} />
