@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInOption } from '@/components/accounts/sign-in-option';
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -62,6 +63,11 @@ export function SignInScreen(): ReactElement {
           disabled={isRunning}
           onPress={() => navigation.navigate('RecoverySignIn')}
         />
+        {deviceToken !== null && (
+          <AppText variant="caption" color="textSecondary">
+            {t('accounts.signIn.replaceWarning')}
+          </AppText>
+        )}
       </Column>
     </Screen>
   );

@@ -9,7 +9,8 @@ import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { selectDeviceToken } from '@/store/session/session.selectors';
 import { signUpAnonymously } from '@/store/session/sign-in';
 
 export function SignUpScreen({ route }: StaticScreenProps<{ birthYear: number }>): ReactElement {
@@ -17,11 +18,13 @@ export function SignUpScreen({ route }: StaticScreenProps<{ birthYear: number }>
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const replacesAccount = useAppSelector(selectDeviceToken) !== null;
   const { run, isRunning, errorMessage } = useAsyncAction();
   return (
     <Screen gap="xl" header={<ScreenHeader />}>
       <PageTitle title={t('accounts.signIn.newTitle')} subtitle={t('accounts.signIn.newSubtitle')} />
       <Column gap="md">
+        {replacesAccount && <Notice tone="accent" message={t('accounts.signIn.replaceWarning')} />}
         {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
         <SignInOption
           method="anonymous"

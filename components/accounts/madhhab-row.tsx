@@ -10,15 +10,18 @@ import { MADHHABS } from '@/domain/profile-fields';
 import type { Madhhab } from '@/domain/source';
 import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
+import { buildMadhhabChanges } from '@/store/prayer/default-method';
 
 export function MadhhabRow(): ReactElement {
   const { t } = useTranslation();
-  const currentMadhhab = useProfile()?.madhhab;
+  const profile = useProfile();
   const { write, errorMessage } = useWrite();
   const [isOpen, setIsOpen] = useState(false);
 
   async function saveMadhhab(madhhab: Madhhab): Promise<void> {
-    if (await write({ type: 'updateProfile', changes: { madhhab } })) setIsOpen(false);
+    if (profile === null) return;
+    const changes = buildMadhhabChanges(profile, madhhab);
+    if (await write({ type: 'updateProfile', changes })) setIsOpen(false);
   }
 
   return (
@@ -26,7 +29,7 @@ export function MadhhabRow(): ReactElement {
       <ListRow
         icon="book-open-page-variant-outline"
         title={t('accounts.madhhab.label')}
-        subtitle={currentMadhhab && t(`accounts.madhhab.${currentMadhhab}`)}
+        subtitle={profile ? t(`accounts.madhhab.${profile.madhhab}`) : undefined}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
@@ -40,7 +43,7 @@ export function MadhhabRow(): ReactElement {
             <RadioRow
               key={madhhab}
               title={t(`accounts.madhhab.${madhhab}`)}
-              isSelected={madhhab === currentMadhhab}
+              isSelected={madhhab === profile?.madhhab}
               onPress={() => saveMadhhab(madhhab)}
             />
           ))}

@@ -13,6 +13,7 @@ import { signOut } from '@/store/session/end-session';
 
 import { AboutStep } from './about-step';
 import { FirstDayStep } from './first-day-step';
+import { MissingAnswerHint } from './missing-answer-hint';
 import { PrayerStep } from './prayer-step';
 import { WhyStep } from './why-step';
 
@@ -30,6 +31,7 @@ export function OnboardingForm(): ReactElement {
       hero={<PageTitle title={t('accounts.onboarding.title')} subtitle={t('accounts.onboarding.subtitle')} />}
       footer={
         <>
+          <MissingAnswerHint control={form.control} />
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
           <Button
             label={t(form.isFinalStep ? 'accounts.onboarding.submit' : 'common.continue')}

@@ -27,10 +27,12 @@ export const accounts = {
     returningSubtitle: 'Sign in to bring your journey to this phone.',
     expiredTitle: 'Please sign in again',
     expiredSubtitle: 'Your journey is safe, including anything that hasn’t synced yet.',
-    anonymous: { title: 'Continue anonymously', subtitle: 'No email needed. You can add one later.' },
+    anonymous: { title: 'Continue anonymously', subtitle: 'You can add an email later' },
     device: { title: 'Continue on this phone', subtitle: 'Return to the account you were using' },
-    email: { title: 'Continue with email', subtitle: 'We send a link and a code. No password.' },
+    email: { title: 'Continue with email', subtitle: 'A link or a code, no password' },
     recovery: { title: 'Use a recovery code', subtitle: 'The code you saved from Settings' },
+    replaceWarning:
+      'A different account replaces the journey on this phone. Without its email or recovery code, you could never open that journey again.',
     startNew: 'Start a new journey',
   },
   email: {
@@ -92,7 +94,7 @@ export const accounts = {
     restoringTitle: 'One moment',
     restoringSubtitle: 'Getting your account ready on this phone.',
     otherAccount: 'Use a different account',
-    about: { title: 'About you', hint: 'Only your alias is shown to others' },
+    about: { title: 'About you', hint: 'An alias and two choices' },
     prayer: { title: 'Where you pray', hint: 'Times are worked out on your phone' },
     firstDay: { title: 'Your first day', hint: 'Start now, or count the days you have' },
     why: { title: 'Your why', hint: 'Optional. SOS shows it back to you.' },
@@ -125,7 +127,8 @@ export const accounts = {
     shia: 'Shia',
     hint: 'Sets which hadith and duas you see.',
     required: 'Choose Sunni or Shia.',
-    sheetMessage: 'Sets which hadith and duas you see. Your prayer times keep their own method.',
+    sheetMessage:
+      'Sets which hadith and duas you see. Prayer times follow too, unless you chose their method.',
   },
   why: {
     label: 'Your why',

@@ -2,9 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { addLocalDays } from '@/domain/local-date';
 import { createTestStore, restartTestStore } from '@/testing/create-test-store';
+import { createFakeSyncServer } from '@/testing/fake-sync-server';
 import { buildCheckIn, buildPlan, buildStreak, getTimeDaysAgo } from '@/testing/record-builders';
 
 import { enqueueWrite } from '../outbox/enqueue-write';
+import { synchronize } from '../sync/synchronize';
 import { loadHistory } from './load-history';
 import { selectProfile } from './profile.selectors';
 import { selectCheckIns } from './records.selectors';
@@ -14,16 +16,20 @@ function buildDailyCheckIns(dayCount: number) {
   return Array.from({ length: dayCount }, (_, index) => buildCheckIn(addLocalDays('2027-01-01', -index)));
 }
 
-async function countStartupReads(dayCount: number) {
+async function countReadsToStartAndSave(dayCount: number) {
   await AsyncStorage.clear();
   const { services } = await createTestStore({ records: { checkIns: buildDailyCheckIns(dayCount) } });
   jest.mocked(AsyncStorage.getItem).mockClear();
-  await restartTestStore(services);
+  const { store } = await restartTestStore(services, createFakeSyncServer().handlers);
+  await store.dispatch(
+    enqueueWrite({ type: 'putCheckIn', checkIn: buildCheckIn('2027-01-02'), previousJournal: null }),
+  );
+  await store.dispatch(synchronize());
   return jest.mocked(AsyncStorage.getItem).mock.calls.length;
 }
 
-it('reads as many values at start-up with ten years of check-ins as with one', async () => {
-  expect(await countStartupReads(3650)).toBe(await countStartupReads(365));
+it('reads as many values to start and save a check-in with ten years of history as with one', async () => {
+  expect(await countReadsToStartAndSave(3650)).toBe(await countReadsToStartAndSave(365));
 });
 
 it('loads the whole history on demand, oldest first', async () => {

@@ -5,6 +5,7 @@ import type { AppThunk } from '../store-types';
 import { writeCredentials } from './credentials-storage';
 import { readUserData } from './read-user-data';
 import { userDataLoaded } from './session-events';
+import { storageReadFailed } from './session.slice';
 
 export interface SignInResult {
   userId: string;
@@ -28,8 +29,7 @@ export function startSession({ userId, sessionToken, deviceToken }: SignInResult
         issuedAtMs: Date.now(),
       };
       await writeCredentials(secureStorage, credentials);
-      const userData = await readUserData(storage, credentials);
-      dispatch(userDataLoaded(userData));
+      dispatch(await readUserData(storage, credentials).then(userDataLoaded, () => storageReadFailed()));
       dispatch(baseApi.util.resetApiState());
     }
 
