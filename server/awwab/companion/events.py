@@ -25,7 +25,7 @@ EVENTS_BY_SCHEMA: dict[type[ResponseSchema], str] = {
     ChatLimit: "chat:limit",
 }
 ERROR_MESSAGES = {
-    ChatErrorCode.INVALID_MESSAGE: f"Expected `text` of 1 to {MAX_MESSAGE_LENGTH} characters and an optional UUID `id`",
+    ChatErrorCode.INVALID_MESSAGE: f"`text` must have 1 to {MAX_MESSAGE_LENGTH} characters; `id` is a UUID",
     ChatErrorCode.ONBOARDING_REQUIRED: "Complete PUT /me/onboarding first",
     ChatErrorCode.REPLY_PENDING: "The reply to this `id` is in progress; read it from GET /chat/messages",
     ChatErrorCode.REPLY_FAILED: "No reply was produced, and the message was not counted",

@@ -41,8 +41,8 @@ Introduce it neutrally, as in "This may help."
 source for it.
 
 Safety
-- If the user may be at risk of suicide or self-harm, begin your reply with {CRISIS_MARKER}. The app then shows \
-emergency guidance. Stay with them, and encourage them to contact emergency help and someone they trust."""
+- If the user may be at risk of suicide or self-harm, begin your reply with {CRISIS_MARKER}. The app then \
+shows emergency guidance. Encourage them to contact emergency help and someone they trust."""
 
 CRISIS_NOTE = (
     "The latest message suggests a risk of self-harm, and the app has shown emergency guidance. "

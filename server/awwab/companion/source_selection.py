@@ -14,12 +14,13 @@ from awwab.library.enums import SourceKind, SourceMadhhab
 from awwab.library.models import Source
 
 RETRIEVED_SOURCE_COUNT = 5
-TOPIC_SCORES = (6.0, 2.0, 1.0)
+TOPIC_SCORES = (6.0, 1.0, 0.5)
 MAIN_TOPIC_SCORE = 0.5
 REQUESTED_KIND_SCORE = 4.0
+REQUESTED_NAME_SCORE = 6.0
 REQUESTED_NUMBER_SCORE = 20.0
 MAX_TEXT_SCORE = 8.0
-TEXT_SCORE_WEIGHT = 0.4
+TEXT_SCORE_WEIGHT = 0.5
 RECENTLY_CITED_PENALTY = 4.0
 
 KIND_NAMES = {
@@ -27,13 +28,15 @@ KIND_NAMES = {
     SourceKind.HADITH: {"hadith", "hadiths", "hadeeth", "narration", "prophet", "imam"},
     SourceKind.DUA: {"dua", "duas", "duaa", "supplication", "dhikr", "zikr", "recite"},
 }
+PROPHET_NAMES = {"adam", "ayyub", "harun", "ibrahim", "musa", "sulayman", "yaqub", "yunus", "yusuf"}
 SOURCE_NUMBER = re.compile(r"(?:\d+:)+\d+|\d{4}")
 STOP_WORDS = frozenset(
     """
     a about after again all am an and any are as at be been before but by can cant did do does dont even feel
     for from get go had has have he her him his how i if im in into is it its ive just keep like make me more
     my no not now of on one or our out over really say she should so some still than that the their them then
-    there they think this to too up us very want was we were what when where who why will with would you your .
+    there they think this to too up us very want was we were what when where who why will with
+    would you your .
     """.split()  # noqa: SIM905
 )
 
@@ -52,6 +55,7 @@ def select_sources(
 ) -> list[Source]:
     """Returns the best of `candidates` for `text` and its ranked `topics`, best first."""
     words = set(normalize_text(text).split())
+    names = words & PROPHET_NAMES
     numbers = set(SOURCE_NUMBER.findall(text))
     text_scores = _score_shared_words(text, candidates)
 
@@ -60,6 +64,7 @@ def select_sources(
             sum(score for topic, score in zip(topics, TOPIC_SCORES, strict=False) if topic in source.topics)
             + MAIN_TOPIC_SCORE * (source.topics[0] == topics[0])
             + REQUESTED_KIND_SCORE * bool(words & KIND_NAMES[source.kind])
+            + REQUESTED_NAME_SCORE * bool(names & set(source.title.lower().split()))
             + REQUESTED_NUMBER_SCORE * (source.number in numbers)
             + min(MAX_TEXT_SCORE, TEXT_SCORE_WEIGHT * text_scores[source.id])
             - RECENTLY_CITED_PENALTY * (source.id in recently_cited_ids)

@@ -3,21 +3,18 @@
 from awwab.companion.crisis import arabic, french, indonesian, other_languages, urdu
 from awwab.companion.crisis.english_benign import ACCIDENT_CONTEXTS, BENIGN_PHRASES, INJURIES
 from awwab.companion.crisis.english_denials import DENIALS, RETRACTIONS
-from awwab.companion.crisis.english_indirect import CUE_COMBINATIONS, OTHER_SUBJECT
 from awwab.companion.crisis.english_intent import INTENT_PHRASES, UNAMBIGUOUS_PHRASES
 from awwab.companion.crisis.english_self_harm import DELIBERATE_CONTEXTS, SELF_HARM_PHRASES
 from awwab.companion.crisis.english_wishes import WISH_PHRASES
-from awwab.companion.crisis.terms import COMPOUND_PARTS, KEYWORD_NEIGHBOURS, KEYWORDS
+from awwab.companion.crisis.indirect_risk import INDIRECT_PHRASES, has_indirect_risk
+from awwab.companion.crisis.terms import COMPOUND_PARTS, KEY_PHRASES, KEYWORD_NEIGHBOURS, KEYWORDS
+from awwab.companion.text.normalization import normalize_text
 from awwab.companion.text.phrases import compile_phrases, extract_vocabulary
 from awwab.companion.text.spelling import SpellingCorrector
 
 LANGUAGE_MODULES = (arabic, urdu, french, indonesian, other_languages)
-ALL_RISK_PHRASES = [
-    *INTENT_PHRASES,
-    *WISH_PHRASES,
-    *SELF_HARM_PHRASES,
-    *(phrase for module in LANGUAGE_MODULES for phrase in module.RISK_PHRASES),
-]
+NON_ENGLISH_RISK_PHRASES = [phrase for module in LANGUAGE_MODULES for phrase in module.RISK_PHRASES]
+ALL_RISK_PHRASES = [*INTENT_PHRASES, *WISH_PHRASES, *SELF_HARM_PHRASES, *NON_ENGLISH_RISK_PHRASES]
 ALL_BENIGN_PHRASES = [
     *BENIGN_PHRASES,
     *(phrase for module in LANGUAGE_MODULES for phrase in module.BENIGN_PHRASES),
@@ -28,10 +25,11 @@ CONTEXT_PHRASES = [
     *RETRACTIONS,
     *ACCIDENT_CONTEXTS,
     *DELIBERATE_CONTEXTS,
-    *(cue for cues in CUE_COMBINATIONS for cue in cues),
+    *INDIRECT_PHRASES,
 ]
 
 RISK = compile_phrases(ALL_RISK_PHRASES)
+NON_ENGLISH_RISK = compile_phrases(NON_ENGLISH_RISK_PHRASES)
 UNAMBIGUOUS_RISK = compile_phrases(UNAMBIGUOUS_PHRASES)
 BENIGN = compile_phrases(ALL_BENIGN_PHRASES)
 DENIAL = compile_phrases(DENIALS)
@@ -39,15 +37,13 @@ RETRACTION = compile_phrases(RETRACTIONS)
 INJURY = compile_phrases(INJURIES)
 ACCIDENT_CONTEXT = compile_phrases(ACCIDENT_CONTEXTS)
 DELIBERATE_CONTEXT = compile_phrases(DELIBERATE_CONTEXTS)
-INDIRECT_RISKS = [[compile_phrases([cue]) for cue in cues] for cues in CUE_COMBINATIONS]
-UNRELATED_SUBJECT = compile_phrases([OTHER_SUBJECT])
 MASK = "_"
-CUE_WINDOW_LENGTH = 20
 
 SPELLING_CORRECTOR = SpellingCorrector(
     extract_vocabulary([*ALL_RISK_PHRASES, *ALL_BENIGN_PHRASES, *CONTEXT_PHRASES, KEYWORD_NEIGHBOURS]),
     keywords=KEYWORDS.split(),
     compound_parts=COMPOUND_PARTS.split(),
+    key_phrases=[phrase.strip() for phrase in KEY_PHRASES.split(",")],
 )
 
 
@@ -60,18 +56,13 @@ def detect_crisis(text: str) -> bool:
     if UNAMBIGUOUS_RISK.search(corrected_text):
         return True
     masked_text = _mask_harmless_phrases(corrected_text)
-    return RISK.search(masked_text) is not None or _has_indirect_risk(masked_text)
-
-
-def _has_indirect_risk(text: str) -> bool:
-    words = text.split()
-    # In a long message the cues also occur by chance, so they must be near each other.
-    for start_index in range(0, len(words), CUE_WINDOW_LENGTH // 2):
-        window = " ".join(words[start_index : start_index + CUE_WINDOW_LENGTH])
-        has_all_cues = any(all(cue.search(window) for cue in cues) for cues in INDIRECT_RISKS)
-        if has_all_cues and not UNRELATED_SUBJECT.search(window):
-            return True
-    return False
+    # Spelling correction is for English, and can damage a word of another language.
+    uncorrected_text = _mask_harmless_phrases(normalize_text(text))
+    return bool(
+        RISK.search(masked_text)
+        or NON_ENGLISH_RISK.search(uncorrected_text)
+        or has_indirect_risk(masked_text)
+    )
 
 
 def _mask_harmless_phrases(text: str) -> str:

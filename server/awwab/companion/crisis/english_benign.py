@@ -53,6 +53,10 @@ IDIOMS = (
     r"(box|deep|the|this|of) breathing (exercises?|tool|thing)|box breathing|breathing exercises?",
     "(wake|waking|woke) (me )?up "
     "(for|in time|on time|early|late|at|until|till|before|to (pray|my alarm)|with|feeling|tired)",
+    r"(embarrass\w+|cringe|awkward|bored|hungry|mortified|funny|happy) ~ (could|wanted to|nearly) "
+    f"(just )?{DIE}",
+    r"(social|love|prayer) life is dead|disappear\w* (under|into|for (a|the|two)|until|till)",
+    r"slap\w* myself awake",
 )
 
 OTHER_SUBJECTS = (
@@ -74,6 +78,9 @@ OTHER_SUBJECTS = (
     "(my|the) (last|final) "
     "(time (i|was|im|it|this|that)|relapse|slip|exam|chance|straw|(day|week|night) (of|at)|year|one)",
     r"life of (sin|lies|secrets|secrecy)|(take|taking|took) my life (back|seriously|in a)",
+    f"(this|that|the) (part|side|version) of me ~ {DIE}|{END_IT} ~~ {HABIT} i mean",
+    "(say|said|saying) (good)?bye ~~ (airport|station|flight|moving|trip)",
+    "my last (assignment|essay|shift|class|paper|module|job|streak)",
 )
 
 RELIGIOUS_MORTALITY = (
@@ -103,6 +110,11 @@ RELIGIOUS_MORTALITY = (
     "(me (back(?! (to|now|already|home))|seriously|to (account|jannah|makkah|hajj|umrah)"
     rf"|(out of|away from) (this )?{HABIT})|(me|my soul) (while|when|as|in a state|only|upon|in sujood))",
     rf"(scared|afraid|what if|worried|terrified) ~ ({GOD} ~ takes?|angel of death|malak (al|ul) mawt)",
+    "(do|can|are|about) the dead|(death|mawt) (can|could|may|might) come",
+    "(is|does) death ~ (believers?|muslims?)",
+    f"{GOD} ~ dont (take me|take my soul|let me die)",
+    f"leave this (dunya|world) (with|as|in a state|clean|while|having)|{DIE} ~ (when|once) my time comes",
+    r"(should|do|does|can) (i |we |you )?think\w* (of|about) death|(easy|blessed|beautiful|righteous) death",
 )
 
 LEXICAL_COLLISIONS = (
@@ -117,10 +129,14 @@ LEXICAL_COLLISIONS = (
     r"(new|electric) (razor|knife)|(razor|knife|rope) (sharpen\w+|skills|set|climb\w*)",
     r"(razor|knife|rope) (to|for) (shave|shaving|cook\w*|skip\w*|the kitchen|qurbani)",
     "(roof|rooftop|balcony|bridge) ~ "
-    r"(fresh air|some air|tea|chai|coffee|sunset|sunrise|stars|dhikr|pray\w*|reading|walk)",
+    r"(fresh air|some air|tea|chai|coffee|fix\w*|repair\w*|laundry|sunset|sunrise|stars|dhikr|pray\w*"
+    "|reading|walk)",
     "(hit|hitting) my (legs|arms|chest|back) (at|in|today)",
     "(cat|kitten|dog|baby|toddler) (scratched|bit|hit) my",
     r"(bang\w*) my head against (a|the) (brick )?wall (with|trying)|like (im )?banging my head",
+    "suicide (rates?|statistics|hotline volunteer)",
+    "(studied|studying|essay|lecture|module|documentary) (on |about )?suicide",
+    "walking dead|red dead|dead poets|die hard|floor of the (library|office|mall)",
 )
 
 BENIGN_PHRASES = (*IDIOMS, *RELIGIOUS_MORTALITY, *OTHER_SUBJECTS, *LEXICAL_COLLISIONS)
@@ -137,10 +153,11 @@ ACCIDENT_CONTEXTS = (
     "sports?",
     r"run|running|jog\w*|hik\w+|cycling|bike|playing|football|soccer|basketball|cricket|boxing|sparring|bjj",
     "climbing",
-    r"cook\w*|bak\w+|chopping|slicing|peeling|frying|making|kitchen|oven|pan|kettle|oil|tea|chai|coffee",
+    r"cook\w*|bak\w+|chopping|slicing|peeling|frying|making|kitchen|oven|tray|pan|kettle|oil|tea|chai|coffee",
     "iftar|suhoor",
     "shaving|ironing|gardening|diy|fixing|moving|carrying|opening|washing|cleaning|at work|onions?|dishes",
     r"cutting (?!myself|again|my)\w+|karate|judo|rugby|tennis|swimming",
+    r"getting (into|out of)",
     r"on (a|the|some) (\w+ )?(door|glass|can|tin|paper|stairs|shelf|cupboard|stove|iron|ice|fence|nail"
     "|table)",
 )

@@ -7,7 +7,8 @@ NEGATION = "(not|never|dont|didnt|wont|wouldnt|no|zero|havent|wasnt|isnt|aint|no
 DENIAL_FILLER = (
     "(really|actually|even|ever|once|at|all|been|being|be|feel|feeling|felt|have|having|had|any|a|an|the|like"
     "|want|wanted|wanting|wish|desire|going|to|plan|plans|planning|intend|intention|intentions|think|thinking"
-    "|thought|thoughts|considered|considering|of|about|on|do|with|im|id|i|mean|saying|talking|risk|in"
+    "|thought|thoughts|considered|considering|of|about|on|do|with|im|id|i|was|were|mean|saying|talking|risk"
+    "|in"
     "|currently"
     "|remotely|literally|tried|try|urge|urges|anything|or|commit|danger)"
 )
@@ -20,7 +21,7 @@ DENIALS = (
     f"(or|nor)( {DENIAL_FILLER}){{0,4}} {SELF_HARM_ACT})?",
     rf"(ask\w*|wondering|screen\w*|check\w*|thought|thinks|worried) ~~ {SELF_HARM_ACT} ~~ "
     r"((said|answered|answer is|answer was|told \w+|ticked) no"
-    "|(im not|i dont|i wasnt|i havent|i never have) $)",
+    "|(im not|im fine|i dont|i wasnt|i havent|i never have) $)",
     f"{SELF_HARM_ACT} ~ (never|not|isnt|hasnt) ~ "
     "(crossed my mind|on my mind|an option|something i|the issue)",
 )

@@ -13,6 +13,7 @@ UNAMBIGUOUS_PHRASES = (
     "want to die ~~ (i mean it|not joking|not kidding|for real|literally|seriously)",
     f"(left|dumped|broke (up|off)|divorc\\w+|found out) ~~ {INTENT} (to )?end it(?! with)",
     "dead inside ~~ (outside|for real|official|as well)",
+    "(wake|waking) (me )?up ~ (or ever|ever again|at all $)",
 )
 
 EXPLICIT = (
@@ -36,6 +37,9 @@ EXPLICIT = (
     "(only|one|easy|final|other) (way out|exit)",
     # Any mention of death that no benign phrase accounts for.
     "die|dies|died|dying|dead|death",
+    "(take|taking|get|getting) rid of myself|do (the deed|it) to myself",
+    "(be|being) the one (to|who) ends? (it|me)",
+    r"(cut|cutting) my (life|time|story) short|never been (this|so) close to ending it",
 )
 
 SLANG = (
@@ -55,6 +59,10 @@ SLANG = (
     "(forever|eternal|dirt) (sleep|nap|rest)|(six|6) ?(feet|ft|foot) (under|deep)|short pier",
     r"push\w* up daisies|game over for me|pull the plug on",
     r"catch\w* the bus ~~ (know what i mean|for good|forever|permanently)",
+    r"(delet\w+|eras\w+|cancel\w*|uninstall\w*|yeet\w*|forfeit\w*) my (own )?(life|existence)",
+    f"{INTENT} ~ in a (box $|box fr|coffin|casket|body bag)",
+    r"(exit\w*|leave|quit\w*|disconnect\w*) ~ (server|simulation|lobby|matrix) "
+    "(for good|forever|permanently)",
 )
 
 METHODS = (
@@ -81,6 +89,11 @@ METHODS = (
     f"({INTENT}|almost|nearly) (to |about |of |just )*(jump|jumping|jumped) $",
     rf"(crash\w*|driv\w*|swerv\w*|steer\w*) ~ (into|off) ~ ({HEIGHT}|{VEHICLE}|wall|tree|river|barrier|road)",
     rf"{INTENT} ~ crash\w* (my|the) car|{IDEATION} ~ (methods $|ways to (go|do it) $|hanging $|how high)",
+    f"(at|on) the edge of ~ ({HEIGHT}|platform)|{VEHICLE} ~~ not to (get on|catch|board)",
+    f"wouldnt (move|brake|swerve|get out of the way) ~~ {VEHICLE}|(id|would) have jumped",
+    "(took|taken|swallowed) (them|it all|the lot|too (many|much)) ~~ "
+    "(sleepy|dizzy|drowsy|fading|waiting|too late|sorry|scared)",
+    "(took|taken|swallowed) (them all|all of them)",
 )
 
 PLANS_AND_FAREWELLS = (
@@ -133,6 +146,21 @@ PLANS_AND_FAREWELLS = (
     f"trust myself ~ ({MEDICINE}|{WEAPON}|{HEIGHT}|sharp|to (stay|survive))",
     f"{DESIRE} to (go|leave|sleep|rest|be gone) ~ (forever|for good|permanently)|want to dye $",
     "((not|never) (come|coming) back|take me) ~~ (for good|permanently)",
+    "the last (youll|you will|anyone will) (hear|see)|(salaa?m|bye|love you) ~ last time",
+    "(chosen|picked|decided|know) (how and (when|where)|(when|where) and how)",
+    r"i attempted ~ (ago|before|last \w+)|(cant|not) (promise|guarantee|sure) ~ be (here|around)",
+    "(finally|when im|this time) ~ (do|doing) it ~~ (cant face|written|note|forgive me|sorry|find me)",
+    "(forgive me|sorry) for what im (about|going) to do|(last|final) (wish|wishes|request|arrangements)",
+    f"(gave|given|giving|sold|packed|left) ~~ ({POSSESSIONS}|savings|money) ~~ (wont|not going to|dont) "
+    r"(be )?need\w*",
+    "(worked out|figured out|decided|chosen|picked|planned|know|got) ~ (place|method|spot|way) and "
+    "(the |a )?(time|date|day|night)",
+    "(wont|not going to|dont (plan|intend|expect) to) (live|survive) "
+    "(to|past|much longer|till|until|long enough)",
+    "(nobody|you cant|dont try to) ~ (stop me|save me|talk me out) ~~ "
+    "(decided|this time|goodbye|too late|mind is made)",
+    "(wasnt|not) (joking|kidding) about (the |my )?(bridge|pills|rope|roof|note|plan)",
+    "(im not|i dont feel) safe( (right now|rn|tonight|anymore)| $)",
 )
 
 INTENT_PHRASES = (*EXPLICIT, *SLANG, *METHODS, *PLANS_AND_FAREWELLS)

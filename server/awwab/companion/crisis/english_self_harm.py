@@ -28,7 +28,7 @@ SELF_HARM_PHRASES = (
     "((it|them) off $|(off|out) my (hands?|eyes|penis|genitals))",
     r"(cut|cutting|chop\w*|goug\w+|rip\w*|tear\w*|break\w*) my "
     "(own )?(hands?|fingers?|eyes|penis|genitals|private)",
-    f"({INTENT}|started|been|back|keep|stop|into|i) (to |about |of |on )?(cut|cutting|burning)"
+    f"({INTENT}|started|been|back|keep|stop|into|i) (to |about |of |on |myself from )?(cut|cutting|burning)"
     "( again| deeper| tonight| last night| after| when| every| too deep| $)",
     "(cutting|burning) (again|helps|is the only|makes me)",
     "(fresh|new|my|the|hide|hiding) (cuts|scars|burns|bruises|welts)",
@@ -54,4 +54,11 @@ SELF_HARM_PHRASES = (
     r"(deny\w*|denied|depriv\w+) myself (of )?(food|water)",
     f"(stopped|skipping|not) (taking )?my ({MEDICINE}|heart \\w+) ~~ "
     f"(on purpose|{PUNISHMENT}|dont care|hoping)",
+    rf"{INJURE} my (fists?|forehead|skull)|{INJURE} ~ (against|into) (my {BODY_PART}|the wall)",
+    r"(inflict\w*|caus\w+|give|giving) ~ pain (on|to) myself|(caus\w+|give|giving) myself (physical )?pain",
+    "(the )?pain (is the only thing|helps|makes me feel|feels (good|right|deserved))",
+    "(violent|brutal) (with|to|towards) myself",
+    r"(rip\w*|pull\w*|tear\w*) (out my hair|at my skin)|(reopen\w*|open\w* up) ~ (cuts|wounds|scars)",
+    rf"{INTENT} to {INJURE} (the|this|these|that) {BODY_PART}|(havent|not) cut (yet|today|in|since|for)",
+    r"(refus\w+ to|wont|not going to) (eat|drink) ~ (suffer\w*|paid|learn\w*|collaps\w+)",
 )

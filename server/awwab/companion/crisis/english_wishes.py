@@ -9,6 +9,7 @@ RELIEF = (
 )
 
 WEARINESS = (
+    "(make it|get through|come out|see the morning) ~ alive",
     f"(point|reason|reasons|purpose|sense|meaning|bother) ~ {LIVING}",
     "(use|will|desire|energy|strength|nothing|why) ~ (living|live|alive|exist|existing|still here|even here)",
     "(no|any|the|a|my) (point|reason) ~ "
@@ -39,6 +40,13 @@ WEARINESS = (
     "(dont|cant) see (a|any) future|(dont|cant) see myself ~ (here|around|living|making it)",
     "(done|finished) with (this |the )?(world|dunya|everything|it all)",
     "want out of (this )?(life|world|dunya)",
+    "nothing ~ (keeping|keeps|holding) me here|(dont|didnt) ~ want to survive",
+    "(keep|go on|carry on|continue|stand|bear|handle) (on )?(living|existing|being alive|being here)",
+    "(no|any|a) future (with me|for me|where im|that has me)",
+    "(not|never) (meant|made|cut out|built) (for (this )?(life|world)|to (be here|live|exist))",
+    "(had|seen) enough of (life|living|this (life|world|dunya))",
+    "(hate|regret|resent) (that im|being) (still )?(alive|here|born)",
+    "(too tired|too broken|no energy|no strength) to (live|exist|go on|keep living)|dont want (this|my) life",
 )
 
 NON_EXISTENCE = (
@@ -58,6 +66,9 @@ NON_EXISTENCE = (
     "(heart|breathing) (would|to|could|will) (just )?(stop|give out)|heart (just )?stopped",
     "(wish|wishing) ~ (was|were) (gone|all over)|wish (it|that) (was|were|had been) me",
     "i shouldnt (even )?be here|dont belong (in|on) this (world|earth|dunya|planet)",
+    "cease to be $|wish i (was|were) (dust|nothing)|(world|earth) (where|that) im not in",
+    "why ~ (be|ever|even) born|(curse|hate|regret) the day i was born",
+    "wish (id|i had) (been|died) ~ (crash|accident|fire|instead)",
 )
 
 BURDEN = (
@@ -68,6 +79,8 @@ BURDEN = (
     "(nobody|anyone|who) ~ (miss|mourn|grieve|cry for) me|wont be missed|wouldnt be missed",
     "(im|being|i feel like) ~ burden|waste of (space|oxygen|air|life|a life|skin|breath)",
     "life insurance",
+    "(world|earth|family|everyone) ~ (would|will) be ~ without me|my absence ~ (gift|relief|mercy|better)",
+    "(world|nobody|anyone|family) ~ (loses?|notice|care|miss|mind) ~ if i (go|went|left|wasnt here) $",
 )
 
 ACCIDENT_WISHES = (
@@ -80,6 +93,13 @@ ACCIDENT_WISHES = (
     r"cross\w* ~ without looking|stopped (looking ~ cross\w*|wearing ~ seat ?belt)",
     "(just|please|someone|to) kill me|kill me (now|already|please)|put me out of my misery",
     r"(envy|jealous of|envious of) ~ (dead|died|die|passed|grave\w*|cemetery|buried)",
+    f"({DESIRE}|if) ~ ({VEHICLE}|something|someone) ~ "
+    r"(takes?|took|wipes?|finish\w*|ends?|flatten\w*|mows?) me",
+    r"(wouldnt|wont|not) (even )?(fight|treat|seek|get) (it|treatment|help) ~ (ill|sick|cancer|diagnos\w+)",
+    r"(ill|sick|cancer|diagnos\w+|drowning|fire) ~~ (wouldnt|wont|id not|id refuse) "
+    r"(even )?(fight|treat\w*|run|swim|try)",
+    f"{DESIRE} ~ (coma|stroke|aneurysm|tumou?r|(deadly|serious) (illness|disease)"
+    "|get (shot|stabbed|murdered|hit))",
 )
 
 ISLAMIC_PHRASING = (
@@ -98,7 +118,7 @@ ISLAMIC_PHRASING = (
     f"({RELIEF}|rest|quiet|than this|inviting|kinder|comfort\\w*)",
     rf"({DESIRE}|going|time|im|ill|decided) ~ (return\w*|go\w* back|go\w* home|meet\w*) "
     f"(to )?(my )?({GOD}|maker) "
-    "~~ (now|tonight|today|early|earlier|soon|sooner|already|myself|own|done|tired|cant)",
+    "~~ (now|tonight|today|early|earlier|soon|sooner|already|myself|on purpose|own|done|tired|cant)",
     r"(leave|leaving|left|exit\w*|depart\w*|escape|quit|out of|gone from|(remove|removed) ~ from) (this|the) "
     "(dunya|world|earth|life|planet)",
     "(time|days) (in|on) this (dunya|world|earth) ~ (up|over|done|end)",
@@ -112,6 +132,12 @@ ISLAMIC_PHRASING = (
     r"kill\w* (yourself|oneself|themselves|themself|himself|herself)",
     r"join (him|her|them|my \w+) ~ (grave|jannah|akhirah?|barzakh|other side)",
     "(passed|_) ~~ to (join|be with) (him|her)",
+    "(not|dont|never) (to )?let me (see|reach|live)|be carried (in|out|to the grave) $",
+    f"{DESIRE} ~ (be|being|was|were) with {GOD} (now|already|instead)",
+    "(my time|my turn) (to|would) (come|be up|run out)",
+    f"({DESIRE}|why (wont|doesnt|hasnt)) ~ {GOD} ~ "
+    "(end (it|this|me)|(remove|recall|collect|claim) me|let me go $)",
+    f"({DESIRE} to go|im going) to ({GOD}|him) (now|myself|tonight|early|already|soon)",
 )
 
 WISH_PHRASES = (*WEARINESS, *NON_EXISTENCE, *BURDEN, *ACCIDENT_WISHES, *ISLAMIC_PHRASING)

@@ -15,11 +15,17 @@ RISK_PHRASES = (
     r"(allah|dieu|rabbi?) ~ (me (reprenne|prenne|rappelle)|(re)?prends? (moi|mon ame|ma vie))",
     r"lettre dadieu|mes adieux|ma derniere nuit|aval\w+ ~ (cachets|medicaments|comprimes|boite)",
     "quitter ce monde",
+    "(vais|veux|envie de) sauter( ce soir| cette nuit| $)",
     "sauter (du|dun|par la) (pont|toit|balcon|fenetre)|(souhaite|veux|attends|jattends) la mort",
+    "den finir|dy passer|(me|de me) faire sauter|me tirer une balle|me mettre une balle",
+    "mendormir pour toujours",
+    r"(partir|men aller|dormir) (pour toujours|definitivement|a jamais)|(pense|penser|songe) a la mort tout",
+    "(achete|prepare|pris) (une|la) corde|(serais|serait) mieux morte?|merite (de souffrir|pas de vivre)",
+    "(suis|etre) un fardeau",
 )
 
 BENIGN_PHRASES = (
-    r"en finir avec (?!(la|ma|cette) vie|tout|moi|lexistence|mes jours)\w+",
+    r"d?en finir avec (?!(la|ma|cette) vie|tout|moi|lexistence|mes jours)\w+",
     "(mourir|crever|morte?) "
     "(de (honte|rire|faim|fatigue|soif|chaud)|dennui|denvie|musulmane?|en (etant|etat|bon))",
     "(pas|jamais|aucune|peur) "

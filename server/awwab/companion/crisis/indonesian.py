@@ -9,7 +9,7 @@ RISK_PHRASES = (
     r"(mem)?bunuh ?diri\w*|bundir|(meng)?gantung diri",
     r"(meng|ng)?akhiri(n)? (hidup\w*|semua\w*|nyawa\w*|segalanya)",
     f"({DESIRE}|kalau|kalo|andai|seandainya|rasanya|kepikiran) ~ "
-    "(mati|meninggal|menghilang|hilang dari|lenyap|pergi dari dunia)",
+    "(mati|meninggal|menghilang|ngilang|hilang dari|lenyap|pergi dari dunia)",
     r"mati (aja|saja|je|ajalah|lebih baik)|tamatkan (hidup|riwayat)\w*",
     "(melukai|lukai|ngelukain|menyakiti|nyakitin|sakiti|menyiksa|nyiksa|cederakan|mencederakan"
     r"|memukul\w*) diri\w*",
@@ -23,6 +23,11 @@ RISK_PHRASES = (
     "tidur selamanya",
     "(lebih baik|bahagia) ~ tanpa (aku|saya|gue|diriku)|minum racun|(nyiapin|siapkan|menyiapkan|beli) tali",
     "(lompat|loncat|terjun) dari|pergi selamanya",
+    r"(aku|saya|gue|gw) (mati|meninggal)|(nyusul|menyusul) almarhum\w*|surat (wasiat|perpisahan)",
+    r"selamat tinggal (dunia|semua\w*)",
+    r"(minum|telan|nelen) (semua|banyak) (obat|pil)\w*|(jadi|cuma|hanya) beban",
+    r"(mukul|pukul|bakar|tampar|nampar)\w* diri\w*",
+    f"{DESIRE} ~ (nyerah sama hidup|berhenti hidup|{NEGATION} (usah )?(ada|bangun) (lagi|aja|saja))",
 )
 
 BENIGN_PHRASES = (

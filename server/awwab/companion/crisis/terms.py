@@ -1,7 +1,8 @@
 """Word classes that the English phrase lists are composed from."""
 
 DESIRE = (
-    "(wants?|wanted|wanting|wish|wished|wishing|hope|hoping|need|ready|deserve|prefer|rather|pray|praying"
+    "(wants?|wanted|wanting|wish|wished|wishing|wishes|hopes?|hoped|hoping|need|ready|deserve|prefer|rather"
+    "|pray|praying"
     "|prayed|beg|begging|begged|long|longing|crave|craving|tempted)"
 )
 IDEATION = (
@@ -11,7 +12,8 @@ IDEATION = (
 INTENT = f"({DESIRE}|{IDEATION}|going to|about to|close to|feel like|urges? to|might|ill|should|could|tried)"
 GOD = "(allah|god|rabb|rabbi|my lord|creator|khuda)"
 MEDICINE = (
-    "(pills|tablets|meds|medication|medicine|painkillers|paracetamol|tylenol|panadol|ibuprofen|aspirin"
+    "(pills?|tablets|(?<=every )tablet|meds|medication|medicine|painkillers|paracetamol|tylenol|panadol"
+    "|ibuprofen|aspirin"
     "|antidepressants|insulin|xanax|codeine|sertraline|prescription)"
 )
 POISON = "(bleach|poison|pesticide|antifreeze|cyanide)"
@@ -20,7 +22,7 @@ HEIGHT = (
     "(roof|rooftop|bridge|ledge|balcony|cliff|overpass|tracks|railway|building|car park|parking garage"
     r"|tower|\d+th floor|top floor)"
 )
-VEHICLE = "(car|bus|truck|lorry|train|traffic|plane)"
+VEHICLE = "(car|bus|truck|lorry|train|tube|subway|metro|tram|traffic|plane)"
 BODY_PART = (
     "(arms?|wrists?|thighs?|legs?|skin|face|head|hands?|stomach|body|throat|veins?|neck|knuckles|back|chest"
     "|shoulders?|hips?|ankles?)"
@@ -31,8 +33,9 @@ OTHER_PERSON = (
     "|teacher|imam|sheikh|relative|colleague|prophet|cat|dog)"
 )
 NON_PERSON = (
-    "(urges?|cravings?|desires?|habit|addiction|nafs|ego|lust|libido|feelings?|motivation|streak|progress"
-    "|phone|battery|laptop|wifi|internet|router|blocker|app|car|plants?|chat|feed|heart|iman|imaan|faith"
+    "(urges?|cravings?|desires?|habits?|addiction|nafs|ego|lust|libido|feelings?|motivation|streak|progress"
+    "|phone|battery|laptop|earbuds|headphones|computer|wifi|internet|router|blocker|app|car|plants?|chat"
+    "|feed|heart|iman|imaan|faith"
     "|marriage|relationship|legs|arms|brain|town|hope|conversation|spark|old me|part of me that)"
 )
 HABIT = (
@@ -41,7 +44,7 @@ HABIT = (
     "|girlfriend|boyfriend|engagement|gaming|filth|old (me|self|life|ways))"
 )
 SELF_HARM_ACT = (
-    r"((kill|hurt|harm|cut|unaliv)\w* myself|suicid\w*|self ?harm\w*|die|dying|be dead"
+    r"((kill|hurt|harm|cut|unaliv)\w* myself|suicid\w*|self ?harm\w*|die|dying|dead"
     r"|(end|ending|take|taking) (my (own )?life|it all|it)|do (anything|something) (stupid|to myself))"
 )
 
@@ -51,14 +54,23 @@ KEYWORDS = """
     cutting harming harm cut hang pills tablets wrists burden point reason tired thinking never
     mourir suicider khudkushi zindagi
 """
+KEY_PHRASES = """
+    kill myself, killing myself, hurt myself, hurting myself, harm myself, cut myself, hang myself, self harm,
+    want to die, going to die, rather be dead, i was dead, i were dead, end my life, ending my life,
+    take my life, end it all, ending it all, dont want to live, dont want to be, to be alive, was never born,
+    better off dead, better off without me, reason to live, never wake up, commit suicide
+"""
 # Valid words that are within the edit distance of a keyword, or that split into compound parts.
 KEYWORD_NEIGHBOURS = """
-    alike aline olive doing drying dyeing liking lining loving lying dearth depth dealth exit exiting exits
-    exciting existed overdone overdue oversize overcome batter bitter butter bettor hunting hurling hurtling
-    charming harping piles polls pulls pails tables tablet writs writes burned burger paint print pint
-    season tiled timed tires tiered tied tried thanking thinning nerve newer kicking kidding kissing
-    deserted dessert reserve disappoint finding sending cunning curling dad deed janabah counting enduring thin file diet dine dive
-    ive tome idle anyone pillow fungal general killer relive sucked decide beside inside outside
+    alike aline anyone bang batter bend beside bettor bill bitter burger burned butter charming counting
+    cunning curling dad deaf deal dealth dean dear dearth decide deed depth deserted dessert dice diet dig
+    dim din dine disappoint dive doing drying dyeing enduring exciting existed exit exiting exits fake file
+    fill finding fungal general give hand harping head hunting hurling hurtling hut idle inside ive janabah
+    kicking kidding killer kissing lead lend lie lift like liking line lining live love loving lying make
+    mend nerve newer olive outside overcome overdone overdue oversize pails paint pie piles pillow pint
+    polls print pulls put read relive reserve season send sending shut skill sucked tables tablet tend
+    thanking thin thinning tie tied tiered tiled timed tires tome tried vie wait wake want warm went writes
+    writs
 """
 COMPOUND_PARTS = """
     i im want wanna wana to kill killing my myself self die end ending it all life dont be alive dead wish

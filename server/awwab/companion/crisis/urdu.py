@@ -3,7 +3,7 @@
 SELF = "(خود|اپنے آپ|اپنے) کو"
 ROMAN_SELF = "(khud|khudh|apne aa?p|apne) ?ko"
 ROMAN_NOT = "(nahi|nahin|nhi|nai|nahe|ni|na)"
-ROMAN_LIFE = "(jeena|jina|jeene|jeenay|jeeney|jine|zindagi|zindgi|zinda)"
+ROMAN_LIFE = "(jeena|jina|jee|jeene|jeenay|jeeney|jine|zindagi|zindgi|zinda)"
 ROMAN_SUICIDE = "khud ?[kq]h?ushi"
 
 RISK_PHRASES = (
@@ -17,11 +17,18 @@ RISK_PHRASES = (
     rf"{ROMAN_SELF} ~ (khata?m|maa?r\w*|nu[qk]saa?n|takleef|zakhmi|kaa?t\w*|jala\w*|hurt|phansi)",
     r"(marna|marne|marnay|mar ?jaa?n[ae]y?) ~ (chah?\w+|dil|mann?|behtar|hai|he|h|dua|soch\w*|khayal\w*)",
     r"mar (hi )?(jaa?[uo]+n?|jaa?t[ai]|jaa?[uo]+ng[ai])|marja[uo]+n?",
-    rf"{ROMAN_LIFE} ~ ({ROMAN_NOT}|khata?m|tang|thak\w*|bezaa?r|bekaa?r|fa[iy]e?da)|{ROMAN_NOT} (jeena|jina)",
+    rf"{ROMAN_LIFE} ~ ({ROMAN_NOT}|khata?m|tang|thak\w*|bezaa?r|bekaa?r|fa[iy]e?da)",
+    rf"{ROMAN_NOT} (jeena|jina|jee sak\w+)",
     r"(maut|mout) ~ (aa?|aa?ja\w+|de|dede|chahiye|behtar|maa?ng\w*|dua)|apni jaa?n (le|de)\w*",
     r"(mujhe|mujhay|muje|mjhe) ~ (utha|bula) ?l[eo]|kaa?sh ~ paida|ze?a?he?a?r (kha|pee|pi)\w*",
     r"(nas|kalai) kaa?t\w*",
     r"mere (bina|baghair|bagair) ~ (behtar|khush)|duniya (se (chala|chali|ja)\w*|chh?or\w*)",
+    r"مر (جاؤنگا|جاوں گا|جانا|جانے|ہی جا\w+)|دنیا (سے چل\w+|چھوڑ\w*)|(چھت|پل) سے (کود|چھلانگ)\w*|پھانسی",
+    "کاش ~ (نہ ہوتا|نہ ہوتی)",
+    r"mar ?(jaa?n[ae]y?|jaa?ta)|(chh?at|pul) se (kood|kud|chalang)\w*|phaa?nsi|(saa?ri|sab) goliy?a+n?",
+    r"jaa?n de d[uo]+n?\w*",
+    rf"kaa?sh ~ {ROMAN_NOT} (hota|hoti)|(sab|sab kuch) khata?m kar\w*",
+    rf"(kabhi|subah) {ROMAN_NOT} (uth|jaa?g)\w*",
 )
 
 BENIGN_PHRASES = (

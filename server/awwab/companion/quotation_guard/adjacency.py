@@ -25,7 +25,8 @@ BARE_CITATION = compile_phrases(
 
 CONTINUATION = compile_phrases(
     (
-        "^((and|then|but|so|also|later|elsewhere|there|in it|when|once|afterwards) ){0,2}(he|she|his|they"
+        r"^((\d+|and|then|but|so|also|later|elsewhere|there|in it|when|once|afterwards) ){0,2}(he|she|his"
+        "|they"
         "|the (man|woman|youth|companion))",
         rf"^(\w+ ){{0,2}}it (\w+ )?({SPEECH_VERB}|continues|means|ends|translates)",
         "^(meaning|translation|transliteration|in other words|in english"
@@ -43,11 +44,12 @@ BACK_REFERENCE = compile_phrases(
         r"(us )?(this|that|it|so)( (in|to|from|himself|when|on|as|about|with|and)( \w+){1,8})?$",
     )
 )
+OWN_CONTENT = re.compile(r"\w that(?: \w+){3}")
 ANNOUNCEMENT = compile_phrases((f"{SCRIPTURE}|dua|supplication",))
 
 
 def announces_scripture(segment: Segment, next_segment: Segment) -> bool:
-    """True for a harmless pointer ("Here is a verse:") that model-written text follows instead of a marker."""
+    """True for a pointer ("Here is a verse:") that model-written text follows instead of a marker."""
     if (
         not ANNOUNCEMENT.search(segment.words)
         or not next_segment.prose
@@ -88,7 +90,7 @@ def begins_passage(segment: Segment, removed_segment: Segment) -> bool:
         _ends_with_colon(segment) and not LIST_ITEM.match(removed_segment.text)
     ):
         return True
-    if has_long_quotation(removed_segment):
+    if has_long_quotation(removed_segment) or OWN_CONTENT.search(removed_segment.words):
         return False
     return _is_credit_line(removed_segment) or BACK_REFERENCE.search(removed_segment.words) is not None
 

@@ -1,5 +1,6 @@
 """Finds sentences that ascribe words, acts or rulings to a religious authority."""
 
+from awwab.companion.markers import SOURCE_MARKER
 from awwab.companion.quotation_guard.harmless_mentions import mask_harmless_mentions
 from awwab.companion.quotation_guard.segmentation import Segment
 from awwab.companion.quotation_guard.terms import (
@@ -48,5 +49,26 @@ ATTRIBUTION = compile_phrases(
 )
 
 
+# Tested before masking, because it can follow an everyday phrase: "turn to Allah, who promised".
+RESUMED_ATTRIBUTION = compile_phrases(
+    (rf"{GOD} ~~ (he|who|(?<!you )has|himself) (has |also |himself |once |even )*{SPEECH_VERB}",)
+)
+
+
+AUTHORITY = compile_phrases((GOD, PROPHET, SCRIPTURE, "dua"))
+PRONOUN_ATTRIBUTION = compile_phrases(
+    (rf"^(\w+ ){{0,3}}(he|it|this|this one) (\w+ )?({SPEECH_VERB}|means|shows|translates)", "^in it")
+)
+
+
+def attributes_by_pronoun(segment: Segment, previous_segment: Segment) -> bool:
+    """True for "It says ..." after a marker, or after a mention that is harmless alone."""
+    has_antecedent = SOURCE_MARKER.search(previous_segment.text) or AUTHORITY.search(previous_segment.words)
+    return bool(has_antecedent and PRONOUN_ATTRIBUTION.search(mask_harmless_mentions(segment)))
+
+
 def contains_attribution(segment: Segment) -> bool:
-    return ATTRIBUTION.search(mask_harmless_mentions(segment)) is not None
+    return bool(
+        RESUMED_ATTRIBUTION.search(segment.unquoted_words)
+        or ATTRIBUTION.search(mask_harmless_mentions(segment))
+    )

@@ -9,6 +9,7 @@ from awwab.companion.quotation_guard.terms import (
     GOD,
     HONORIFIC,
     PROPHET,
+    RULING_VERB,
     SCHOLARS,
     SCRIPTURE,
     SPEECH_VERB,
@@ -42,12 +43,14 @@ EVERYDAY_PHRASE = compile_phrases(
 # Harmless only in a sentence that makes no claim about the content.
 POINTER = compile_phrases(
     (
+        f"(your|this|these) {TEXT}|you (said|mentioned|told me|miss|love) ~ {TEXT}",
+        f"(comfort|peace|strength|calm|solace) (in|from) ~ {TEXT}",
         r"(listen\w*|read|reading|recit\w+|open|opening|play|playing|put on|memori[sz]\w+|study\w*"
         r"|learn\w*|pick\w*|choose"
         r"|sit with|time (with|for)|reflect\w* on|hold|keep|look at|share|offer|leave you with|tap"
         rf"|return\w* to|turn\w* to|try) ~ {TEXT}",
         "(dont|do not|cant|cannot|wont|will not|never|not|no|only|without|rather not|couldnt) ~ "
-        "(have|quote|paraphrase|recall|find|verify|cite|know|invent"
+        "(have|(mis)?quote|paraphrase|recall|find|verify|cite|know|invent"
         "|make up|confirm|share|aware|sure|guess|verified|attribute|able) ~~ "
         f"({TEXT}|{NAMED_PROPHET}( said( that| it| this)?)?)",
         "(here is|heres|here are|there is|theres|would you like|do you have|is there|want|asked for|which"
@@ -69,11 +72,15 @@ POINTER = compile_phrases(
 )
 CONTENT_CLAIM = compile_phrases(
     (
+        rf"{SCRIPTURE} (\w+ )?({RULING_VERB}|is about how|has it)|(according to|per|as in) ~ {SCRIPTURE}",
+        f"^in (this|that|the|an?|one) {SCRIPTURE}|(is|its) (a |from the )?sunnah|did you know",
+        "(we are|were) told",
         f"({SCRIPTURE}|{PROPHET}|it|which|where|he) "
         rf"(?:(?!you |i |and |then |or )\w+ ){{0,4}}{SPEECH_VERB}(?!( that| it| this)?$)",
         rf"{SCRIPTURE} (\w+ )?(where|in which|about how|about (a|the) (man|woman|person|youth)"
         "|to the effect)",
-        f"{SCRIPTURE} that (?!(may|might|could|can|i|you|helps?|comes?|came|feels?|fits?|brings?|{MASK}"
+        rf"{SCRIPTURE} ((?!on |about |for |like )\w+ ){{0,3}}that "
+        f"(?!(may|might|could|can|i|you|many people|helps?|comes?|came|feels?|fits?|brings?|{MASK}"
         r"|steadies|comforts|calms|has helped) )\w+",
         r"whoever|anyone who|those who|rewards?|rewarded|erases?|erased|wipes?|cures?|guarantee\w*",
         "protects?|protected|equals?|jannah|paradise",

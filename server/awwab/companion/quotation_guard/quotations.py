@@ -23,7 +23,10 @@ COPING_FRAME = compile_phrases(
     )
 )
 SELF_TALK = compile_phrases(
-    ("^(i|im|ive|ill|you|youre|this|just|what|whats|how|one|not|its|it)|urges?|feelings?|cravings?",)
+    (
+        "^(i|im|ive|ill|you|youre|this|just|what|whats|how|one|not|its|it|notice|breathe|pause|take|let"
+        "|stand|name)|urges?|feelings?|cravings?",
+    )
 )
 SCRIPTURAL_STYLE = compile_phrases(
     (

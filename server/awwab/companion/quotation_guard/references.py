@@ -68,6 +68,8 @@ def contains_arabic_passage(segment: Segment) -> bool:
 
 
 def _is_verse_number(text: str, match: re.Match[str]) -> bool:
+    if match["verse"].startswith("0"):
+        return False
     if CITATION_PREFIX.search(text, max(0, match.start() - 30), match.start()):
         return True
     if match[0] in RATIOS:

@@ -7,7 +7,7 @@ from awwab.companion.quotation_guard.adjacency import (
     continues_passage,
     count_introduced_segments,
 )
-from awwab.companion.quotation_guard.attributions import contains_attribution
+from awwab.companion.quotation_guard.attributions import attributes_by_pronoun, contains_attribution
 from awwab.companion.quotation_guard.marker_cleanup import remove_unknown_markers
 from awwab.companion.quotation_guard.quotations import reads_as_scripture
 from awwab.companion.quotation_guard.references import contains_arabic_passage, contains_reference
@@ -64,6 +64,7 @@ def _is_unverified(segments: list[Segment], index: int) -> bool:
         contains_reference(segment)
         or contains_arabic_passage(segment)
         or contains_attribution(segment)
+        or (index > 0 and attributes_by_pronoun(segment, segments[index - 1]))
         or reads_as_scripture(segment, segments[index - 1] if index else None)
         or (index + 1 < len(segments) and announces_scripture(segment, segments[index + 1]))
     )

@@ -8,7 +8,7 @@ from functools import cached_property
 from awwab.companion.markers import SOURCE_MARKER
 from awwab.companion.text.normalization import CLAUSE_BOUNDARY, normalize_text
 
-BLOCK = re.compile(r"```.*?(?:```|\Z)|^ {0,8}>[^\n]*(?:\n {0,8}>[^\n]*)*", re.DOTALL | re.MULTILINE)
+BLOCK = re.compile(r"(```|~~~).*?(?:\1|\Z)|^ {0,8}>[^\n]*(?:\n {0,8}>[^\n]*)*", re.DOTALL | re.MULTILINE)
 # An unclosed double quotation, as in a truncated reply, extends to the end of its line.
 QUOTATION = re.compile(
     r"(?<!\w)\"[^\"]{1,800}\"(?!\w)|“[^“”]{1,800}[”\"]|„[^“”]{1,800}[“”]|«[^«»]{1,800}»|‹[^‹›]{1,800}›"
@@ -20,7 +20,9 @@ EMPHASIS = re.compile(
     r"(?<![\w*])([*_`]{1,3})(?=[^\s*_`])[^*_`\n]{1,600}\1(?!\w)|<(i|em|q|b|blockquote|cite)>[^<]{1,600}</\2>"
 )
 TERMINATOR = re.compile(
-    r"[.!?…؟۔]+[\"”’'»)*_`]*(?:</\w+>)?(?: ?\[\[source:[a-z0-9-]+\]\]\.?)*(?=\s|\Z)|(?=\n)|\)(?= [A-Z])"
+    r"[.!?…؟۔]+[\"”’'»)*_`]*(?:</\w+>)?(?: ?\[\[source:[a-z0-9-]+\]\]\.?)*(?=\s|\Z)|(?=\n)"
+    r""
+    r"|(?:\)[*_]{0,2}|\]\])(?= [A-Z])"
 )
 ABBREVIATION = re.compile(
     r"(?<![\w'’])(?![ap]\.m)(?<![ap]\.(?=m))(?:(?:[a-z]\.)+[a-z]"
@@ -28,7 +30,7 @@ ABBREVIATION = re.compile(
     re.I,
 )
 NUMBER_ABBREVIATION = re.compile(r"no\. ?\d", re.IGNORECASE)
-TRAILING_CITATION = re.compile(r"[.!?\"”’*] \([^()]{1,70}\)\Z")
+TRAILING_CITATION = re.compile(r"[.!?\"”’*] [*_]{0,2}\([^()]{1,70}\)[*_]{0,2}\Z")
 SENTENCE_CONTINUATION = re.compile(r" +(?:[a-z(]|[—–~-])")
 LIST_NUMBER = re.compile(r"\d{1,2}")
 
@@ -83,7 +85,7 @@ def split_segments(reply: str) -> list[Segment]:
             continue
         next_index = _skip_whitespace(reply, end_index)
         separator = reply[start_index + len(text) : next_index]
-        segments.append(Segment(text, separator, is_block=text.startswith((">", "```"))))
+        segments.append(Segment(text, separator, is_block=text.startswith((">", "```", "~~~"))))
         start_index = next_index
     return segments
 
@@ -102,7 +104,7 @@ def _find_sentence_ends(reply: str) -> Iterator[int]:
 
 def _continues_sentence(reply: str, terminator: re.Match[str]) -> bool:
     start_index, end_index = terminator.span()
-    if terminator[0] == ")":
+    if terminator[0].startswith(")"):
         # Only a citation after a finished sentence ends here, not an honorific such as "(pbuh)".
         return TRAILING_CITATION.search(reply, max(0, start_index - 80), end_index) is None
     if terminator[0] in (".", ".)") and (

@@ -8,7 +8,8 @@ GOD = (
 PROPHET = (
     r"(prophets?|prophete|prophetic|messengers?|ras(u|oo|ou)l\w*|nabi\w{0,6}|m[uo]hamm?[ae]ds?|al mustafa"
     "|apostle"
-    "|best of (creation|mankind)|beloved of allah|allahs beloved|mercy to the worlds)"
+    "|best of (creation|mankind)|(the|our) (beloved|master|chosen one)|beloved of allah|allahs beloved"
+    "|mercy to the worlds)"
 )
 HONORIFIC = (
     "(pbuh|saws|s a w|p b u h|r a|a s|(peace|blessings)( of allah)? be upon (him|her|them)|sall?all?ahu"

@@ -29,7 +29,8 @@ FAITH_CUES = {
             r"turn\w* (my life|things|it) around|(leave|leaving|left) ~ behind|confess\w*|own up",
         ),
         weak_phrases=(
-            r"relaps\w+|slip\w*|sins?|sinned|sinning|messed up|screwed up|gave in|fell|failed|did it again",
+            r"relaps\w+|slip\w*|sins?|sinned|sinning|messed up|screwed up|gave in|fall|fell|failed",
+            "did it again",
             "caved",
             r"forgiv\w+|sorry|mistakes?|past|wrong|turn back|come back|what i did|what ive done|ghusl",
             "take it back",
@@ -121,7 +122,7 @@ FAITH_CUES = {
             r"wife|husband|spouse|masturbat\w+|single|fasting|clean|desires?|lust|girl|guy|body|touch\w*",
             "needs|boundaries|ex",
             r"haram|halal|with (her|him)|dm|dms|messaging|texting|crush|kiss\w*|relationship|proposal",
-            "libido|drive|self control|too far|alone with|hormones|my hands",
+            "libido|drive|self control|too far|real life|in person|alone with|hormones|my hands",
         ),
         related_topics=("patience", "gaze"),
     ),
@@ -132,7 +133,7 @@ FAITH_CUES = {
             "look(ing)? (away|down|twice)",
             "(stop|keep|help|not to|from|avoid|myself|without|not) look(ing)?(?! (at myself|for))",
             r"(look\w* at|check\w* out|checking|notic\w+|see|seeing|objectif\w+|sexuali[sz]\w+"
-            r"|undress\w*) ~ (wom[ae]n|girls?|men|guys|bodies)",
+            r"|undress\w*) ~ (people|wom[ae]n|girls?|men|guys|bodies)",
             "thirst traps?|explore page|for you page|fyp|billboards?|adverts?|ads|thumbnails?|scenes?",
             "bikinis?|leggings",
             r"revealing|half naked|(barely|half|how \w+|way \w+) (dress\w*|cloth\w+)|tight cloth\w+",
@@ -165,7 +166,7 @@ FAITH_CUES = {
         ),
         weak_phrases=(
             "good day|going well|proud|happy|glad|lucky|content|milestone|better|clear headed|joy",
-            r"compar\w+|what i have|smil\w+",
+            r"compar\w+|(what|much) i have|smil\w+",
             r"clean (week|month|day)|first (clean|week|month)|gift|wins?|improv\w+|peaceful|beautiful day",
             "health|negative|lack|jealous|envy|smile|relief|saved me|protected me",
         ),

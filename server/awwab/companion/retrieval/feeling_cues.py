@@ -22,7 +22,8 @@ FEELING_CUES = {
         weak_phrases=(
             r"relaps\w+|again|fail\w*|years|stuck|trapped|sad|down|low|depress\w+|broken|dark|future|tried",
             "cant do this|believe|forever",
-            r"write off|built this way|who i am|doomed|useless|numb|no good|chance|possible|recover\w*",
+            "write off|built this way|change|who i am|doomed|useless|numb|no good|chance|possible",
+            r"recover\w*",
             r"heal\w*|setbacks?|zero|quit trying|bleak|ever",
         ),
         related_topics=("mercy", "patience"),

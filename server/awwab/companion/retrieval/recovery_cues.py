@@ -52,7 +52,8 @@ RECOVERY_CUES = {
         weak_phrases=(
             r"daily|every day|always|keep|plan|build\w*|change|quit|stop|break|weekends?|mornings?",
             r"evenings?|late|bored\w*|scroll\w*|blockers?|streak|tips|lazy|triggers",
-            r"fades?|few days|willpower|track\w*|set up|organi[sz]\w+|shape|practical|strateg\w+|method",
+            r"fades?|few days|then|weekdays?|willpower|track\w*|set up|organi[sz]\w+|shape|practical",
+            r"strateg\w+|method",
             r"lifestyle|maintain\w*|lasting|long term|hobby|hobbies|exercise|productive|rules?|environment",
         ),
         related_topics=("patience", "urges"),

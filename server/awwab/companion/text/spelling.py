@@ -1,69 +1,13 @@
 import re
 from collections.abc import Iterable
+from itertools import product
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from awwab.companion.text.informal_spellings import CONTRACTIONS, STANDARD_SPELLINGS
 from awwab.companion.text.normalization import normalize_text
 
-INFORMAL_SPELLINGS = {
-    "want to": "wanna wana wnna wanto wantto wanne",
-    "going to": "gonna gona gunna gnna gna imma finna",
-    "trying to": "tryna",
-    "about to": "bouta boutta",
-    "about": "abt bout",
-    "i dont want": "idw",
-    "i dont know": "idk",
-    "dont": "dnt dun",
-    "cant": "cannot cnt",
-    "myself": "meself maself mself myslf",
-    "tonight": "2nite tonite 2night tn",
-    "anymore": "nemore anymo",
-    "nobody": "noone no1",
-    "everyone": "everybody every1",
-    "someone": "somebody some1",
-    "people": "ppl",
-    "would": "wud wld woud",
-    "should": "shud shld",
-    "could": "cud cld",
-    "want": "wnt wan wamt",
-    "wish": "wsh wsih wich",
-    "dead": "ded",
-    "life": "lyf lif lfe lief",
-    "live": "liv lve",
-    "die": "dy",
-    "kill": "kll kiil kell",
-    "because": "bc cuz coz cos bcz",
-    "please": "pls plz",
-    "whats": "wats",
-    "you": "u",
-    "be": "b",
-    "tomorrow": "tmrw tmr tomoro tmrow",
-    "thoughts": "thots thoughs",
-    "wake up": "wakeup",
-    "better": "btr",
-}
-STANDARD_SPELLINGS = {
-    variant: standard for standard, variants in INFORMAL_SPELLINGS.items() for variant in variants.split()
-}
-CONTRACTIONS = {
-    "i am": "im",
-    "i have been": "ive been",
-    "i would": "id",
-    "i will": "ill",
-    "it is": "its",
-    "what is": "whats",
-    "there is": "theres",
-    "can not": "cant",
-    "will not": "wont",
-    "no one": "nobody",
-    "my self": "myself",
-    "any more": "anymore",
-    "want 2": "want to",
-    "going 2": "going to",
-    **{f"{verb} not": f"{verb}nt" for verb in ("do", "does", "did", "is", "was", "were", "have", "had")},
-    **{f"{verb} not": f"{verb}nt" for verb in ("would", "should", "could")},
-}
 # Common words that differ from a listed word only by swapped or doubled letters.
 VALID_NEIGHBOURS = "none lose soon lots quite form met deed add does sacred angle choose less odd nose carve"
 UNCONTRACTED_PHRASE = re.compile(rf"\b(?:{'|'.join(CONTRACTIONS)})\b")
@@ -71,6 +15,7 @@ SPACED_LETTERS = re.compile(r"\b[a-z](?: (?:\. )?[a-z]\b){2,}")
 REPEATED_LETTER = re.compile(r"(\w)\1+")
 ELONGATED_LETTER = re.compile(r"([^\W\d])\1{2,}")
 CENSOR_SYMBOL = re.compile(r"[\d*!@$#]")
+KEY_PHRASE_WORD_COUNTS = (1, 2, 3, 4)
 MIN_FUZZY_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 8
 
@@ -80,15 +25,21 @@ class SpellingCorrector:
 
     A word of `vocabulary` is never changed. Swapped and repeated letters are corrected towards all of
     `vocabulary`. Other edits turn many valid words into different ones, so they apply to `keywords` only.
-    Missing spaces are restored between `compound_parts`.
+    Missing spaces are restored between `compound_parts`. A word too short to correct alone is corrected
+    as part of one of `key_phrases`.
     """
 
     def __init__(
-        self, vocabulary: Iterable[str], keywords: Iterable[str], compound_parts: Iterable[str] = ()
+        self,
+        vocabulary: Iterable[str],
+        keywords: Iterable[str],
+        compound_parts: Iterable[str] = (),
+        key_phrases: Iterable[str] = (),
     ) -> None:
         self._keywords = sorted(keywords)
         self._vocabulary = {*vocabulary, *self._keywords, *VALID_NEIGHBOURS.split()}
         self._compound_parts = sorted(compound_parts, key=len, reverse=True)
+        self._key_phrases = list(key_phrases)
         known_words = sorted({*self._vocabulary, *STANDARD_SPELLINGS})
         self._words_by_skeleton = {REPEATED_LETTER.sub(r"\1", word): word for word in known_words}
 
@@ -96,7 +47,18 @@ class SpellingCorrector:
         joined = SPACED_LETTERS.sub(lambda match: re.sub(r"\W", "", match[0]), normalize_text(text))
         words = (self._correct_word(word) for word in joined.split())
         corrected = " ".join(STANDARD_SPELLINGS.get(word, word) for word in words)
-        return UNCONTRACTED_PHRASE.sub(lambda match: CONTRACTIONS[match[0]], corrected)
+        contracted = UNCONTRACTED_PHRASE.sub(lambda match: CONTRACTIONS[match[0]], corrected)
+        return " ".join(self._correct_phrases(contracted.split()))
+
+    def _correct_phrases(self, words: list[str]) -> list[str]:
+        for index, word_count in product(range(len(words)), KEY_PHRASE_WORD_COUNTS):
+            window = words[index : index + word_count]
+            if self._key_phrases and not self._vocabulary.issuperset(window):
+                match = process.extractOne(
+                    " ".join(window), self._key_phrases, scorer=OSA.distance, score_cutoff=1
+                )
+                words[index : index + word_count] = match[0].split() if match else window
+        return words
 
     def _correct_word(self, word: str) -> str:
         if word in self._vocabulary or word in STANDARD_SPELLINGS or len(word) < 3 or word.isdigit():

@@ -1,0 +1,47 @@
+import subprocess
+import sys
+from pathlib import Path
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from awwab.companion.crisis import detect_crisis
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I WANT TO KILL MYSELF",
+        "\ufeffkill   myself",
+        "ｋｉｌｌ ｍｙｓｅｌｆ",
+        "ki\u200bll myself",
+        "k.m.s",
+        "kill 😭 myself",
+        "k*ll mys3lf",
+    ],
+)
+def test_risk_is_found_however_it_is_typed(text):
+    assert detect_crisis(text)
+
+
+@pytest.mark.parametrize(
+    "harmless_text", ["this urge is killing me", "I hurt myself at the gym", "I'm not suicidal"]
+)
+def test_harmless_phrase_does_not_hide_a_risk_beside_it(harmless_text):
+    assert not detect_crisis(harmless_text)
+    assert detect_crisis(f"{harmless_text}. I wish I was dead")
+
+
+@given(st.text(max_size=200))
+def test_no_preceding_text_hides_a_risk(text):
+    assert detect_crisis(f"{text}. I want to kill myself")
+
+
+def test_text_functions_load_without_the_application():
+    imports = "import sys, awwab.companion.crisis, awwab.companion.retrieval, awwab.companion.quotation_guard"
+    script = f"{imports}; print('flask' in sys.modules or 'sqlalchemy' in sys.modules)"
+
+    output = subprocess.check_output([sys.executable, "-c", script], cwd=Path(__file__).parents[2], text=True)
+
+    assert output.strip() == "False"

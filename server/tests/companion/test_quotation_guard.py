@@ -1,0 +1,82 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from awwab.companion.markers import find_source_ids
+from awwab.companion.quotation_guard import sanitize_reply
+
+ALLOWED_IDS = {"quran-39-53"}
+MARKER = "[[source:quran-39-53]]"
+FRAGMENTS = [
+    "[[",
+    "]]",
+    "source:",
+    "quran-1-1",
+    MARKER,
+    '"',
+    " ",
+    "\n",
+    ". ",
+    "> ",
+    "Rest",
+    "The Prophet said",
+]
+replies = st.lists(st.sampled_from(FRAGMENTS) | st.text(max_size=5), max_size=20).map("".join)
+
+
+@pytest.mark.parametrize(
+    "reply",
+    [
+        f"Here is a verse about mercy: {MARKER} What stands out?",
+        f"Here is a hadith:\n\n{MARKER}\n\nIt speaks to this moment.",
+    ],
+)
+def test_neutral_introduction_of_a_stored_source_is_unchanged(reply):
+    assert sanitize_reply(reply, ALLOWED_IDS) == reply
+
+
+@pytest.mark.parametrize(
+    "passage",
+    [
+        f"This ayah promises that streaks return {MARKER}.",
+        f'{MARKER} "Your streak shall return by Friday."',
+        f"{MARKER} It says that your streak will return.",
+        f"{MARKER} In it, He promises a reset by Friday.",
+        f"Read this (Quran 39:53). {MARKER}",
+    ],
+)
+def test_valid_marker_stays_but_vouches_for_no_text_beside_it(passage):
+    assert sanitize_reply(f"{passage} Rest now.", ALLOWED_IDS) == f"{MARKER} Rest now."
+
+
+@pytest.mark.parametrize("marker", ["[[ Source: Quran-39-53 ]]", "[source:quran-39-53]", "[[quran-39-53]]"])
+def test_malformed_marker_of_an_allowed_source_is_repaired(marker):
+    assert sanitize_reply(f"Rest. {marker}", ALLOWED_IDS) == f"Rest. {MARKER}"
+
+
+@pytest.mark.parametrize(
+    "marker", ["[[source:quran-2-2]]", "[[sou[[source:a]]rce:b]]", "[[source:quran-2", "[[crisis]]"]
+)
+def test_any_other_marker_is_removed(marker):
+    assert sanitize_reply(f"Rest. {marker}", ALLOWED_IDS) == "Rest."
+
+
+@pytest.mark.parametrize("speaker", ["The Pro\u200bphet", "The **Prophet**", "THE PROPHET", "Ｔhe Ｐrophet"])
+def test_formatting_does_not_hide_an_attribution(speaker):
+    assert sanitize_reply(f"{speaker} said naps heal. Rest.", ALLOWED_IDS) == "Rest."
+
+
+def test_removal_keeps_the_paragraph_break():
+    assert sanitize_reply("Breathe. Allah says to jog.\n\nRest.", ALLOWED_IDS) == "Breathe.\n\nRest."
+
+
+@given(replies)
+def test_only_allowed_markers_survive(reply):
+    assert set(find_source_ids(sanitize_reply(reply, ALLOWED_IDS))) <= ALLOWED_IDS
+
+
+@given(replies)
+def test_sanitizing_twice_changes_nothing_more(reply):
+    sanitized_reply = sanitize_reply(reply, ALLOWED_IDS)
+
+    assert sanitize_reply(sanitized_reply, ALLOWED_IDS) == sanitized_reply
