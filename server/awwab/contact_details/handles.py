@@ -36,6 +36,7 @@ _EXPLICIT_HANDLE = re.compile(
     r"|(?<![\w/])/?[ur]/[a-z]\w{2}"
     rf"|(?:^|[^\w ] ?|\b(?:please|pls|just|can|so|and|or|bro|akhi|brothers|sisters|guys) )"
     rf"(?:{_CONTACT_VERB} (?:me|us)(?: up)?|hmu) (?:on|at|via|in) (?:my )?{_PLATFORM}\b"
+    rf"|\b{_PLATFORM} (?:user ?name|name|id)(?: is| ?:)? \w+(?: \w+)?$"
     rf"|\bsame (?:name|alias|handle|user ?name) on {_PLATFORM}\b"
 )
 # Each pattern captures a position that holds either a username or an ordinary word.

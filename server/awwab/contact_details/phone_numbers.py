@@ -34,7 +34,8 @@ _PHONE_CONTEXT = re.compile(
 )
 _SERIES_CONTEXT = re.compile(
     r"\b(?:streak|urge|mood|score|level|milestone|goal|attempt|rep|set|step|count|rak'?a[ht]|page|verse|aya[ht]|surah"
-    r"|hadith|bukhari|muslim|tirmidhi|dawud|majah|kafi|days|minutes|week|dhikr|tasbih|breath)(?:s|e|ed|ing)?\b"
+    r"|hadith|bukhari|muslim|tirmidhi|dawud|majah|kafi|nasa'?i|ahmad|sahih|sunan"
+    r"|days|minutes|week|dhikr|tasbih|breath)(?:s|e|ed|ing)?\b"
 )
 
 
@@ -58,7 +59,8 @@ def _is_phone_number(run: str, has_phone_context: bool, has_series_context: bool
         return True
     group_lengths = [len(group) for group in groups]
     if len(digits) < _MIN_NATIONAL_DIGIT_COUNT:
-        return group_lengths == [3, 4] and "," not in run and not has_series_context and digits[-2:] != "00"
+        is_range_or_list = "," in run or has_series_context or digits.endswith(("00", "30"))
+        return group_lengths in ([3, 4], [4, 4]) and not is_range_or_list
     has_padded_group = any(len(group) > 1 and group[0] == "0" for group in groups)
     if not run[0].isdigit() or has_padded_group or (group_lengths[-3:] == [3, 3, 4] and "," not in run):
         return True
@@ -69,4 +71,4 @@ def _is_series(run: str, values: list[int]) -> bool:
     steps = [second - first for first, second in pairwise(values)]
     is_monotonic = len(values) >= 4 and (min(steps) > 0 or max(steps) < 0)
     is_list = run.count(", ") == len(steps) and 10 <= max(values) < 1000
-    return is_monotonic or is_list or all(value % 5 == 0 for value in values)
+    return is_monotonic or is_list or all(value % 5 == 0 and value <= 1000 for value in values)
