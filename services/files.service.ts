@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -24,6 +25,8 @@ export interface Files {
   shareViewImage(options: { fileName: string; viewRef: RefObject<View | null> }): Promise<void>;
   /** Resolves to `null` when the picker is cancelled. */
   pickFile(): Promise<PickedFile | null>;
+  /** `assetModule` is the result of importing a bundled file, such as a font. */
+  readAssetAsBase64(assetModule: number): Promise<string>;
 }
 
 // Android closes the share sheet before the receiving app has read the file.
@@ -39,7 +42,8 @@ export function createFiles(): Files {
       await shareAndDelete(file, { mimeType: 'application/json', UTI: 'public.json' });
     },
     async sharePdf({ fileName, ...printOptions }) {
-      const { uri } = await printToFileAsync(printOptions);
+      // Without textZoom, Android applies the system's font scale to the page.
+      const { uri } = await printToFileAsync({ ...printOptions, textZoom: 100 });
       const file = await moveToTemporaryPath(uri, fileName);
       await shareAndDelete(file, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
     },
@@ -50,6 +54,10 @@ export function createFiles(): Files {
       await shareAndDelete(file, { mimeType: 'image/png', UTI: 'public.png' });
     },
     pickFile,
+    async readAssetAsBase64(assetModule) {
+      const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
+      return new File(localUri ?? uri).base64();
+    },
   };
 }
 

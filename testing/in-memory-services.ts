@@ -35,6 +35,7 @@ export function createMockFiles(): jest.Mocked<Files> {
     shareJson: jest.fn().mockResolvedValue(undefined),
     sharePdf: jest.fn().mockResolvedValue(undefined),
     shareViewImage: jest.fn().mockResolvedValue(undefined),
+    readAssetAsBase64: jest.fn().mockResolvedValue(btoa('font')),
     pickFile: jest.fn().mockResolvedValue(null),
   };
 }

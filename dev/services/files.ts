@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { captureRef } from 'react-native-view-shot';
 
@@ -10,6 +11,11 @@ export function createBrowserFiles(): Files {
     sharePdf: async ({ fileName, html }) => downloadText(`${fileName}.html`, html),
     shareViewImage: async ({ fileName, viewRef }) =>
       downloadUrl(fileName, await captureRef(viewRef, { format: 'png', result: 'data-uri' })),
+    async readAssetAsBase64(assetModule) {
+      const response = await fetch(Asset.fromModule(assetModule).uri);
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    },
     async pickFile() {
       const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
       if (!file) return null;
