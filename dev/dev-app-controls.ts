@@ -30,7 +30,8 @@ export function createDevAppControls(store: AppStore, services: AppServices): De
     store,
     signIn: (session) => store.dispatch(signInWithSession(session)),
     hasScreen: (screen) =>
-      navigationRef.isReady() && navigationRef.getRootState().routeNames.includes(getRootRoute(screen).name),
+      navigationRef.isReady() &&
+      Boolean(navigationRef.getRootState()?.routeNames.includes(getRootRoute(screen).name)),
     navigate(screen, params) {
       const route = getRootRoute(screen, params);
       navigationRef.dispatch(CommonActions.navigate(route.name, route.params, { pop: true }));

@@ -3,12 +3,14 @@ import { renderAsync } from '@testing-library/react-native';
 
 import { AndroidPicker, type DatePickerProps } from './date-picker.service';
 
+jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
+
 const NOW = new Date('2027-01-09T08:00:00Z');
 
 /** Each dialog returns the next of `answers`; `null` dismisses it. */
 async function answerDialogs(answers: (string | null)[], props: Partial<DatePickerProps> = {}) {
   const dialogModes: AndroidNativeProps['mode'][] = [];
-  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ mode, onValueChange, onDismiss }) => {
+  jest.mocked(DateTimePickerAndroid.open).mockImplementation(({ mode, onValueChange, onDismiss }) => {
     const answer = answers[dialogModes.length];
     dialogModes.push(mode);
     if (answer) onValueChange?.({ nativeEvent: { timestamp: 0, utcOffset: 0 } }, new Date(answer));
