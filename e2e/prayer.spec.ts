@@ -1,8 +1,48 @@
+import { answerAboutStep, pressButton, signUpAnonymously } from '@/e2e/support/accounts';
 import { expect, test } from '@/e2e/support/fixtures';
 import { changeNotificationAccess, listScheduledNotifications, pickCity } from '@/e2e/support/prayer';
 import { createUser } from '@/e2e/support/users';
 
 const KARACHI = { lat: 24.9, lng: 67, city: 'Karachi, Pakistan', tz: 'Asia/Karachi', calcMethod: 'Karachi' };
+
+test('with location denied, onboarding requires a city and prayer reminders are scheduled', async ({
+  page,
+  device,
+}) => {
+  await page.context().grantPermissions([]);
+  await page.addInitScript(() => (globalThis.fakeReminders = { permission: 'requestable' }));
+  await device.openApp();
+  await signUpAnonymously(page);
+  await answerAboutStep(page);
+
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('Location is off for Awwab. Choose your city instead.')).toBeVisible();
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('alert')).toContainText('Choose your city');
+
+  await pressButton(page, 'Choose your city');
+  await pickCity(page, 'leicester', 'Leicester, UK');
+  await expect(page.getByRole('group', { name: /^Maghrib at/ })).toBeVisible();
+  await pressButton(page, 'Continue');
+  await pressButton(page, /^Your why/);
+  await pressButton(page, 'Begin my journey');
+
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(60);
+});
+
+test('the server receives the position of the phone rounded to one decimal', async ({ page, device }) => {
+  const user = await createUser();
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 53.4631, longitude: -2.2329 });
+  await device.openApp({ user, screen: 'PrayerSettings' });
+
+  await pressButton(page, 'Location, London');
+  await pressButton(page, 'Use my location');
+
+  await expect
+    .poll(() => user.callApi('GET /me'))
+    .toMatchObject({ city: 'Manchester, UK', lat: 53.5, lng: -2.2 });
+});
 
 test('a reminder changed in airplane mode is rescheduled at once', async ({ page, device }) => {
   const findFajrReminder = async () =>
@@ -27,7 +67,7 @@ test('prayer settings and reminders reach a second device', async ({ page, devic
   await page.getByRole('button', { name: 'Increase Isha adjustment' }).click();
   await page.getByRole('button', { name: 'Location, London' }).click();
   await pickCity(page, 'bradford', 'Bradford, UK');
-  await page.getByRole('button', { name: /^Calculation method/ }).click();
+  await page.getByRole('button', { name: /^Method/ }).click();
   await page.getByRole('radio', { name: 'Hanafi Asr' }).click();
 
   for (const text of ['Bradford, UK', 'Muslim World League · Hanafi Asr', '+1']) {

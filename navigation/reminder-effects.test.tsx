@@ -1,8 +1,10 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { FakeReminders } from '@/dev/services/reminders';
 import { getLocalTime } from '@/domain/local-date';
 import { enqueueWrite } from '@/store/outbox/enqueue-write';
+import { renderApp } from '@/testing/render-app';
 import { renderComponent } from '@/testing/render-component';
 import { setDeviceCalendar } from '@/testing/set-device-calendar';
 
@@ -37,9 +39,24 @@ it('reschedules on return to the foreground in another time zone', async () => {
   await waitFor(() => expect(getLocalTime(findTrigger('checkIn-2027-01-15'), 'Asia/Riyadh')).toBe('21:00'));
 });
 
-it('opens the prayer screen from a prayer reminder', async () => {
+it.each([
+  ['prayerTimes', 'PrayerTimes', undefined],
+  ['checkIn', 'CheckIn', undefined],
+  ['partner', 'Tabs', { screen: 'Community', params: { section: 'partner' } }],
+] as const)('opens the screen of a tapped %s notification', async (target, routeName, params) => {
   const { reminders, onNavigate } = await renderEffects();
-  act(() => reminders.simulateTap('prayerTimes'));
+  act(() => reminders.simulateTap(target));
 
-  expect(onNavigate).toHaveBeenCalledWith('PrayerTimes', undefined);
+  expect(onNavigate).toHaveBeenCalledWith(routeName, params);
+});
+
+it('opens the prayer screen when a prayer reminder launched the app', async () => {
+  const reminders = new FakeReminders();
+  jest.spyOn(reminders, 'subscribeToTaps').mockImplementationOnce((listener) => {
+    listener('prayerTimes');
+    return jest.fn();
+  });
+  await renderApp('Home', { services: { reminders } });
+
+  expect(await screen.findByRole('switch', { name: 'Fajr reminder' })).toBeOnTheScreen();
 });

@@ -13,6 +13,10 @@ function useNotificationTaps(): void {
     () =>
       reminders.subscribeToTaps((target) => {
         if (target === 'prayerTimes') navigation.navigate('PrayerTimes');
+        if (target === 'checkIn') navigation.navigate('CheckIn');
+        if (target === 'partner') {
+          navigation.navigate('Tabs', { screen: 'Community', params: { section: 'partner' } }, { pop: true });
+        }
       }),
     [navigation, reminders],
   );

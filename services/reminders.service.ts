@@ -6,7 +6,7 @@ import { exactAlarms } from '@/modules/exact-alarms';
 
 const NOTIFICATION_TARGETS = ['prayerTimes', 'checkIn', 'partner', 'home'] as const;
 
-/** The screen that a tap on the notification opens. */
+/** The screen that a tap opens. `home` only opens the app, so it never interrupts a flow such as SOS. */
 export type NotificationTarget = (typeof NOTIFICATION_TARGETS)[number];
 
 /** `denied` means that only the system's settings can grant the permission. */

@@ -34,12 +34,12 @@ it('limits an adjustment to 30 minutes', () => {
 });
 
 it("suggests the method of the location's country", async () => {
-  await userEvent.press(screen.getByRole('button', { name: /^Calculation method/ }));
+  await userEvent.press(screen.getByRole('button', { name: /^Method/ }));
   expect(await screen.findByRole('radio', { name: /Karachi, Suggested for you/ })).toBeOnTheScreen();
 });
 
 it('applies Hanafi Asr', async () => {
-  await userEvent.press(screen.getByRole('button', { name: /^Calculation method/ }));
+  await userEvent.press(screen.getByRole('button', { name: /^Method/ }));
   await userEvent.press(await screen.findByRole('radio', { name: 'Hanafi Asr' }));
   expect(await screen.findByText('16:28')).toBeOnTheScreen();
 });

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
 import { Stepper } from '@/components/ui/stepper';
+import { space } from '@/constants/theme';
 import { getLocalDate } from '@/domain/local-date';
 import { MAX_OFFSET_MINUTES, type PrayerAdjustments, type PrayerSettings } from '@/domain/prayer-settings';
 import { listPrayers } from '@/domain/prayer-times';
 import { useNow } from '@/hooks/use-now';
 import { usePrayerFormat } from '@/hooks/use-prayer-format';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
+import { createStyles } from '@/hooks/use-theme';
+
+import { EstimateLabel } from './estimate-label';
 
 interface AdjustmentSettingsProps {
   adjustments: PrayerAdjustments;
@@ -22,6 +27,7 @@ function formatSigned(value: number): string {
 
 export function AdjustmentSettings({ adjustments, settings }: AdjustmentSettingsProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatTime } = usePrayerFormat(settings.tz);
   const { changeCalculation } = usePrayerSettingsActions();
   const prayers = listPrayers(getLocalDate(useNow(), settings.tz), settings);
@@ -29,26 +35,36 @@ export function AdjustmentSettings({ adjustments, settings }: AdjustmentSettings
   return (
     <ListGroup title={t('prayer.settings.adjustments')} footnote={t('prayer.settings.adjustmentsNote')}>
       {prayers.map(({ prayer, startAt, isEstimated }) => (
-        <ListRow
-          key={prayer}
-          title={t(`prayer.names.${prayer}`)}
-          subtitle={
-            isEstimated ? t('prayer.estimatedTime', { time: formatTime(startAt) }) : formatTime(startAt)
-          }
-          trailing={
-            <Stepper
-              label={t('prayer.settings.adjustmentLabel', { prayer: t(`prayer.names.${prayer}`) })}
-              value={adjustments[prayer]}
-              valueText={formatSigned(adjustments[prayer])}
-              min={-MAX_OFFSET_MINUTES}
-              max={MAX_OFFSET_MINUTES}
-              onChange={(minutes) =>
-                changeCalculation({ prayerAdjustments: { ...adjustments, [prayer]: minutes } })
-              }
-            />
-          }
-        />
+        <Row key={prayer} gap="sm" justify="space-between" wrap style={styles.row}>
+          <Column>
+            <AppText variant="heading">{t(`prayer.names.${prayer}`)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatTime(startAt)}
+            </AppText>
+            {isEstimated && <EstimateLabel />}
+          </Column>
+          <Stepper
+            label={t('prayer.settings.adjustmentLabel', { prayer: t(`prayer.names.${prayer}`) })}
+            value={adjustments[prayer]}
+            valueText={formatSigned(adjustments[prayer])}
+            min={-MAX_OFFSET_MINUTES}
+            max={MAX_OFFSET_MINUTES}
+            onChange={(minutes) =>
+              changeCalculation({ prayerAdjustments: { ...adjustments, [prayer]: minutes } })
+            }
+          />
+        </Row>
       ))}
     </ListGroup>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    marginStart: space.lg,
+    paddingEnd: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -36,7 +36,7 @@ export function CalculationSettings({ profile, settings }: CalculationSettingsPr
         />
         <ListRow
           icon="sun-compass"
-          title={t('prayer.method.title')}
+          title={t('prayer.method.label')}
           subtitle={describeMethod(settings, t)}
           onPress={() => setOpenSheet('method')}
         />

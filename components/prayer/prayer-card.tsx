@@ -16,6 +16,7 @@ import { usePrayerFormat } from '@/hooks/use-prayer-format';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
 
 import { describeReminder } from './describe-settings';
+import { EstimateLabel } from './estimate-label';
 import { PRAYER_ICONS } from './prayer-icons';
 import { ReminderSheet } from './reminder-sheet';
 
@@ -56,11 +57,7 @@ export function PrayerCard({ occurrence, timeZone, reminder, isNext }: PrayerCar
           </Column>
           <Column align="flex-end">
             <AppText variant="heading">{formatTime(occurrence.startAt)}</AppText>
-            {occurrence.isEstimated && (
-              <AppText variant="micro" color="accent">
-                {t('prayer.estimate')}
-              </AppText>
-            )}
+            {occurrence.isEstimated && <EstimateLabel />}
           </Column>
         </Row>
       </Touchable>

@@ -9,6 +9,8 @@ import { listPrayers } from '@/domain/prayer-times';
 import { useNow } from '@/hooks/use-now';
 import { usePrayerFormat } from '@/hooks/use-prayer-format';
 
+import { EstimateLabel } from './estimate-label';
+
 export function PrayerTimesPreview({ settings }: { settings: PrayerSettings }): ReactElement {
   const { t } = useTranslation();
   const { formatShortTime, describePrayer } = usePrayerFormat(settings.tz);
@@ -28,11 +30,7 @@ export function PrayerTimesPreview({ settings }: { settings: PrayerSettings }): 
             {t(`prayer.names.${occurrence.prayer}`)}
           </AppText>
           <AppText variant="heading">{formatShortTime(occurrence.startAt)}</AppText>
-          {occurrence.isEstimated && (
-            <AppText variant="micro" color="accent">
-              {t('prayer.estimate')}
-            </AppText>
-          )}
+          {occurrence.isEstimated && <EstimateLabel />}
         </Column>
       ))}
     </Row>

@@ -10,7 +10,6 @@ export const prayer = {
     hours: 'In {{hours}} hr',
     hoursAndMinutes: 'In {{hours}} hr {{minutes}} min',
   },
-  estimatedTime: '{{time}} (estimate)',
   estimate: 'Estimate',
   estimateNote:
     'At this time of year the sun doesn’t clearly mark every prayer where you are, so some times are estimates. Your mosque may use different ones.',
@@ -47,6 +46,7 @@ export const prayer = {
     Tehran: { name: 'University of Tehran', region: 'Iran' },
   },
   method: {
+    label: 'Method',
     title: 'Calculation method',
     message: 'If unsure, follow your mosque.',
     suggested: 'Suggested for you · {{region}}',

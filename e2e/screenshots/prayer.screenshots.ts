@@ -16,7 +16,7 @@ test('prayer times', async ({ page, device }) => {
   await device.captureScreen('prayer-times');
 
   await changeNotificationAccess(device, { hasExactAlarmPermission: false });
-  await expect(page.getByText('Reminders may arrive late')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open alarm settings' })).toBeVisible();
   await device.captureScreen('prayer-inexact-alarms');
 
   await changeNotificationAccess(device, { permission: 'denied' });
@@ -42,7 +42,7 @@ test('prayer settings', async ({ page, device }) => {
   await page.getByRole('button', { name: 'Increase Fajr adjustment' }).click();
   await device.captureScreen('prayer-settings');
 
-  await page.getByRole('button', { name: /^Calculation method/ }).click();
+  await page.getByRole('button', { name: /^Method/ }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await device.captureScreen('prayer-method');
   await page.getByRole('radio', { name: 'Hanafi Asr' }).click();
@@ -52,10 +52,12 @@ test('prayer settings', async ({ page, device }) => {
   await device.captureScreen('prayer-city-picker');
 
   await page.getByRole('searchbox').fill('birm');
+  await page.getByRole('searchbox').blur();
   await expect(page.getByText('Alabama, US')).toBeVisible();
   await device.captureScreen('prayer-city-results');
 
   await page.getByRole('searchbox').fill('Little Snoring');
+  await page.getByRole('searchbox').blur();
   await expect(page.getByText('No city found')).toBeVisible();
   await device.captureScreen('prayer-city-no-match');
 });
