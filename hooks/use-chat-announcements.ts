@@ -16,10 +16,11 @@ export function useChatAnnouncements(): void {
     AccessibilityInfo.announceForAccessibility(text);
   });
   useSocketEvent('chat:done', ({ messages }) => {
-    const reply = messages.find(({ role, isCrisisGuidance }) => role === 'assistant' && !isCrisisGuidance);
-    if (!reply) return;
+    const reply = messages.find(({ role }) => role === 'assistant');
+    // An announcement interrupts the previous one, and the guidance may still be playing.
+    if (!reply || reply.isCrisisGuidance) return;
     const sentences = splitReply(reply.text).flatMap((part) => (part.kind === 'text' ? [part.text] : []));
-    AccessibilityInfo.announceForAccessibilityWithOptions(sentences.join(' '), { queue: true });
+    AccessibilityInfo.announceForAccessibility(sentences.join(' '));
   });
   useSocketEvent('chat:error', () => AccessibilityInfo.announceForAccessibility(t('companion.noReply')));
 }

@@ -10,6 +10,7 @@ import { MAX_CHAT_MESSAGE_LENGTH } from '@/domain/chat-messages';
 import { countCharacters } from '@/domain/text';
 import { useCompanionName } from '@/hooks/use-companion-name';
 import { useDeviceValue } from '@/hooks/use-device-value';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { chatDraft } from '@/store/companion/chat-storage';
 
@@ -17,11 +18,17 @@ import { StarterPrompts } from './starter-prompts';
 
 const MAX_INPUT_HEIGHT = 116;
 
-export function ChatComposer({ onSend }: { onSend: (text: string) => void }): ReactElement {
+interface ChatComposerProps {
+  hasMessages: boolean;
+  onSend: (text: string) => void;
+}
+
+export function ChatComposer({ hasMessages, onSend }: ChatComposerProps): ReactElement {
   const { t } = useTranslation();
   const label = t('companion.inputLabel', { name: useCompanionName() });
   const isOffline = useIsOffline();
   const [draft, setDraft] = useDeviceValue(chatDraft);
+  const hasRoomForStarters = !useIsCompactScreen() || !hasMessages;
   const text = draft.trim();
   const canSend = !isOffline && text !== '' && countCharacters(text) <= MAX_CHAT_MESSAGE_LENGTH;
 
@@ -32,7 +39,7 @@ export function ChatComposer({ onSend }: { onSend: (text: string) => void }): Re
 
   return (
     <Column gap="xs">
-      {draft === '' && !isOffline && <StarterPrompts onSelect={onSend} />}
+      {draft === '' && !isOffline && hasRoomForStarters && <StarterPrompts onSelect={onSend} />}
       <TextField
         label={label}
         isLabelHidden

@@ -1,32 +1,22 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
 
-import { buildChatRows, type ChatRow, findCurrentGuidanceIndex } from '@/domain/chat-rows';
+import { buildChatRows, type ChatRow } from '@/domain/chat-rows';
 import type { Chat } from '@/hooks/use-chat';
+import { useChatScroll } from '@/hooks/use-chat-scroll';
 
 import { ChatMessageRow } from './chat-message-row';
 import { OlderMessagesStatus } from './older-messages-status';
 
-const FOLLOWING_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
-const FIXED_POSITION = { startRenderingFromBottom: true };
+const CONTENT_POSITION = { startRenderingFromBottom: true };
 
 export function ChatList({ chat }: { chat: Chat }): ReactElement {
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
   const rows = useMemo(() => buildChatRows(chat.messages), [chat.messages]);
-  const guidanceIndex = findCurrentGuidanceIndex(rows);
-  const hasGuidance = guidanceIndex >= 0;
-  const lastRow = rows.at(-1);
-
-  // The reply that follows crisis guidance must not push the call button off the screen.
-  const revealLatestExchange = useEffectEvent(() => {
-    if (!hasGuidance) listRef.current?.scrollToEnd({ animated: false });
-    else void listRef.current?.scrollToIndex({ index: guidanceIndex });
-  });
-  useEffect(() => revealLatestExchange(), [hasGuidance, lastRow?.key, lastRow?.message.status]);
+  const scrollProps = useChatScroll(rows);
 
   return (
     <FlashList
-      ref={listRef}
+      {...scrollProps}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}
@@ -34,7 +24,7 @@ export function ChatList({ chat }: { chat: Chat }): ReactElement {
         <ChatMessageRow message={item.message} hasTimestamp={item.hasTimestamp} onRetry={chat.retryMessage} />
       )}
       ListHeaderComponent={<OlderMessagesStatus history={chat.history} />}
-      maintainVisibleContentPosition={hasGuidance ? FIXED_POSITION : FOLLOWING_POSITION}
+      maintainVisibleContentPosition={CONTENT_POSITION}
       onStartReached={chat.history.loadOlder}
       keyboardShouldPersistTaps="handled"
     />

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
+import { space } from '@/constants/theme';
 
 import { CrisisHelpLink, type CrisisHelpLinkProps } from './crisis-help-link';
 import { EmergencyCallButton } from './emergency-call-button';
@@ -12,7 +14,7 @@ import { EmergencyCallButton } from './emergency-call-button';
 export function CrisisGuidanceCard({ onOpen }: Pick<CrisisHelpLinkProps, 'onOpen'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card isHighlighted>
+    <Card isHighlighted style={styles.card}>
       <Row gap="sm">
         <Icon name="hand-heart-outline" color="primary" />
         <Column flex={1}>
@@ -22,10 +24,15 @@ export function CrisisGuidanceCard({ onOpen }: Pick<CrisisHelpLinkProps, 'onOpen
         </Column>
       </Row>
       <AppText>{t('companion.crisis.guidance')}</AppText>
+      <EmergencyCallButton />
       <Column>
-        <EmergencyCallButton />
+        <AppText>{t('companion.crisis.alternatives')}</AppText>
         <CrisisHelpLink label={t('companion.crisis.moreHelp')} onOpen={onOpen} />
       </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
+});

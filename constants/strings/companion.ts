@@ -41,8 +41,9 @@ export const companion = {
     screenTitle: 'Crisis help',
     link: 'In crisis? Get help',
     title: 'Your life matters',
-    guidance:
-      'If you might hurt yourself or end your life, call your local emergency number now, or go to the nearest emergency department. If you can, ask someone you trust to stay with you.',
+    guidance: 'If you might hurt yourself, call your local emergency number now.',
+    alternatives:
+      'Or go to the nearest emergency department. If you can, ask someone you trust to stay with you.',
     callNow: 'If you might hurt yourself, or already have, call now or go to an emergency department.',
     call: 'Call {{phoneNumber}}',
     cannotCall: 'This device can’t make calls. Dial {{phoneNumber}} from a phone.',

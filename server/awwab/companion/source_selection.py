@@ -21,6 +21,8 @@ REQUESTED_NAME_SCORE = 6.0
 REQUESTED_NUMBER_SCORE = 20.0
 MAX_TEXT_SCORE = 8.0
 TEXT_SCORE_WEIGHT = 0.5
+PREFERRED_MAX_LENGTH = 240
+LENGTH_PENALTY_PER_CHARACTER = 0.02
 RECENTLY_CITED_PENALTY = 4.0
 
 KIND_NAMES = {
@@ -36,7 +38,7 @@ STOP_WORDS = frozenset(
     for from get go had has have he her him his how i if im in into is it its ive just keep like make me more
     my no not now of on one or our out over really say she should so some still than that the their them then
     there they think this to too up us very want was we were what when where who why will with
-    would you your .
+    would you your back going point .
     """.split()  # noqa: SIM905
 )
 
@@ -67,6 +69,7 @@ def select_sources(
             + REQUESTED_NAME_SCORE * bool(names & set(source.title.lower().split()))
             + REQUESTED_NUMBER_SCORE * (source.number in numbers)
             + min(MAX_TEXT_SCORE, TEXT_SCORE_WEIGHT * text_scores[source.id])
+            - LENGTH_PENALTY_PER_CHARACTER * max(0, len(source.translation) - PREFERRED_MAX_LENGTH)
             - RECENTLY_CITED_PENALTY * (source.id in recently_cited_ids)
         )
 

@@ -13,8 +13,8 @@ from awwab.companion.schemas import ChatSend
 from awwab.core.database import db
 
 CRISIS_GUIDANCE = (
-    "Your life matters. If you might hurt yourself or end your life, call your local emergency number now, "
-    "or go to the nearest emergency department. If you can, ask someone you trust to stay with you."
+    "Your life matters. If you might hurt yourself, call your local emergency number now. "
+    "Or go to the nearest emergency department. If you can, ask someone you trust to stay with you."
 )
 
 
