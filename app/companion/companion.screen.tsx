@@ -20,7 +20,7 @@ export function CompanionScreen(): ReactElement {
       header={<ChatHeader hasMessages={hasMessages} onClear={chat.history.clear} />}
       footer={
         <>
-          <ChatComposer onSend={chat.sendMessage} />
+          <ChatComposer hasMessages={hasMessages} onSend={chat.sendMessage} />
           <ChatFootnote />
         </>
       }
