@@ -14,6 +14,7 @@ from awwab.core.logs import log_exception
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
 CALLBACKS_KEY = "after_commit_callbacks"
+IS_COMMITTED_KEY = "is_committed"
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
     "fk": "fk_%(table_name)s_%(column_0_N_name)s",
@@ -68,17 +69,20 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 
 @event.listens_for(Session, "after_commit")
-def _run_callbacks(session: Session) -> None:
-    if session.in_nested_transaction():
+def _mark_committed(session: Session) -> None:
+    session.info[IS_COMMITTED_KEY] = not session.in_nested_transaction()
+
+
+# This event follows the release of the connection, so a slow callback cannot exhaust the pool.
+@event.listens_for(Session, "after_transaction_end")
+def _run_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is not None:
         return
-    for callback in session.info.pop(CALLBACKS_KEY, ()):
+    callbacks = session.info.pop(CALLBACKS_KEY, ())
+    if not session.info.pop(IS_COMMITTED_KEY, False):
+        return
+    for callback in callbacks:
         try:
             callback()
         except Exception as error:
             log_exception("An after-commit callback failed", error)
-
-
-@event.listens_for(Session, "after_transaction_end")
-def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        session.info.pop(CALLBACKS_KEY, None)

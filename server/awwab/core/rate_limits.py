@@ -2,9 +2,7 @@ from flask import Flask, current_app
 from flask_limiter import Limiter, RouteLimit
 from flask_limiter.util import get_remote_address
 
-from awwab.core.settings import Settings
-
-REDIS_TIMEOUT_SECONDS = 1
+from awwab.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 
 limiter = Limiter(get_remote_address)
 
@@ -18,10 +16,7 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
     app.config.update(
         LIMITS_BY_ADDRESS=settings.limits_by_address,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
-        RATELIMIT_STORAGE_OPTIONS={
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        },
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUT_OPTIONS,
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
         RATELIMIT_HEADERS_ENABLED=True,
     )

@@ -3,6 +3,9 @@ from typing import Literal
 
 SocketAsyncMode = Literal["gevent", "threading"]
 
+# Requests wait for Redis, and must still be answered when it stalls.
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
+
 
 @dataclass(frozen=True, kw_only=True)
 class Settings:

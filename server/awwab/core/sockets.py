@@ -8,10 +8,9 @@ from socketio import RedisManager, Server
 from awwab.core.database import run_after_commit
 from awwab.core.logs import log_exception
 from awwab.core.schemas import ResponseSchema
-from awwab.core.settings import Settings
+from awwab.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 
 MAX_MESSAGE_BYTES = 64 * 1024
-REDIS_CONNECT_TIMEOUT_SECONDS = 1
 
 
 class SocketExtension(SocketIO):
@@ -55,11 +54,10 @@ def _limit_buffered_message_size() -> None:
 
 
 def register_sockets(app: Flask, settings: Settings) -> None:
-    redis_options = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS}
     socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode=settings.socket_async_mode,
-        client_manager=RedisManager(settings.redis_url, redis_options=redis_options)
+        client_manager=RedisManager(settings.redis_url, redis_options=REDIS_TIMEOUT_OPTIONS)
         if settings.redis_url
         else None,
         transports=["websocket"],
