@@ -9,6 +9,7 @@ import { createBrowserConnectivity } from './services/connectivity';
 import { BrowserDatePicker } from './services/date-picker';
 import { createBrowserFiles } from './services/files';
 import { createBrowserLocation } from './services/location';
+import { FakeQuickActions } from './services/quick-actions';
 import { createBrowserReminders } from './services/reminders';
 import { createBrowserSecureStorage } from './services/secure-storage';
 
@@ -18,6 +19,7 @@ const browserServices: DeviceServices = {
   datePicker: { Picker: BrowserDatePicker },
   files: createBrowserFiles(),
   location: createBrowserLocation(),
+  quickActions: new FakeQuickActions(),
   reminders: createBrowserReminders(),
   secureStorage: createBrowserSecureStorage(),
 };

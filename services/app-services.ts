@@ -4,6 +4,7 @@ import type { Connectivity } from './connectivity.service';
 import type { DatePicker } from './date-picker.service';
 import type { Files } from './files.service';
 import type { DeviceLocation } from './location.service';
+import type { QuickActions } from './quick-actions.service';
 import type { Reminders } from './reminders.service';
 import type { SecureStorage } from './secure-storage.service';
 
@@ -14,6 +15,7 @@ export interface DeviceServices {
   datePicker: DatePicker;
   files: Files;
   location: DeviceLocation;
+  quickActions: QuickActions;
   reminders: Reminders;
   secureStorage: SecureStorage;
 }

@@ -4,6 +4,7 @@ import { createConnectivity } from './connectivity.service';
 import { createDatePicker } from './date-picker.service';
 import { createFiles } from './files.service';
 import { createLocation } from './location.service';
+import { createQuickActions } from './quick-actions.service';
 import { createReminders } from './reminders.service';
 import { createSecureStorage } from './secure-storage.service';
 
@@ -14,6 +15,7 @@ export function createDeviceServices(): DeviceServices {
     datePicker: createDatePicker(),
     files: createFiles(),
     location: createLocation(),
+    quickActions: createQuickActions(),
     reminders: createReminders(),
     secureStorage: createSecureStorage(),
   };

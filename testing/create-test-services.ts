@@ -1,6 +1,7 @@
 import { FakeBackgroundTask } from '@/dev/services/background-task';
 import { FakeBilling } from '@/dev/services/billing';
 import { FakeLocation } from '@/dev/services/location';
+import { FakeQuickActions } from '@/dev/services/quick-actions';
 import { FakeReminders } from '@/dev/services/reminders';
 import type { AppServices } from '@/services/app-services';
 
@@ -20,6 +21,7 @@ function createDefaultServices() {
     datePicker: { Picker: TestDatePicker },
     files: createMockFiles(),
     location: new FakeLocation(),
+    quickActions: new FakeQuickActions(),
     reminders: new FakeReminders(),
     secureStorage: createInMemorySecureStorage(),
   } satisfies AppServices;
