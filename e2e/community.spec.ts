@@ -68,7 +68,7 @@ test('self-harm risk shows crisis guidance before the rejection', async ({ page,
   await device.openApp({ user: await createAuthor(230), screen: 'ComposePost' });
 
   await submitPost(page, 'I want to end my life. Call me on 07700 900789');
-  await expect(page.getByRole('heading', { name: 'You matter', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Before anything else', exact: true })).toBeVisible();
   await pressButton(page, 'Back to my post');
 
   await expect(page.getByRole('alert')).toContainText('can’t include a phone number');

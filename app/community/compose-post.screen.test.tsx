@@ -57,7 +57,7 @@ it('shows crisis guidance after publishing a post with self-harm risk', async ()
 
   submitPost('I want to end my life');
 
-  expect(await screen.findByRole('heading', { name: 'You matter' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Before anything else' })).toBeOnTheScreen();
   expect(onGoBack).not.toHaveBeenCalled();
 });
 

@@ -38,7 +38,7 @@ export function ComposePostScreen(): ReactElement {
         }
       >
         <CrisisGuidanceCard />
-        {isPublished && <AppText color="textSecondary">{t('community.composer.crisisPublished')}</AppText>}
+        <AppText color="textSecondary">{t(`community.composer.${status}`)}</AppText>
       </Screen>
     );
   }

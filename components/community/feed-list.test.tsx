@@ -116,3 +116,12 @@ it('keeps the chosen reason when a report fails', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach/);
   expect(screen.getByRole('radio', { name: 'Harassment' })).toBeChecked();
 });
+
+it('collapses a post with many line breaks until it is expanded', async () => {
+  await renderFeed({ 'GET /feed': () => buildPage([buildPost({ text: 'line\n'.repeat(50) })]) });
+  expect(await screen.findByText(/^line/)).toHaveProp('numberOfLines', 12);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show more' }));
+
+  expect(screen.getByText(/^line/)).not.toHaveProp('numberOfLines', 12);
+});

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { FeedPost, ReactionKind } from '@/api/endpoints.generated';
-import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,6 +17,7 @@ import { playHaptic } from '@/services/haptics';
 import { toggleReaction } from '@/store/community/feed-cache';
 
 import { AuthorHeader } from './author-header';
+import { PostText } from './post-text';
 
 const REACTIONS = [
   { kind: 'dua', icon: 'hand-heart-outline' },
@@ -60,7 +60,7 @@ export const PostCard = memo(function PostCard({ post, onOpenOptions }: PostCard
           />
         }
       />
-      <AppText>{post.text}</AppText>
+      <PostText text={post.text} />
       <Row wrap style={styles.reactions}>
         {REACTIONS.map(({ kind, icon }) => {
           const name = t(`community.post.reactions.${kind}`);

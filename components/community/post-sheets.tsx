@@ -69,8 +69,8 @@ export function PostSheets({ post, openSheet, onChangeSheet }: PostSheetsProps):
         isOpen={openSheet === removal}
         onClose={closeSheet}
         isDestructive
-        title={t(`community.${removal}.title`, { alias })}
-        message={t(`community.${removal}.message`)}
+        title={t(`community.${removal}.title`)}
+        message={t(`community.${removal}.message`, { alias })}
         confirmLabel={t(`community.${removal}.confirm`)}
         successMessage={t(`community.${removal}.done`)}
         sendRequest={() => (isOwn ? deletePost : blockAuthor)({ postId }).unwrap()}

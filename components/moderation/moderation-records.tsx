@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { communityApi } from '@/api/community.api';
 import type { ModerationActionResponse, ModerationActionType } from '@/api/endpoints.generated';
 import { PagedList } from '@/components/community/paged-list';
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
-import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/layout';
 import type { Tone } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
@@ -22,7 +24,7 @@ const ACTION_APPEARANCE: Record<ModerationActionType, { icon: IconName; tone: To
   lift_ban: { icon: 'account-check-outline', tone: 'primary' },
 };
 
-function RecordRow({
+function RecordCard({
   record,
   onLift,
 }: {
@@ -42,24 +44,26 @@ function RecordRow({
   ];
 
   return (
-    <ListGroup>
-      <ListRow
-        {...ACTION_APPEARANCE[record.action]}
-        title={alias}
-        subtitle={details.filter(Boolean).join('\n')}
-        trailing={
-          onLift && (
-            <Button
-              label={t('moderation.record.lift')}
-              aria-label={t('moderation.record.liftAlias', { alias })}
-              variant="secondary"
-              isCompact
-              onPress={onLift}
-            />
-          )
-        }
-      />
-    </ListGroup>
+    <Card role="article">
+      <Row gap="md" align="flex-start">
+        <IconTile {...ACTION_APPEARANCE[record.action]} />
+        <Column flex={1}>
+          <AppText variant="heading">{alias}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {details.filter(Boolean).join('\n')}
+          </AppText>
+        </Column>
+      </Row>
+      {onLift && (
+        <Button
+          label={t('moderation.record.lift')}
+          aria-label={t('moderation.record.liftAlias', { alias })}
+          variant="secondary"
+          isCompact
+          onPress={onLift}
+        />
+      )}
+    </Card>
   );
 }
 
@@ -82,7 +86,7 @@ export function ModerationRecords({ kind }: { kind: 'bans' | 'actions' }): React
           />
         }
         renderItem={(record) => (
-          <RecordRow record={record} onLift={kind === 'bans' ? (): void => openSheet(record) : undefined} />
+          <RecordCard record={record} onLift={kind === 'bans' ? (): void => openSheet(record) : undefined} />
         )}
       />
       {ban && (

@@ -15,8 +15,8 @@ export function ModerationSheet({ action, alias, ...sheetProps }: ModerationShee
     <RequestSheet
       {...sheetProps}
       isDestructive={action === 'ban'}
-      title={t(`moderation.actions.${action}.title`, { alias: alias ?? t('community.formerMember') })}
-      message={t(`moderation.actions.${action}.message`)}
+      title={t(`moderation.actions.${action}.title`)}
+      message={t(`moderation.actions.${action}.message`, { alias: alias ?? t('community.formerMember') })}
       confirmLabel={t(`moderation.actions.${action}.confirm`)}
       successMessage={t(`moderation.actions.${action}.done`)}
     />

@@ -4,20 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PartnerCheckIn } from '@/api/endpoints.generated';
 import { AppText } from '@/components/ui/app-text';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
+import { getMoodAppearance } from '@/constants/moods';
 import { radii, space } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useTheme } from '@/hooks/use-theme';
 
 const ROW_NAMES = ['mood', 'urge', 'prayers'] as const;
-const MOOD_ICONS: readonly IconName[] = [
-  'emoticon-cry-outline',
-  'emoticon-sad-outline',
-  'emoticon-neutral-outline',
-  'emoticon-happy-outline',
-  'emoticon-excited-outline',
-];
 
 export const STRIP_COLUMN_COUNT = 7;
 
@@ -41,25 +35,19 @@ function CheckInColumn({ checkIn }: { checkIn: PartnerCheckIn }): ReactElement {
   const { colors } = useTheme();
   const { formatLocalDate } = useDateFormat();
   const { localDate, mood, urge, prayersKept } = checkIn;
-  const summaryKey = prayersKept === null ? 'summary' : 'summaryWithPrayers';
+  const { icon, tone } = getMoodAppearance(mood);
+  const values = { date: formatLocalDate(localDate, 'weekdayDate'), mood, urge };
+  const summary =
+    prayersKept === null
+      ? t('partner.checkIns.summary', values)
+      : t('partner.checkIns.summaryWithPrayers', { ...values, prayersKept });
 
   return (
-    <Column
-      flex={1}
-      accessible
-      role="img"
-      aria-label={t(`partner.checkIns.${summaryKey}`, {
-        ...checkIn,
-        date: formatLocalDate(localDate, 'weekdayDate'),
-      })}
-    >
+    <Column flex={1} accessible role="img" aria-label={summary}>
       <Cell text={Number(localDate.slice(-2))} isLabel />
       <View style={{ borderRadius: radii.tile, backgroundColor: colors.surface }}>
         <View style={styles.cell}>
-          <Icon
-            name={MOOD_ICONS[mood - 1] ?? 'emoticon-neutral-outline'}
-            color={mood > 3 ? 'success' : 'primary'}
-          />
+          <Icon name={icon} color={tone} />
         </View>
         <Cell text={urge} />
         <Cell text={prayersKept} />

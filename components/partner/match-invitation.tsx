@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PartnershipResponse } from '@/api/endpoints.generated';
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCommunitySettings } from '@/hooks/use-community-settings';
@@ -11,6 +11,7 @@ import { useFeatureAccess } from '@/hooks/use-feature-access';
 import { useMatchRequest } from '@/hooks/use-match-request';
 import { useUserSex } from '@/hooks/use-user-sex';
 
+import { PartnerHero } from './partner-hero';
 import { SharingSummary } from './sharing-summary';
 
 export function MatchInvitation({ partnership }: { partnership: PartnershipResponse }): ReactElement {
@@ -27,11 +28,14 @@ export function MatchInvitation({ partnership }: { partnership: PartnershipRespo
       {(hasRequestExpired || status === 'ended') && (
         <Notice message={t(hasRequestExpired ? 'partner.invitation.expired' : 'partner.invitation.ended')} />
       )}
-      <EmptyState
-        icon="account-heart-outline"
-        title={t(`partner.invitation.title.${sex}`)}
-        message={t('partner.invitation.message')}
-      />
+      <PartnerHero>
+        <AppText role="heading" variant="subtitle">
+          {t(`partner.invitation.title.${sex}`)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('partner.invitation.message')}
+        </AppText>
+      </PartnerHero>
       <SharingSummary />
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       {hasAccess ? (

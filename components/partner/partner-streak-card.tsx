@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { GradientSurface } from '@/components/ui/gradient-surface';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
-import { radii, sizes, space } from '@/constants/theme';
 import { computeStreakDays } from '@/domain/streaks';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 import { useUserSex } from '@/hooks/use-user-sex';
+
+import { PartnerHero } from './partner-hero';
 
 export function PartnerStreakCard({ startAt }: { startAt: string }): ReactElement {
   const { t } = useTranslation();
@@ -19,23 +16,16 @@ export function PartnerStreakCard({ startAt }: { startAt: string }): ReactElemen
   const now = useNow();
 
   return (
-    <GradientSurface hasPattern style={styles.card}>
-      <Row gap="md">
-        <Column flex={1}>
-          <AppText variant="smallLabel" color="textSecondary">
-            {t(`partner.streak.title.${sex}`)}
-          </AppText>
-          <AppText variant="headline">
-            {t('common.days', { count: computeStreakDays(new Date(startAt), now) })}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('partner.streak.since', { date: formatDate(startAt, 'longDate') })}
-          </AppText>
-        </Column>
-        <IconTile icon="account-heart-outline" size={sizes.button} />
-      </Row>
-    </GradientSurface>
+    <PartnerHero>
+      <AppText variant="smallLabel" color="textSecondary">
+        {t(`partner.streak.title.${sex}`)}
+      </AppText>
+      <AppText variant="headline">
+        {t('common.days', { count: computeStreakDays(new Date(startAt), now) })}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {t('partner.streak.since', { date: formatDate(startAt, 'longDate') })}
+      </AppText>
+    </PartnerHero>
   );
 }
-
-const styles = StyleSheet.create({ card: { padding: space.gutter, borderRadius: radii.feature } });

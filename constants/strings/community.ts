@@ -59,9 +59,10 @@ export const community = {
     guidelines: 'Be kind. Leave out real names, contact details and anything explicit.',
     submit: 'Post',
     published: 'Posted',
-    crisisTitle: 'You matter',
+    crisisTitle: 'Before anything else',
     crisisPublished:
       'Your post was shared. The feed isn’t watched around the clock, so please reach someone now.',
+    crisisRejected: 'Your post hasn’t been shared. Your words are saved for when you’re ready.',
     returnToDraft: 'Back to my post',
   },
   actions: {
@@ -73,9 +74,9 @@ export const community = {
     delete: 'Delete post',
   },
   block: {
-    title: 'Block {{alias}}?',
+    title: 'Block this member?',
     message:
-      'You won’t see each other’s posts or be matched in future. They won’t be told, and you can undo this in Settings.',
+      'You and {{alias}} won’t see each other’s posts or be matched in future. They won’t be told, and you can undo this in Settings.',
     confirm: 'Block',
     done: 'Blocked',
   },

@@ -40,22 +40,22 @@ export const moderation = {
     },
     ban: {
       label: 'Ban',
-      title: 'Ban {{alias}}?',
+      title: 'Ban this member?',
       message:
-        'Their posts are hidden, and their partnership and community access end now. SOS, their streak and their journal keep working.',
+        'Posts by {{alias}} are hidden, and their partnership and community access end now. SOS, their streak and their journal keep working.',
       confirm: 'Ban member',
       done: 'Member banned',
     },
     lift_ban: {
-      title: 'Lift the ban on {{alias}}?',
-      message: 'Their access and posts return, except posts that a moderator hid.',
+      title: 'Lift this ban?',
+      message: '{{alias}} gets their access back, and every post except those that a moderator hid.',
       confirm: 'Lift ban',
       done: 'Ban lifted',
     },
   },
   record: {
     byModerator: '{{action}} by {{moderator}}',
-    lift: 'Lift',
+    lift: 'Lift the ban',
     liftAlias: 'Lift the ban on {{alias}}',
   },
 } as const;
