@@ -176,3 +176,12 @@ it('keeps the history and says so when clearing fails', async () => {
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByText('I slipped again', { includeHiddenElements: true })).toBeOnTheScreen();
 });
+
+it('polls for a reply that was pending when the chat opened', async () => {
+  const { server } = await renderChat([buildChatMessage({ status: 'pending' })]);
+  expect(screen.getByLabelText('Rafiq is typing')).toBeOnTheScreen();
+
+  server.messages = buildExchange({}, 'Still here.');
+
+  expect(await screen.findByText('Still here.', {}, { timeout: 15_000 })).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import { buildChatRows, type ChatRow } from '@/domain/chat-rows';
 import type { Chat } from '@/hooks/use-chat';
 import { useChatScroll } from '@/hooks/use-chat-scroll';
 
+import { ChatCell } from './chat-cell';
 import { ChatMessageRow } from './chat-message-row';
 import { OlderMessagesStatus } from './older-messages-status';
 
@@ -23,6 +24,7 @@ export function ChatList({ chat }: { chat: Chat }): ReactElement {
       renderItem={({ item }) => (
         <ChatMessageRow message={item.message} hasTimestamp={item.hasTimestamp} onRetry={chat.retryMessage} />
       )}
+      CellRendererComponent={ChatCell}
       ListHeaderComponent={<OlderMessagesStatus history={chat.history} />}
       maintainVisibleContentPosition={CONTENT_POSITION}
       onStartReached={chat.history.loadOlder}

@@ -22,10 +22,8 @@ export const unconfirmedMessages = defineDeviceValue({
 
 export function addUnconfirmedMessage(message: OutgoingMessage): AppThunk {
   return (dispatch, getState) => {
-    const otherMessages = selectDeviceValue(getState(), unconfirmedMessages).filter(
-      ({ id }) => id !== message.id,
-    );
-    void dispatch(setDeviceValue(unconfirmedMessages, [...otherMessages, message]));
+    const messages = selectDeviceValue(getState(), unconfirmedMessages);
+    void dispatch(setDeviceValue(unconfirmedMessages, [...messages, message]));
   };
 }
 

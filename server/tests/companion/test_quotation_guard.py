@@ -80,3 +80,28 @@ def test_sanitizing_twice_changes_nothing_more(reply):
     sanitized_reply = sanitize_reply(reply, ALLOWED_IDS)
 
     assert sanitize_reply(sanitized_reply, ALLOWED_IDS) == sanitized_reply
+
+
+@pytest.mark.parametrize(
+    "speaker", ["Allah", "the Prophet's wife Aisha", "al-Suyuti", "one scholar", "Mawla Ali"]
+)
+@pytest.mark.parametrize(
+    "template",
+    [
+        "According to {}, naps heal.",
+        "Naps heal, as {} remarked.",
+        "Naps heal ({}).",
+        "Naps heal — {}",
+        "{}: naps heal.",
+        "We learn from {} that naps heal.",
+    ],
+)
+def test_every_form_of_attribution_is_removed_for_every_speaker(template, speaker):
+    assert sanitize_reply(template.format(speaker), ALLOWED_IDS) == ""
+
+
+@pytest.mark.parametrize("sentence", ["Shall we make a plan?", "You are truly trying.", "(You can do this.)"])
+def test_ordinary_neighbours_of_a_removed_passage_stay(sentence):
+    reply = f"{sentence} The Prophet said that naps heal. {sentence}"
+
+    assert sanitize_reply(reply, ALLOWED_IDS) == f"{sentence} {sentence}"

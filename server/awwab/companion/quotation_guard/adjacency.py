@@ -5,7 +5,6 @@ from itertools import pairwise
 
 from awwab.companion.markers import SOURCE_MARKER
 from awwab.companion.quotation_guard.quotations import (
-    SCRIPTURAL_STYLE,
     has_long_quotation,
     has_ordinary_frame,
     is_bare_quotation,
@@ -25,6 +24,7 @@ BARE_CITATION = compile_phrases(
 
 CONTINUATION = compile_phrases(
     (
+        "^(indeed|surely|anyone who|the one who)|(the|a) believers?|paradise|jannah|the angels",
         r"^((\d+|and|then|but|so|also|later|elsewhere|there|in it|when|once|afterwards) ){0,2}(he|she|his"
         "|they"
         "|the (man|woman|youth|companion))",
@@ -78,9 +78,8 @@ def continues_passage(segment: Segment) -> bool:
     """True if `segment`, which follows a removed one, belongs to the same quotation or narration."""
     return (
         _is_unframed_quotation(segment)
-        or _is_credit_line(segment)
+        or (_is_credit_line(segment) and "you" not in segment.words.split())
         or CONTINUATION.search(segment.words) is not None
-        or SCRIPTURAL_STYLE.search(segment.words) is not None
     )
 
 

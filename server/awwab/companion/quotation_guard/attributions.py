@@ -1,8 +1,10 @@
 """Finds sentences that ascribe words, acts or rulings to a religious authority."""
 
+import re
+
 from awwab.companion.markers import SOURCE_MARKER
 from awwab.companion.quotation_guard.harmless_mentions import mask_harmless_mentions
-from awwab.companion.quotation_guard.segmentation import Segment
+from awwab.companion.quotation_guard.segmentation import Segment, extract_words
 from awwab.companion.quotation_guard.terms import (
     GIVEN_NAME,
     GOD,
@@ -12,6 +14,7 @@ from awwab.companion.quotation_guard.terms import (
     SAYING_NOUN,
     SCHOLARS,
     SCRIPTURE,
+    SPEAKER,
     SPEECH_VERB,
     TITLED_PERSON,
 )
@@ -22,14 +25,17 @@ GENERIC_PERSON = (
     r"(servants?|slaves?|believers?)|(a|the|every|any) \w+ who|people who)"
 )
 NOT_A_NEW_SUBJECT = r"(?:(?!you |your |i |we |and |but |to |what |how |when |if |that |then |or |for )\w+ )"
+DETERMINER = r"((a|an|one|the) (\w+ ){0,3})?"
 
 ATTRIBUTION = compile_phrases(
     (
         # Whatever is said of these is a narration, so any mention counts unless it is known to be harmless.
         f"{PROPHET}|{HONORIFIC}|{TITLED_PERSON}|{SCRIPTURE}",
         f"{GOD} {NOT_A_NEW_SUBJECT}{{0,6}}{SPEECH_VERB}",
-        f"(says|said|declares|promises|asks|according to|promised by|revealed by) ({GOD}|{GIVEN_NAME})",
-        rf"(allahs|gods|lords|divine) (own )?{SAYING_NOUN}|{SAYING_NOUN} (of|from) ({GOD}|{GIVEN_NAME})",
+        "(says|said|declares|promises|asks|according to|promised by|revealed by"
+        f"|attributed to) {DETERMINER}{SPEAKER}",
+        rf"(allahs|gods|lords|divine) (own )?{SAYING_NOUN}|{SAYING_NOUN} (of|from) {DETERMINER}{SPEAKER}",
+        rf"(learn|know|hear) from ~ {SPEAKER} ~ that|al \w+ {NOT_A_NEW_SUBJECT}{{0,3}}{SPEECH_VERB}",
         f"{GOD} ~~ {GENERIC_PERSON}",
         f"{GENERIC_PERSON} ~~ ({GOD}|jannah|paradise|hellfire|the fire|angels?|sins|forgiven)",
         f"{GOD} (has |himself )*(made|makes|created|set|appointed|prepared|reserved"
@@ -61,6 +67,13 @@ PRONOUN_ATTRIBUTION = compile_phrases(
 )
 
 
+# "Speaker: ...", "... — Speaker" and "... (Speaker)" attribute without a verb.
+CREDIT_POSITION = re.compile(r"\A[^:]{1,40}:|(?:[—–]| - )[^—–]{1,40}\Z|[(\[][^()\[\]]{1,40}[)\]]\W{0,3}\Z")
+CREDITED_SPEAKER = compile_phrases(
+    (rf"^{DETERMINER}({SPEAKER}|muslim|agreed upon)( (al|the|subhanahu wa) \w+)?$",)
+)
+
+
 def attributes_by_pronoun(segment: Segment, previous_segment: Segment) -> bool:
     """True for "It says ..." after a marker, or after a mention that is harmless alone."""
     has_antecedent = SOURCE_MARKER.search(previous_segment.text) or AUTHORITY.search(previous_segment.words)
@@ -68,6 +81,8 @@ def attributes_by_pronoun(segment: Segment, previous_segment: Segment) -> bool:
 
 
 def contains_attribution(segment: Segment) -> bool:
+    if any(CREDITED_SPEAKER.search(extract_words(text)) for text in CREDIT_POSITION.findall(segment.prose)):
+        return True
     return bool(
         RESUMED_ATTRIBUTION.search(segment.unquoted_words)
         or ATTRIBUTION.search(mask_harmless_mentions(segment))

@@ -23,9 +23,10 @@ TEXT = rf"{SCRIPTURE}( (or|and|of|from|in) (an? |the )?({SCRIPTURE}|{NAMED_PROPH
 # Harmless whatever else the sentence says.
 EVERYDAY_PHRASE = compile_phrases(
     (
-        "(may|ask|asking|asked|pray|tell|telling|told|thank|sha|shaa|masha|insha|subhan|ya|to"
+        "(may|ask|asking|asked|pray|tell|telling|told|thank|sha|shaa|masha|insha|subhan|ya"
+        "|(?<!according )(?<!attributed )to"
         rf"|with) {GOD}( \w+)?(?<!s)(?<!said)(?<! who)",
-        r"(your|a|the) (\w+ )?(friend|brother|sister|cousin|partner|roommate|flatmate|colleague|wife"
+        r"your (\w+ )?(friend|brother|sister|cousin|partner|roommate|flatmate|colleague|wife"
         r"|husband|son|daughter|uncle|aunt|mate) (abu |umm )?\w+",
         rf"{GIVEN_NAME} (\w+ )?(said|says|told you|asked|mentioned|replied|called|promised|invited) "
         "(he|she|hed|shed|hes|shes|you|to you|yes|no)",
@@ -66,12 +67,13 @@ POINTER = compile_phrases(
         rf"(salawat|blessings|durood|salam|love) (on|upon|for|to) (the |our )?{NAMED_PROPHET}",
         r"(read|reading|learn\w*|listen\w*) ~ (life|story|stories|biography|seerah) of "
         f"(the )?{NAMED_PROPHET}",
-        "sunnah (prayers?|fasts?|rakahs?|rakat)|(your|the|our) (deen|religion|faith)",
+        "sunnah (prayers?|fasts?|rakahs?|rakat)|(your|the) (deen|religion|faith)",
         "(to|about|of|on) islam|(a|the|one) report",
     )
 )
 CONTENT_CLAIM = compile_phrases(
     (
+        rf"(there is|theres) ~ {SCRIPTURE} about( (?!that|this|it)\w+){{3}}",
         rf"{SCRIPTURE} (\w+ )?({RULING_VERB}|is about how|has it)|(according to|per|as in) ~ {SCRIPTURE}",
         f"^in (this|that|the|an?|one) {SCRIPTURE}|(is|its) (a |from the )?sunnah|did you know",
         "(we are|were) told",

@@ -52,6 +52,7 @@ SACRED_FRAME = compile_phrases(
 )
 UNQUOTED_SCRIPTURE = compile_phrases(
     (
+        "^(whoever|he who)(?! you| it| that)|^and we (have )?(created|made|sent|placed)",
         "verily|whosoever|o (you who|my servants?|sons? of adam|children of adam|mankind|believers)",
         "(indeed|surely|truly) "
         "(allah|your lord|we have|with (every )?hardship|the believers?|in the remembrance)",

@@ -18,10 +18,12 @@ HONORIFIC = (
     "|be pleased with (him|her|them))"
 )
 TITLED_PERSON = (
-    r"((ibn|ibnu|bin|abu|umm|hazrat|sayyid\w*|lady) \w+|(?<!your )(?<!local )(?<!an )(?<!a )(?<!trusted )"
+    r"((ibn|ibnu|bin|abu|umm|hazrat|mawla|bibi|sayyid\w*|lady) \w+"
+    "|(?<!your )(?<!local )(?<!an )(?<!a )(?<!trusted )"
     "(imam|sh[ae][iy]kh?|mufti|ma[uw]lana|ayatollah|allamah?|ustadh) "
     r"(?!or |at |you |who |can |could |about |and |if |for |is |to )\w+"
-    r"|amir (al|ul) mum\w+|commander of the faithful|mother of the believers|ahl (al|ul) bay?i?t"
+    r"|amir ?(al|ul) m[uo]m\w+|the infallibles|commander of the faithful|mother of the believers"
+    "|ahl (al|ul) bay?i?t"
     "|ahlul ?bay?i?t"
     "|(first|second|third|fourth|fifth|sixth|seventh|eighth|twelfth) (imam|caliph)"
     "|the (imams|salaf|sahabah?|companions)"
@@ -72,6 +74,7 @@ SURAH_NAME = (
     "(?!least|most|about|around|day|night|number|step|extra|easy|early|of|in|a )[a-z]+"
     "|baqarah?|imran|nisa|maidah?|yusuf|yunus|hud|maryam|taha|ya ?sin|luqman|zumar|ghafir|nur|kahf|isra)"
 )
+SPEAKER = rf"({GOD}|{GIVEN_NAME}|{SCHOLARS}|al \w+|(a|an|one) (great|early|wise|famous) imam)"
 
 SPEECH_VERB = (
     "(says?|said|saying|tells?|told|telling|teach|teaches|taught|teaching|promis(e|es|ed|ing)|states?"
@@ -86,7 +89,8 @@ SPEECH_VERB = (
     r"|emphasi[sz]\w+|stress(es|ed)"
     r"|decree[sd]|ordain\w+|prescrib\w+|enjoin\w*|proclaim\w*|announc\w+|inform(s|ed)|repli(es|ed)|answered"
     "|respond(ed)|asks|asked"
-    r"|notes|noted|observe[sd]|counsel(s|l?ed)|invit(es|ed)|address(es|ed)|prais(es|ed)|condemn\w*"
+    "|notes|noted|remark(s|ed)|comment(s|ed)|observe[sd]|counsel(s|l?ed)|invit(es|ed)|address(es|ed)"
+    r"|prais(es|ed)|condemn\w*"
     "|curse[sd]|reads|goes|speaks|spoke"
     "|(makes?|made) (it )?(clear|plain)|is clear|lists|defines|insists?|adds|added|pledge[sd]|foretold|dit"
     "|bersabda|berfirman|farmaya|qala?)"
