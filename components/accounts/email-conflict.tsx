@@ -31,23 +31,14 @@ export function EmailConflict({ credentials }: { credentials: EmailCredentials }
     <Screen
       header={<ScreenHeader />}
       footer={
-        <>
-          <Button
-            label={t('accounts.email.conflict.keep')}
-            disabled={isRunning}
-            onPress={() => navigation.goBack()}
-          />
-          <Button
-            variant={isRecoverable ? 'secondary' : 'danger'}
-            label={t('accounts.email.conflict.switch')}
-            isLoading={isRunning}
-            onPress={() => run(switchAccount)}
-          />
-        </>
+        <Button
+          label={t('accounts.email.conflict.keep')}
+          disabled={isRunning}
+          onPress={() => navigation.goBack()}
+        />
       }
     >
       <PageTitle title={t('accounts.email.conflict.title')} subtitle={t('accounts.email.conflict.message')} />
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       {isRecoverable ? (
         <Notice message={t('accounts.email.conflict.protected')} />
       ) : (
@@ -60,6 +51,14 @@ export function EmailConflict({ credentials }: { credentials: EmailCredentials }
           }}
         />
       )}
+
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <Button
+        variant={isRecoverable ? 'secondary' : 'danger'}
+        label={t('accounts.email.conflict.switch')}
+        isLoading={isRunning}
+        onPress={() => run(switchAccount)}
+      />
     </Screen>
   );
 }
