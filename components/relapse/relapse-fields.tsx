@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/use-now';
 import type { RelapseFormValues } from '@/hooks/use-relapse-form';
 import { useStreaks } from '@/hooks/use-streaks';
 
-const MAX_NOTE_CHARACTERS = 2000;
+export const MAX_NOTE_CHARACTERS = 2000;
 
 interface RelapseFieldProps {
   control: Control<RelapseFormValues>;

@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CrisisHelpLink } from '@/components/crisis/crisis-help-link';
 import { SourceQuote } from '@/components/library/source-quote';
 import { CompanionRow } from '@/components/sos/companion-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { TAWBAH_DUA_IDS } from '@/data/featured-sources';
 import { useProfile } from '@/hooks/use-profile';
@@ -19,6 +22,7 @@ interface RelapseFollowUpProps {
 
 export function RelapseFollowUp({ relapseId, onClose }: RelapseFollowUpProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const madhhab = useProfile()?.madhhab ?? 'sunni';
   const { write, isWriting, errorMessage } = useWrite();
@@ -29,12 +33,24 @@ export function RelapseFollowUp({ relapseId, onClose }: RelapseFollowUpProps): R
     onClose();
   }
 
+  function openReview(): void {
+    onClose();
+    navigation.navigate('RelapseReview', { relapseId });
+  }
+
   return (
     <>
       <Card>
         <SourceQuote sourceId={TAWBAH_DUA_IDS[madhhab]} />
       </Card>
       <ListGroup>
+        <ListRow
+          icon="sign-direction"
+          tone="success"
+          title={t('relapse.review.title')}
+          subtitle={t('relapse.review.subtitle')}
+          onPress={openReview}
+        />
         <CompanionRow onOpen={onClose} />
       </ListGroup>
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
@@ -46,6 +62,7 @@ export function RelapseFollowUp({ relapseId, onClose }: RelapseFollowUpProps): R
         isLoading={isWriting}
         onPress={undoRelapse}
       />
+      <CrisisHelpLink />
     </>
   );
 }

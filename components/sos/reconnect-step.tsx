@@ -9,10 +9,11 @@ import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
 
 import { CompanionRow } from './companion-row';
+import { NextActionNotice } from './next-action-notice';
+import { TrustedPersonOptions } from './trusted-person-options';
 
 const NEARNESS_AYAH_ID = 'quran-2-186';
 
@@ -29,6 +30,7 @@ export function ReconnectStep({ chosenAction, onLeave }: ReconnectStepProps): Re
     <>
       <ListGroup>
         <SupportRequestRow />
+        <TrustedPersonOptions />
         <CompanionRow onOpen={onLeave} />
         <ListRow
           icon="hand-heart-outline"
@@ -44,13 +46,7 @@ export function ReconnectStep({ chosenAction, onLeave }: ReconnectStepProps): Re
           </Column>
         )}
       </ListGroup>
-      {chosenAction !== null && (
-        <Notice
-          tone="accent"
-          icon="arrow-right-circle-outline"
-          message={t('sos.reconnect.nextAction', { action: chosenAction })}
-        />
-      )}
+      <NextActionNotice action={chosenAction} />
       <CrisisHelpLink />
     </>
   );

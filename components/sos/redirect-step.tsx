@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { RadioRow } from '@/components/ui/radio-row';
+import { usePlans } from '@/hooks/use-synced-records';
 
 const ACTIONS = [
   { name: 'wudu', icon: 'water-outline' },
@@ -12,28 +13,53 @@ const ACTIONS = [
   { name: 'phoneAway', icon: 'cellphone-off' },
 ] as const;
 
-interface RedirectStepProps {
-  chosenAction: string | null;
-  onChoose: (action: string) => void;
+export interface RedirectChoice {
+  /** A plan's id or a default action's name; two options can have the same `action`. */
+  id: string;
+  action: string;
 }
 
-export function RedirectStep({ chosenAction, onChoose }: RedirectStepProps): ReactElement {
+interface RedirectStepProps {
+  choice: RedirectChoice | null;
+  onChoose: (choice: RedirectChoice) => void;
+}
+
+export function RedirectStep({ choice, onChoose }: RedirectStepProps): ReactElement {
   const { t } = useTranslation();
+  const plans = usePlans();
+  const hasPlans = plans.length > 0;
   return (
-    <ListGroup>
-      {ACTIONS.map(({ name, icon }) => {
-        const title = t(`sos.redirect.actions.${name}.title`);
-        return (
-          <RadioRow
-            key={name}
-            icon={icon}
-            title={title}
-            subtitle={t(`sos.redirect.actions.${name}.subtitle`)}
-            isSelected={chosenAction === title}
-            onPress={() => onChoose(title)}
-          />
-        );
-      })}
-    </ListGroup>
+    <>
+      {hasPlans && (
+        <ListGroup title={t('programme.plans.title')}>
+          {plans.map(({ id, trigger, action }) => (
+            <RadioRow
+              key={id}
+              icon="sign-direction"
+              tone="accent"
+              title={action}
+              subtitle={t('programme.plans.condition', { trigger })}
+              isSelected={choice?.id === id}
+              onPress={() => onChoose({ id, action })}
+            />
+          ))}
+        </ListGroup>
+      )}
+      <ListGroup title={hasPlans ? t('sos.redirect.otherActions') : undefined}>
+        {ACTIONS.map(({ name, icon }) => {
+          const action = t(`sos.redirect.actions.${name}.title`);
+          return (
+            <RadioRow
+              key={name}
+              icon={icon}
+              title={action}
+              subtitle={t(`sos.redirect.actions.${name}.subtitle`)}
+              isSelected={choice?.id === name}
+              onPress={() => onChoose({ id: name, action })}
+            />
+          );
+        })}
+      </ListGroup>
+    </>
   );
 }

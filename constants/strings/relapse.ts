@@ -16,4 +16,28 @@ export const relapse = {
     undo: 'Undo, I logged this by mistake',
     undone: 'Your streak is back as it was.',
   },
+  review: {
+    title: 'Learn from it',
+    subtitle: 'Three short steps, if you’d like',
+    skipTitle: 'Skip without saving?',
+    trigger: {
+      title: 'What led up to it?',
+      message: 'Think back an hour or two. What played the biggest part?',
+      note: 'In your own words (optional)',
+      placeholder: 'Where you were, and how the day had gone',
+      submit: 'Next',
+    },
+    plan: {
+      title: 'One change',
+      message: 'Not ten new rules. Just one thing to do differently next time.',
+      existing: 'You already have a plan for this. Would a smaller or earlier action hold better?',
+      submit: 'Save to my plan',
+    },
+    prayer: {
+      title: 'Your next step',
+      message: 'You don’t have to manage for ever. Only from here to the next prayer.',
+      excused: 'If you aren’t praying today, meet that time with dhikr or dua.',
+      submit: 'Done',
+    },
+  },
 } as const;

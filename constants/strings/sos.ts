@@ -1,6 +1,7 @@
 export const sos = {
   finish: 'Finish',
   finished: 'You stayed with it. That counts.',
+  nextAction: 'Your next step: {{action}}',
   timer: {
     remaining_one: 'Stay for {{count}} more second',
     remaining_other: 'Stay for {{count}} more seconds',
@@ -27,6 +28,7 @@ export const sos = {
   redirect: {
     title: 'Redirect',
     subtitle: 'Choose one thing to do as soon as you finish.',
+    otherActions: 'Or something else',
     actions: {
       wudu: { title: 'Make wudu', subtitle: 'Cool water, slowly' },
       leaveRoom: { title: 'Leave the room', subtitle: 'Stand up and turn on a light' },
@@ -38,10 +40,22 @@ export const sos = {
   reconnect: {
     title: 'Reconnect',
     subtitle: 'You don’t have to carry this alone.',
-    nextAction: 'Your next step: {{action}}',
     dua: { title: 'Speak to Allah', subtitle: 'In your own words, right now' },
     duaPrompt: 'Say what this moment is like and ask for what you need, in any language.',
     companion: { title: 'Talk to {{name}}', subtitle: 'Your AI companion, at any hour' },
     needsConnection: 'Needs a connection',
+  },
+  question: {
+    title: 'Has the urge eased?',
+    message: 'Either answer is fine. You’ve already made some room.',
+    yes: 'Yes, it eased',
+    no: 'Not yet',
+  },
+  notEased: {
+    title: 'Some waves take longer',
+    message: 'It doesn’t have to be gone for you to keep choosing. Stay a little longer.',
+    tools: 'Try an exercise',
+    restart: 'Another round',
+    close: 'I’m done for now',
   },
 } as const;

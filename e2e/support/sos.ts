@@ -15,4 +15,5 @@ export async function openSosStep(page: Page, title: (typeof STEP_TITLES)[number
 export async function completeSos(page: Page): Promise<void> {
   await openSosStep(page, 'Reconnect');
   await page.getByRole('button', { name: 'Finish' }).click();
+  await page.getByRole('button', { name: 'Yes, it eased' }).click();
 }
