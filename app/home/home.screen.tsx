@@ -3,8 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { CheckInRow } from '@/components/check-in/check-in-row';
 import { HomeHero } from '@/components/home/home-hero';
 import { SosButton } from '@/components/home/sos-button';
+import { NextLessonCard } from '@/components/lessons/next-lesson-card';
 import { DailySourceCard } from '@/components/library/daily-source-card';
 import { CelebrationCard } from '@/components/milestones/celebration-card';
+import { WeeklyReviewCard } from '@/components/patterns/weekly-review-card';
 import { NextPrayerRow } from '@/components/prayer/next-prayer-row';
 import { TimeZonePrompt } from '@/components/prayer/time-zone-prompt';
 import { RelapseSheet } from '@/components/relapse/relapse-sheet';
@@ -28,6 +30,8 @@ export function HomeScreen(): ReactElement {
       </ListGroup>
       <TimeZonePrompt />
       <ToolShortcuts />
+      <NextLessonCard />
+      <WeeklyReviewCard />
       <DailySourceCard />
       <RelapseSheet isOpen={isRelapseSheetOpen} onClose={() => setIsRelapseSheetOpen(false)} />
     </Screen>

@@ -14,6 +14,9 @@ import { SignOutRow } from '@/components/accounts/sign-out-row';
 import { SubscriptionRow } from '@/components/billing/subscription-row';
 import { CheckInReminderRow } from '@/components/check-in/check-in-reminder-row';
 import { CommunitySettingsRows } from '@/components/community/community-settings-rows';
+import { HardestHourReminderRow } from '@/components/patterns/hardest-hour-reminder-row';
+import { PlansRow } from '@/components/plans/plans-row';
+import { TrustedPersonRow } from '@/components/plans/trusted-person-row';
 import { PrayerSettingsRows } from '@/components/prayer/prayer-settings-rows';
 import { AppearanceRow } from '@/components/settings/appearance-row';
 import { SyncRow } from '@/components/sync/sync-row';
@@ -36,6 +39,11 @@ export function SettingsScreen(): ReactElement {
         <WhyRow />
         <StartDateRow />
         <CheckInReminderRow />
+      </ListGroup>
+      <ListGroup title={t('settings.sections.plan')}>
+        <PlansRow />
+        <TrustedPersonRow />
+        <HardestHourReminderRow />
       </ListGroup>
       <ListGroup title={t('settings.sections.faith')}>
         <PrayerSettingsRows />

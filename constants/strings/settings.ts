@@ -3,6 +3,7 @@ export const settings = {
   sections: {
     account: 'Account',
     journey: 'Your journey',
+    plan: 'For hard moments',
     faith: 'Faith',
     community: 'Community',
     privacy: 'Privacy',
