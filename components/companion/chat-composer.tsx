@@ -66,6 +66,6 @@ export function ChatComposer({ hasMessages, onSend }: ChatComposerProps): ReactE
 
 const styles = StyleSheet.create({
   input: { minHeight: sizes.field, maxHeight: MAX_INPUT_HEIGHT },
-  emptyInput: { height: sizes.field, paddingBottom: 0 },
+  emptyInput: { paddingBottom: 0 },
   sendButton: { alignSelf: 'flex-end', marginBottom: space.xs },
 });

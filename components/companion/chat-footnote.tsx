@@ -14,7 +14,13 @@ export function ChatFootnote(): ReactElement {
   return (
     <Row gap="sm" justify="center" style={styles.row}>
       {usage && usage.remainingCount !== null && (
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.usage}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.usage}
+        >
           {t('companion.messagesLeft', { count: usage.remainingCount, limit: usage.dailyLimit })}
         </AppText>
       )}

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from functools import cache
 
-import snowballstemmer
+import snowballstemmer  # type: ignore[import-untyped]
 from sqlalchemy import or_, select
 
 from awwab.accounts.enums import Madhhab, Sex
