@@ -13,6 +13,7 @@ export interface Certificate {
   keptBy: string;
   alias: string;
   ayah: Source;
+  citation: string;
   dateLines: string[];
 }
 
@@ -62,7 +63,7 @@ function buildMedalSvg(days: number): string {
 }
 
 export function buildCertificateHtml(certificate: Certificate, fonts: CertificateFonts): string {
-  const { days, title, keptBy, alias, ayah, dateLines } = certificate;
+  const { days, title, keptBy, alias, ayah, citation, dateLines } = certificate;
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -80,7 +81,7 @@ export function buildCertificateHtml(certificate: Certificate, fonts: Certificat
     <hr>
     <p lang="ar" dir="rtl">${escapeHtml(getDisplayArabic(ayah))}</p>
     <p>${escapeHtml(ayah.translation)}</p>
-    <small>${escapeHtml(`${ayah.ref} · ${ayah.translationCredit}`)}</small>
+    <small>${escapeHtml(citation)}</small>
     <footer>${dateLines.map(escapeHtml).join('<br>')}</footer>
   </main>
 </body>

@@ -25,6 +25,21 @@ test('a draft survives a closed app', async ({ page, device }) => {
   await expect(page.getByRole('radio', { name: 'Good' })).toBeChecked();
 });
 
+test('discarding a draft keeps the saved check-in', async ({ page, device }) => {
+  const user = await createUser();
+  await createCheckIn(user, 0, { journal: 'Saved text' });
+  await device.openApp({ user });
+  await fillCheckIn(page, 'Overwritten by mistake');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Today’s check-in, Not saved yet' }).click();
+  await page.getByRole('button', { name: 'Discard draft' }).click();
+  await page.getByRole('button', { name: 'Discard', exact: true }).click();
+  await page.getByRole('button', { name: /^Today’s check-in, Done/ }).click();
+
+  await expect(getJournalField(page)).toHaveValue('Saved text');
+});
+
 test('a check-in written offline at 23:50 is accepted the next morning', async ({ page, device }) => {
   const user = await createUser({ streakDays: 20 });
   const localDate = getDateDaysAgo(2);

@@ -22,6 +22,7 @@ export function useCertificate(days: MilestoneDays): Certificate | null {
   const [firstDate] = dates;
   if (firstDate === undefined) return null;
 
+  const ayah = getSource(CERTIFICATE_AYAH_IDS[days]);
   const repetition = t(`milestones.certificate.${dates.length === 2 ? 'earnedAgain' : 'earnedOften'}`, {
     date: dates.at(-1) ?? firstDate,
     awardCount: dates.length,
@@ -31,7 +32,8 @@ export function useCertificate(days: MilestoneDays): Certificate | null {
     title: t(`milestones.titles.day${days}`),
     keptBy: t('milestones.certificate.keptBy'),
     alias,
-    ayah: getSource(CERTIFICATE_AYAH_IDS[days]),
+    ayah,
+    citation: `${ayah.shortRef} · ${ayah.translationCredit}`,
     dateLines: dates.length === 1 ? [firstDate] : [firstDate, repetition],
   };
 }

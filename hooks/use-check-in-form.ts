@@ -3,7 +3,12 @@ import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { clampToLocalDate, getJournalLimit } from '@/domain/journal/check-in';
-import { type CheckInValues, convertToAnswers, getInitialFormState } from '@/domain/journal/check-in-draft';
+import {
+  type CheckInValues,
+  convertToAnswers,
+  type DraftOrigin,
+  getInitialFormState,
+} from '@/domain/journal/check-in-draft';
 import type { LocalDate } from '@/domain/local-date';
 import { countCharacters } from '@/domain/text';
 import { selectDeviceValue, setDeviceValue } from '@/store/device-value';
@@ -20,7 +25,7 @@ export interface CheckInFieldProps {
 
 interface CheckInForm extends CheckInFieldProps {
   journalLimit: number;
-  isCarriedOver: boolean;
+  draftOrigin: DraftOrigin | null;
   submit: () => Promise<void>;
   isSaving: boolean;
   errorMessage: string | undefined;
@@ -31,7 +36,7 @@ export function useCheckInForm(localDate: LocalDate, onSaved: () => void): Check
   const { dispatch, getState } = useAppStore();
   const tz = useTimeZone();
   const { write, isWriting, errorMessage } = useWrite();
-  const [{ values: defaultValues, previousJournal, isCarriedOver }] = useState(() => {
+  const [{ values: defaultValues, previousJournal, draftOrigin }] = useState(() => {
     const draft = selectDeviceValue(getState(), checkInDraft);
     return getInitialFormState(localDate, selectCheckIn(getState(), localDate), draft, new Date());
   });
@@ -60,7 +65,7 @@ export function useCheckInForm(localDate: LocalDate, onSaved: () => void): Check
   return {
     control,
     journalLimit: getJournalLimit(countCharacters(previousJournal)),
-    isCarriedOver,
+    draftOrigin,
     submit: () => handleSubmit(saveCheckIn)(),
     isSaving: isWriting,
     errorMessage,

@@ -71,7 +71,7 @@ export function BarChart({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  plot: { height: CHART_HEIGHT },
+  plot: { height: CHART_HEIGHT + 1, borderBottomWidth: 1, borderColor: colors.border },
   bar: { width: '62%', maxWidth: 28, borderRadius: 5, backgroundColor: colors.chartBar },
   highlightedBar: { backgroundColor: colors.primary },
   barLabel: { flex: 1, textAlign: 'center' },

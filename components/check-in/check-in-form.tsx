@@ -11,6 +11,7 @@ import { useCheckInForm } from '@/hooks/use-check-in-form';
 import { useToast } from '@/hooks/use-toast';
 import { playHaptic } from '@/services/haptics';
 
+import { DraftNotice } from './draft-notice';
 import { JournalField } from './journal-field';
 import { MoodField } from './mood-field';
 import { PrayersField } from './prayers-field';
@@ -22,7 +23,7 @@ export function CheckInForm({ localDate }: { localDate: LocalDate }): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { control, journalLimit, isCarriedOver, submit, isSaving, errorMessage } = useCheckInForm(
+  const { control, journalLimit, draftOrigin, submit, isSaving, errorMessage } = useCheckInForm(
     localDate,
     () => {
       playHaptic('success');
@@ -42,7 +43,7 @@ export function CheckInForm({ localDate }: { localDate: LocalDate }): ReactEleme
         </>
       }
     >
-      {isCarriedOver && <Notice icon="weather-night" message={t('journal.checkIn.carriedOver')} />}
+      {draftOrigin && <DraftNotice origin={draftOrigin} />}
       <MoodField control={control} />
       <UrgeField control={control} />
       <TriggersField control={control} localDate={localDate} />

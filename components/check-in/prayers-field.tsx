@@ -5,12 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { ChoiceTiles } from '@/components/ui/choice-tiles';
+import { Column } from '@/components/ui/layout';
+import { sizes, space } from '@/constants/theme';
 import type { CheckInFieldProps } from '@/hooks/use-check-in-form';
 import { useUserSex } from '@/hooks/use-user-sex';
 
 import { Question } from './question';
 
 const COUNT_OPTIONS = [0, 1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
+/** On the narrowest phones, the tiles extend into the gutter to keep their touch target size. */
+const MIN_TILES_WIDTH = COUNT_OPTIONS.length * (sizes.touchTarget + space.xs) - space.xs;
 
 export function PrayersField({ control }: CheckInFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -36,12 +40,14 @@ export function PrayersField({ control }: CheckInFieldProps): ReactElement {
         )
       }
     >
-      <ChoiceTiles
-        label={t('journal.checkIn.prayers')}
-        options={COUNT_OPTIONS}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <Column style={{ minWidth: MIN_TILES_WIDTH }}>
+        <ChoiceTiles
+          label={t('journal.checkIn.prayers')}
+          options={COUNT_OPTIONS}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Column>
       {isExcused && (
         <AppText variant="caption" color="textSecondary">
           {t('journal.checkIn.excusedHint')}

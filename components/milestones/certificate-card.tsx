@@ -7,15 +7,25 @@ import { GradientSurface } from '@/components/ui/gradient-surface';
 import { Column } from '@/components/ui/layout';
 import { brandColors, radii, space } from '@/constants/theme';
 import type { Certificate } from '@/domain/certificate';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 
 import { Medal } from './medal';
 
-export function CertificateCard({ days, title, keptBy, alias, ayah, dateLines }: Certificate): ReactElement {
+export function CertificateCard({
+  days,
+  title,
+  keptBy,
+  alias,
+  ayah,
+  citation,
+  dateLines,
+}: Certificate): ReactElement {
+  const isCompact = useIsCompactScreen();
   return (
     <GradientSurface hasPattern style={styles.surface}>
       <Column gap="lg" style={styles.frame}>
         <Column align="center">
-          <Medal days={days} size={108} />
+          <Medal days={days} size={isCompact ? 72 : 96} />
         </Column>
         <Column gap="xs">
           <AppText role="heading" variant="title" isCentered>
@@ -24,18 +34,18 @@ export function CertificateCard({ days, title, keptBy, alias, ayah, dateLines }:
           <AppText color="textSecondary" isCentered>
             {keptBy}
           </AppText>
-          <AppText variant="subtitle" color="primary" isCentered>
+          <AppText variant={isCompact ? 'heading' : 'subtitle'} color="primary" isCentered>
             {alias}
           </AppText>
         </Column>
         <View style={styles.divider} />
         <Column gap="xs">
-          <SourceArabic source={ayah} fontSize={22} isCentered />
+          <SourceArabic source={ayah} fontSize={21} isCentered />
           <AppText color="textSecondary" isCentered>
             {ayah.translation}
           </AppText>
           <AppText variant="caption" color="textSecondary" isCentered>
-            {ayah.ref}
+            {citation}
           </AppText>
         </Column>
         <AppText variant="smallLabel" isCentered>

@@ -79,6 +79,13 @@ export function MilestoneTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, width: '30%', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
+  tile: {
+    flexGrow: 1,
+    width: '30%',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    paddingVertical: space.md,
+  },
   wideTile: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.lg },
 });

@@ -21,11 +21,11 @@ export function ProgressSection(): ReactElement {
     <SectionScrollView>
       <KeptProgress />
       <RecentDaysCard />
-      <PracticeTotals />
       <Card>
         <MoodUrgeChart series={series} />
       </Card>
       <CalendarCard />
+      <PracticeTotals />
       <PastStreaksPreview />
     </SectionScrollView>
   );

@@ -1,40 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditLayout } from '@/components/accounts/edit-layout';
 import { DeletionSheet } from '@/components/journal/deletion-sheet';
 import { RelapseFields } from '@/components/relapse/relapse-fields';
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { DiscardGuard } from '@/components/ui/discard-guard';
-import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import type { Relapse } from '@/domain/streak-history';
 import { useRelapseForm } from '@/hooks/use-relapse-form';
 
 export function RelapseEditor({ relapse }: { relapse: Relapse }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [isFinished, setIsFinished] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
-  const { control, submit, isSaving, errorMessage } = useRelapseForm(() => setIsFinished(true), relapse);
+  const { control, submit, isSaving, errorMessage } = useRelapseForm(() => setIsSaved(true), relapse);
   const { isDirty } = useFormState({ control });
 
-  // The guard must render as disabled before the screen is removed.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-
   return (
-    <Screen
-      header={<ScreenHeader title={t('journey.correction.title')} />}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submit} />}
+    <EditLayout
+      title={t('journey.correction.title')}
+      description={t('journey.correction.message')}
+      isDirty={isDirty}
+      isSaving={isSaving}
+      isSaved={isSaved}
+      errorMessage={errorMessage}
+      onSave={submit}
     >
-      <AppText color="textSecondary">{t('journey.correction.message')}</AppText>
       <RelapseFields control={control} />
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       <Button
         label={t('journey.correction.remove')}
         variant="secondary"
@@ -49,9 +41,8 @@ export function RelapseEditor({ relapse }: { relapse: Relapse }): ReactElement {
         confirmLabel={t('journey.correction.removeConfirm')}
         successMessage={t('journey.correction.removed')}
         deletion={{ type: 'deleteRelapse', id: relapse.id }}
-        onDeleted={() => setIsFinished(true)}
+        onDeleted={() => setIsSaved(true)}
       />
-      <DiscardGuard hasUnsavedChanges={isDirty && !isFinished} />
-    </Screen>
+    </EditLayout>
   );
 }

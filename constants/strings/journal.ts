@@ -24,15 +24,20 @@ export const journal = {
     journal: 'Journal',
     journalPlaceholder: 'Anything you want to remember?',
     journalHint: 'Your journal is never shown to other members.',
-    carriedOver:
-      'The date has changed since you began. What you hadn’t saved is now part of today’s check-in.',
     invalid: {
-      mood: 'Choose how your heart is to save.',
+      mood: 'Choose a mood to save.',
       prayers: 'Choose the prayers you kept to save.',
       journal: 'Shorten your journal text to save.',
     },
     save: 'Save check-in',
     saved: 'Check-in saved',
+  },
+  draft: {
+    sameDate: 'This is your draft. It isn’t saved yet.',
+    otherDate: 'The date has changed since you began. What you hadn’t saved is now part of today’s check-in.',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'Only what you haven’t saved will be lost.',
   },
   status: {
     empty: { subtitle: 'About a minute', action: 'Start' },

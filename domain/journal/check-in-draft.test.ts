@@ -15,7 +15,7 @@ it('keeps every answer when midnight passes during editing', () => {
   const draft = buildDraft('A long day');
   expect(getInitialFormState('2027-01-09', null, draft, MIDNIGHT)).toMatchObject({
     values: draft.values,
-    isCarriedOver: true,
+    draftOrigin: 'otherDate',
   });
 });
 
@@ -30,9 +30,9 @@ it('does not repeat text that was already saved under the earlier date', () => {
 });
 
 it('reports nothing as carried over when an old draft has no unsaved text', () => {
-  expect(getInitialFormState('2027-01-09', null, buildDraft('Saved.', 'Saved.'), MORNING).isCarriedOver).toBe(
-    false,
-  );
+  expect(
+    getInitialFormState('2027-01-09', null, buildDraft('Saved.', 'Saved.'), MORNING).draftOrigin,
+  ).toBeNull();
 });
 
 it('appends carried text to the check-in that the new date already has', () => {

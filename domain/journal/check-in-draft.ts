@@ -21,9 +21,11 @@ export const checkInDraftSchema = z.object({
 export type CheckInDraft = z.infer<typeof checkInDraftSchema>;
 export type CheckInValues = CheckInDraft['values'];
 
-export interface InitialFormState extends Pick<CheckInDraft, 'values' | 'previousJournal'> {
-  /** True when `values` includes input from a draft of another date. */
-  isCarriedOver: boolean;
+export type DraftOrigin = 'sameDate' | 'otherDate';
+
+interface InitialFormState extends Pick<CheckInDraft, 'values' | 'previousJournal'> {
+  /** Null when `values` includes nothing from a draft. */
+  draftOrigin: DraftOrigin | null;
 }
 
 const EMPTY_VALUES: CheckInValues = { mood: null, urge: 0, triggers: [], prayers: null, journal: '' };
@@ -71,7 +73,7 @@ export function getInitialFormState(
   now: Date,
 ): InitialFormState {
   if (draft?.localDate === localDate) {
-    return { values: draft.values, previousJournal: draft.previousJournal, isCarriedOver: false };
+    return { values: draft.values, previousJournal: draft.previousJournal, draftOrigin: 'sameDate' };
   }
   const previousJournal = storedCheckIn?.journal ?? '';
   const unsavedText = draft ? getUnsavedText(draft) : '';
@@ -86,6 +88,6 @@ export function getInitialFormState(
       journal: [previousJournal, unsavedText].filter(Boolean).join('\n\n'),
     },
     previousJournal,
-    isCarriedOver: keepsAnswers || unsavedText !== '',
+    draftOrigin: keepsAnswers || unsavedText !== '' ? 'otherDate' : null,
   };
 }

@@ -35,6 +35,10 @@ test('check-in', async ({ page, device }) => {
   await scrollDown(page, 2000);
   await device.captureScreen('check-in-excused');
 
+  await device.restartApp();
+  await device.navigate('CheckIn');
+  await device.captureScreen('check-in-draft');
+
   await device.navigate('Settings');
   await page.getByRole('button', { name: /^Check-in reminder/ }).click();
   await page.getByRole('switch', { name: 'Remind me daily' }).click();
