@@ -6,7 +6,7 @@ const HISTORY_PREFIX = 'history-';
 const PREFERENCES_PARTITION = 'preferences';
 
 interface CollectionLayout<SyncedRecord> {
-  /** The record's natural key: a record with the same key replaces it, whatever its id. */
+  /** The record's natural key: a record with the same key, or the same id, replaces it. */
   getKey(record: SyncedRecord): string;
   getPartitionName(record: SyncedRecord): string;
 }
@@ -71,6 +71,7 @@ function mergeCollection<Name extends CollectionName>(
   if (changedRecords.length === 0 && deletedIds.size === 0) return partitions;
   const { getKey, getPartitionName } = LAYOUTS[collectionName];
   const changedKeys = new Set(changedRecords.map(getKey));
+  const staleIds = new Set([...deletedIds, ...changedRecords.map(({ id }) => id)]);
   const mergedPartitions = { ...partitions };
   for (const partitionName of new Set([
     ...Object.keys(partitions),
@@ -78,7 +79,7 @@ function mergeCollection<Name extends CollectionName>(
   ])) {
     const storedRecords = getRecords(partitions[partitionName], collectionName);
     const keptRecords = storedRecords.filter(
-      (record) => !deletedIds.has(record.id) && !changedKeys.has(getKey(record)),
+      (record) => !staleIds.has(record.id) && !changedKeys.has(getKey(record)),
     );
     const addedRecords = changedRecords.filter((record) => getPartitionName(record) === partitionName);
     if (addedRecords.length === 0 && keptRecords.length === storedRecords.length) continue;

@@ -7,7 +7,7 @@ import { enqueueWrite } from '../outbox/enqueue-write';
 import { selectUnsentOperations } from '../outbox/outbox.selectors';
 import { loadHistory } from '../records/load-history';
 import { selectCheckIns, selectPlans } from '../records/records.selectors';
-import { selectStreaks } from '../records/streaks.selectors';
+import { selectStreakHistory, selectStreaks } from '../records/streaks.selectors';
 import { synchronize } from './synchronize';
 
 const MONTHLY_CHECK_INS = ['01', '02', '03', '04', '05', '06'].map((month) =>
@@ -46,6 +46,17 @@ it('keeps one copy of a streak whose start moved to another month', async () => 
   await store.dispatch(synchronize());
 
   expect(selectStreaks((await restartTestStore(services)).store.getState())).toEqual([movedStreak]);
+});
+
+it('keeps one copy of an award that an undo moved to another streak', async () => {
+  const award = { id: 'award', streakId: 'later', days: 7, earnedAt: '2026-06-22T00:00:00Z' };
+  const movedAward = { ...award, streakId: 'earlier', earnedAt: '2026-06-20T00:00:00Z' };
+  const { store, api } = await createTestStore({ records: { awards: [award] } });
+  api.on('GET /sync/changes', () => buildSyncChanges({ revision: 2, awards: [movedAward] }));
+
+  await store.dispatch(synchronize());
+
+  expect(selectStreakHistory(store.getState()).awards).toEqual([movedAward]);
 });
 
 it('adds to and deletes from months that are not in memory', async () => {
