@@ -1,80 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NotificationPermissionNotice } from '@/components/prayer/notification-permission-notice';
-import { Button } from '@/components/ui/button';
-import { DateField } from '@/components/ui/date-field';
-import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
-import { ToggleRow } from '@/components/ui/toggle-row';
-import { getInstantAt, getLocalTime, type LocalTime } from '@/domain/local-date';
-import { useDateFormat } from '@/hooks/use-date-format';
-import { useNotificationPermission } from '@/hooks/use-notification-permission';
-import { useProfile } from '@/hooks/use-profile';
-import { useTimeZone } from '@/hooks/use-time-zone';
-import { useToday } from '@/hooks/use-today';
-import { useWrite } from '@/hooks/use-write';
-
-const DEFAULT_REMINDER_TIME = '21:00';
+import { DailyReminderRow } from '@/components/settings/daily-reminder-row';
 
 export function CheckInReminderRow(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormat();
-  const today = useToday();
-  const timeZone = useTimeZone();
-  const { write, errorMessage } = useWrite();
-  const { requestPermission } = useNotificationPermission();
-  const [isOpen, setIsOpen] = useState(false);
-  const reminderTime = useProfile()?.checkInReminderTime;
-  const reminderAt = reminderTime ? getInstantAt(today, reminderTime, timeZone) : null;
-
-  function saveTime(checkInReminderTime: LocalTime | null): Promise<boolean> {
-    return write({ type: 'updateProfile', changes: { checkInReminderTime } });
-  }
-
-  async function setEnabled(isEnabled: boolean): Promise<void> {
-    const isSaved = await saveTime(isEnabled ? DEFAULT_REMINDER_TIME : null);
-    if (isSaved && isEnabled) await requestPermission();
-  }
-
   return (
-    <>
-      <ListRow
-        icon="bell-check-outline"
-        tone="success"
-        title={t('journal.reminder.title')}
-        subtitle={
-          reminderAt
-            ? t('journal.reminder.daily', { time: formatDate(reminderAt, 'time') })
-            : t('journal.reminder.off')
-        }
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('journal.reminder.title')}
-        message={t('journal.reminder.message')}
-      >
-        <ListGroup>
-          <ToggleRow title={t('journal.reminder.toggle')} value={reminderAt !== null} onChange={setEnabled} />
-        </ListGroup>
-        {reminderAt && (
-          <>
-            <DateField
-              label={t('journal.reminder.time')}
-              mode="time"
-              value={reminderAt}
-              onChange={(instant) => void saveTime(getLocalTime(instant, timeZone))}
-            />
-            <NotificationPermissionNotice />
-          </>
-        )}
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-        <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
-      </Sheet>
-    </>
+    <DailyReminderRow
+      profileField="checkInReminderTime"
+      defaultTime="21:00"
+      icon="bell-check-outline"
+      tone="success"
+      title={t('journal.reminder.title')}
+      message={t('journal.reminder.message')}
+      disabledSubtitle={t('journal.reminder.off')}
+    />
   );
 }

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { MoodUrgeChart } from '@/components/journal/mood-urge-chart';
+import { NextLessonCard } from '@/components/lessons/next-lesson-card';
+import { PatternsRow } from '@/components/patterns/patterns-row';
+import { PlansRow } from '@/components/plans/plans-row';
 import { KeptProgress } from '@/components/relapse/kept-progress';
 import { Card } from '@/components/ui/card';
+import { ListGroup } from '@/components/ui/list-group';
 import { buildCheckInSeries } from '@/domain/journal/check-in-series';
 import { useCheckIns } from '@/hooks/use-synced-records';
 import { useToday } from '@/hooks/use-today';
@@ -25,6 +29,11 @@ export function ProgressSection(): ReactElement {
         <MoodUrgeChart series={series} />
       </Card>
       <CalendarCard />
+      <ListGroup>
+        <PatternsRow />
+        <PlansRow />
+      </ListGroup>
+      <NextLessonCard />
       <PracticeTotals />
       <PastStreaksPreview />
     </SectionScrollView>
