@@ -41,7 +41,7 @@ export interface CyclicCluster {
   pValue: number;
 }
 
-/** Finds the run of bins that is least likely by chance. Each value is a bin index below `binCount`. */
+/** Finds the run of bins that is least likely by chance. `values` holds at least one bin index. */
 export function findCyclicCluster(
   values: readonly number[],
   binCount: number,
@@ -51,8 +51,9 @@ export function findCyclicCluster(
     { length: binCount },
     (_, bin) => values.filter((value) => value === bin).length,
   );
+  const occupiedBins = [...new Set(values)];
   const candidates = runLengths.flatMap((runLength) =>
-    countsByBin.map((_, firstBin) => {
+    occupiedBins.map((firstBin) => {
       const bins = Array.from({ length: runLength }, (_, offset) => (firstBin + offset) % binCount);
       const count = computeSum(bins.map((bin) => countsByBin[bin] ?? 0));
       return {
