@@ -23,8 +23,11 @@ export async function decryptValue(
 ): Promise<unknown> {
   // On Android, `fromCombined` accepts only bytes, although its type also allows base64.
   const combinedBytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-  const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(combinedBytes), encryptionKey, {
+  const sealedData = AESSealedData.fromCombined(combinedBytes);
+  const outputBytes = await aesDecryptAsync(sealedData, encryptionKey, {
     additionalData: new TextEncoder().encode(storageKey),
   });
+  // Before Android 10, the output ends with as many zero bytes as the tag has.
+  const plaintext = outputBytes.subarray(0, sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize);
   return migrateValue(storageKey, JSON.parse(new TextDecoder().decode(plaintext)) as VersionedValue);
 }
