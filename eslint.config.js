@@ -36,6 +36,18 @@ const DEVICE_API_RESTRICTION = {
   message: 'domain/ imports no React or device API.',
 };
 
+// TypeScript, Node and Chromium accept these, so only a phone would reveal that Hermes lacks one.
+const MISSING_HERMES_API_SELECTORS = [
+  'MemberExpression[property.name=/^(toSorted|isSubsetOf|isSupersetOf|isDisjointFrom|symmetricDifference)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|PluralRules)$/]',
+  'MemberExpression[property.name=/^(formatRange|formatRangeToParts|fromAsync|fromBase64|toBase64)$/]',
+  'MemberExpression[object.name=/^(crypto|Temporal|Iterator)$/]',
+  // Iterator helpers, as in `map.values().filter(...)`.
+  'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+  'MemberExpression[object.callee.property.name="matchAll"][property.name!="next"]',
+  'Literal[regex.flags=/v/]',
+];
+
 function createLayerConfig(directory, higherDirectories) {
   const patterns = [...PRODUCTION_IMPORT_RESTRICTIONS];
   if (higherDirectories.length > 0) {
@@ -105,6 +117,15 @@ module.exports = defineConfig([
         {
           selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'Browser branches belong in dev/.',
+        },
+        {
+          selector: MISSING_HERMES_API_SELECTORS.join(),
+          message: 'Hermes does not reliably implement this API.',
+        },
+        {
+          selector:
+            'NewExpression[callee.property.name="DateTimeFormat"]:not(FunctionDeclaration[id.name="createDateTimeFormatter"] *), MemberExpression[property.name=/^toLocale(Date|Time)String$/]',
+          message: 'Use createDateTimeFormatter; Hermes throws for some valid time zone ids.',
         },
       ],
     },

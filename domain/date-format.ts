@@ -1,3 +1,5 @@
+import { createDateTimeFormatter } from './date-time-formatter';
+
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   hour: { hour: 'numeric' },
@@ -27,7 +29,7 @@ export function formatInstant(instant: Date, style: DateStyle, settings: DateFor
   const hourCycle = uses24HourClock ? 'h23' : 'h12';
   const key = [style, locale, timeZone, hourCycle].join();
   const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS[style], timeZone, hourCycle });
+    formatters.get(key) ?? createDateTimeFormatter(locale, timeZone, { ...FORMAT_OPTIONS[style], hourCycle });
   formatters.set(key, formatter);
   return formatter.format(instant);
 }

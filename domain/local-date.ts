@@ -1,5 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { createDateTimeFormatter } from './date-time-formatter';
+
 // Every function takes the time zone explicitly: on Hermes, the local getters of `Date` keep the
 // previous offset after the device's time zone changes.
 
@@ -15,8 +17,7 @@ const formatterCache = new Map<string, Intl.DateTimeFormat>();
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formatterCache.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
+    createDateTimeFormatter('en-US', timeZone, {
       year: 'numeric',
       month: 'numeric',
       day: 'numeric',

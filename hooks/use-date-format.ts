@@ -14,6 +14,8 @@ export interface DateFormat {
 
 /** The interface is English, so only an English device locale is followed. */
 const DEFAULT_LOCALE = 'en-GB';
+/** Excludes the regions whose default calendar, on some systems, is not the Gregorian one. */
+const SUPPORTED_LOCALE = /^en-(?!AF|IR|SA|TH)[A-Z]{2}/;
 
 export function useDateFormat(): DateFormat {
   const deviceTimeZone = useTimeZone();
@@ -21,7 +23,7 @@ export function useDateFormat(): DateFormat {
   const [{ uses24hourClock }] = useCalendars();
 
   return useMemo(() => {
-    const locale = /^en-[A-Z]{2}/.exec(languageTag)?.[0] ?? DEFAULT_LOCALE;
+    const locale = SUPPORTED_LOCALE.exec(languageTag)?.[0] ?? DEFAULT_LOCALE;
     const formatDate: DateFormat['formatDate'] = (instant, style, timeZone = deviceTimeZone) =>
       formatInstant(new Date(instant), style, {
         locale,
