@@ -10,6 +10,7 @@ from awwab.library.registration import register_library
 from awwab.moderation.registration import register_moderation
 from awwab.notifications.registration import register_notifications
 from awwab.partners.registration import register_partners
+from awwab.privacy.registration import register_privacy
 from awwab.services import Services
 from awwab.sync.registration import register_sync
 
@@ -26,4 +27,5 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     register_partners(app)
     register_community(app)
     register_moderation(app)
+    register_privacy(app)
     return app

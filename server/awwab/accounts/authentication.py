@@ -8,6 +8,7 @@ from flask_limiter import RouteLimit
 from sqlalchemy import and_, bindparam, select, update
 
 from awwab.accounts.models import DeviceSession, User
+from awwab.accounts.purged_credentials import is_purged_credential
 from awwab.accounts.session_tokens import InvalidSessionError, SessionClaims, decode_session_token
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
@@ -53,9 +54,9 @@ def authenticate_token(token: str) -> SessionClaims:
     claims = decode_session_token(token)
     parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
     row = db.session.execute(USER_WITH_SESSION, parameters).first()
-    # A user can be missing after a backup restore. `account_deleted` would erase the only copy of their data.
+    # A backup restore can also remove a user, and `account_deleted` would then erase their data's only copy.
     if row is None:
-        raise InvalidSessionError
+        raise AccountDeletedError if is_purged_credential(str(claims.user_id)) else InvalidSessionError
     user, last_used_at = row
     if user.deleted_at is not None:
         raise AccountDeletedError

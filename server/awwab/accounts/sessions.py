@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, select, update
 from awwab.accounts.authentication import AccountDeletedError
 from awwab.accounts.hashing import hash_credential
 from awwab.accounts.models import DeviceSession, SocketConnection, User
+from awwab.accounts.purged_credentials import is_purged_credential
 from awwab.accounts.schemas import SignInResponse
 from awwab.accounts.session_tokens import create_session_token
 from awwab.accounts.socket_authentication import close_sockets_after_commit
@@ -38,6 +39,8 @@ def resume_session(device_token: str) -> SignInResponse:
             raise AccountDeletedError
         if session.revoked_at is None:
             return _build_sign_in_response(user, session, device_token)
+    if is_purged_credential(device_token):
+        raise AccountDeletedError
     raise UnauthorizedError("invalid_device_token", "deviceToken is unknown or revoked")
 
 

@@ -36,7 +36,7 @@ def save_check_in(user: User, local_date: date, edit: CheckInRequest) -> None:
     if stored is None:
         _insert_check_in(user, local_date, edit)
     else:
-        _merge_edit(stored, edit)
+        merge_edit(stored, edit)
         stored.revision = user.revision
     progress_changed.send(user)
 
@@ -79,7 +79,7 @@ def _insert_check_in(user: User, local_date: date, edit: CheckInRequest) -> None
         raise ConflictError("check_in_id_in_use", f"id {edit.id} belongs to the check-in of another date")
 
 
-def _merge_edit(stored: CheckIn, edit: CheckInRequest) -> None:
+def merge_edit(stored: CheckIn, edit: CheckInRequest) -> None:
     is_latest = edit.updated_at >= stored.updated_at
     stored_journal, journal = stored.journal or "", edit.journal or ""
     if (edit.previous_journal or "") != stored_journal:

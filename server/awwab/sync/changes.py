@@ -37,7 +37,7 @@ MODELS_BY_COLLECTION: dict[str, type[SyncedRecord]] = {
 
 
 def pull_changes(user: User, since_revision: int) -> SyncChangesResponse:
-    _commit_due_awards(user)
+    commit_due_awards(user)
     last_revision = min(user.revision, since_revision + REVISIONS_PER_PAGE)
     revisions = range(since_revision + 1, last_revision + 1)
     return SyncChangesResponse.model_validate(
@@ -52,7 +52,7 @@ def pull_changes(user: User, since_revision: int) -> SyncChangesResponse:
     )
 
 
-def _commit_due_awards(user: User) -> None:
+def commit_due_awards(user: User) -> None:
     now = get_current_time()
     if may_have_due_award(user, now):
         start_revision(user)
