@@ -1,9 +1,12 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 /** Supplies what the app's libraries expect of a phone. It must finish before they are imported. */
 export async function prepareBrowser(): Promise<void> {
   // BottomSheetTextInput calls this, and react-native-web has only its deprecated name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // react-native-web has no override of the system's colour scheme.
+  Object.assign(Appearance, { setColorScheme: () => undefined });
 
   // Hinting rounds glyph widths, so text would wrap differently than on a phone.
   document.head.insertAdjacentHTML('beforeend', '<style>* { text-rendering: geometricPrecision }</style>');

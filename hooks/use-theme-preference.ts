@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useEffect } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { z } from 'zod';
 
 import { defineDeviceValue } from '@/store/device-value';
@@ -14,8 +15,14 @@ export const themePreference = defineDeviceValue({
   defaultValue: 'system',
 });
 
+/** Also applies the preference to what the system draws: dialogs, share sheets and scroll indicators. */
 export function usePreferredThemeName(): 'light' | 'dark' {
   const [preference] = useDeviceValue(themePreference);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
+
   return preference === 'system' ? systemThemeName : preference;
 }

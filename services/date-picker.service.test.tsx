@@ -1,9 +1,11 @@
 import { type AndroidNativeProps, DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 
 import { AndroidPicker, type DatePickerProps } from './date-picker.service';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
 const NOW = new Date('2027-01-09T08:00:00Z');
 
@@ -43,6 +45,15 @@ describe('AndroidPicker', () => {
 
     expect(onChange).not.toHaveBeenCalled();
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('dismisses its dialogs when it unmounts', async () => {
+    await answerDialogs([]);
+    jest.mocked(DateTimePickerAndroid.dismiss).mockClear();
+
+    await screen.unmountAsync();
+
+    expect(jest.mocked(DateTimePickerAndroid.dismiss).mock.calls).toEqual([['date'], ['time']]);
   });
 
   it('never reports a time after maximumDate', async () => {

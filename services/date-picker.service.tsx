@@ -42,7 +42,14 @@ export function AndroidPicker(props: DatePickerProps): null {
     if (value) props.onChange(clampToRange(value, props));
     props.onClose();
   });
-  useEffect(() => void openDialogs(), []);
+  useEffect(() => {
+    void openDialogs();
+    // A dialog has its own window, which would stay above whatever replaces the field.
+    return () => {
+      void DateTimePickerAndroid.dismiss('date');
+      void DateTimePickerAndroid.dismiss('time');
+    };
+  }, []);
   return null;
 }
 
@@ -65,6 +72,7 @@ function openAndroidDialog(
       maximumDate,
       onValueChange: (_event, pickedValue) => resolve(pickedValue),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }

@@ -37,17 +37,21 @@ export function BottomSheetModalProvider({ children }: PropsWithChildren) {
 
 interface ModalProps extends PropsWithChildren {
   ref: Ref<{ present(): void; dismiss(): void }>;
+  onChange?: () => void;
   onDismiss?: () => void;
 }
 
 /** Like the real one, it renders its children in the provider, and only while it is presented. */
-export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
+export function BottomSheetModal({ ref, onChange, onDismiss, children }: ModalProps) {
   const id = useId();
   const setContentById = useContext(PortalContext);
   const [isPresented, setIsPresented] = useState(false);
 
   useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
+    present() {
+      setIsPresented(true);
+      onChange?.();
+    },
     dismiss() {
       setIsPresented(false);
       onDismiss?.();

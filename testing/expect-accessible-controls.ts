@@ -2,12 +2,16 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 
 type Element = typeof screen.root;
 
-/** Fails if a rendered control that a screen reader can reach has no role or no accessible name. */
+/** Fails if a rendered control has no role or no accessible name, or is out of VoiceOver's reach. */
 export function expectAccessibleControls() {
   const problems = screen.UNSAFE_root.findAll(isControl)
     .filter((control) => !isHiddenFromAccessibility(control))
-    .map((control) => ({ role: getRole(control), name: getAccessibleName(control) }))
-    .filter(({ role, name }) => !role || !name);
+    .map((control) => ({
+      role: getRole(control),
+      name: getAccessibleName(control),
+      isNested: hasAccessibleAncestor(control),
+    }))
+    .filter(({ role, name, isNested }) => !role || !name || isNested);
   expect(problems).toEqual([]);
 }
 
@@ -15,6 +19,14 @@ function isControl({ type, props }: Element): boolean {
   if (typeof type !== 'string' || props.accessible === false) return false;
   // Pressable gives its host view an onClick handler.
   return isTextInput(type) || Boolean(props.onClick ?? props.onPress);
+}
+
+/** VoiceOver treats an accessible view as one element and never enters it. */
+function hasAccessibleAncestor({ parent }: Element): boolean {
+  if (!parent) return false;
+  return (
+    (typeof parent.type === 'string' && parent.props.accessible === true) || hasAccessibleAncestor(parent)
+  );
 }
 
 function isTextInput(type: unknown): boolean {

@@ -29,8 +29,8 @@ export function DaySelector({ localDate, dayOffset, onChange }: DaySelectorProps
         label={t('prayer.day.previous')}
         onPress={() => onChange(dayOffset - 1)}
       />
-      <Column flex={1} accessible aria-live="polite">
-        <AppText variant="heading" isCentered>
+      <Column flex={1} accessible>
+        <AppText aria-live="polite" variant="heading" isCentered>
           {dayOffset === 0
             ? t('prayer.day.today', { date: formatLocalDate(localDate, 'shortDate') })
             : formatLocalDate(localDate, 'weekdayDate')}

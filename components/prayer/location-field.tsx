@@ -8,7 +8,6 @@ import { Column, Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, sizes, space } from '@/constants/theme';
 import type { PrayerLocation } from '@/domain/prayer-location';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDeviceLocation } from '@/hooks/use-device-location';
 import { createStyles } from '@/hooks/use-theme';
 
@@ -27,7 +26,6 @@ export function LocationField({ city, onChange, error }: LocationFieldProps): Re
   const { isLocating, failure, requestLocation, cancelRequest } = useDeviceLocation(onChange);
   const label = isLocating ? t('prayer.location.locating') : (city ?? t('prayer.location.choose'));
   const errorText = failure ? t(`prayer.location.${failure}`) : error;
-  useAnnouncement(errorText);
 
   function openPicker(): void {
     cancelRequest();

@@ -4,6 +4,8 @@ import { Text, type TextProps } from 'react-native';
 import { type ColorName, type TextVariant, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { AnnouncedText } from './announced-text';
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -26,10 +28,18 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const TextComponent = textProps.role === 'alert' || textProps['aria-live'] ? AnnouncedText : Text;
   return (
-    <Text
+    <TextComponent
       maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
-      style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        // Fitting scales only the font, so a fixed line height that overflows would shrink it to 4 points.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { radii, space, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -12,17 +12,17 @@ interface CardAppearance {
   isHighlighted?: boolean;
 }
 
-function useCardStyle({ tone, isHighlighted }: CardAppearance): ViewStyle {
+function useCardStyle({ tone, isHighlighted }: CardAppearance): StyleProp<ViewStyle> {
   const { colors } = useTheme();
-  return {
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radii.card,
-    borderWidth: tone && !isHighlighted ? 0 : 1,
-    borderColor: isHighlighted ? colors.primary : colors.border,
-    boxShadow: isHighlighted ? `0 0 0 1px ${colors.primary}` : undefined,
-    backgroundColor: tone ? colors[`${tone}Soft`] : colors.card,
-  };
+  return [
+    styles.card,
+    {
+      borderWidth: tone && !isHighlighted ? 0 : 1,
+      borderColor: isHighlighted ? colors.primary : colors.border,
+      boxShadow: isHighlighted ? `0 0 0 1px ${colors.primary}` : undefined,
+      backgroundColor: tone ? colors[`${tone}Soft`] : colors.card,
+    },
+  ];
 }
 
 export function Card({ tone, isHighlighted, style, ...viewProps }: CardAppearance & ViewProps): ReactElement {
@@ -37,3 +37,5 @@ export function PressableCard({
 }: CardAppearance & TouchableProps): ReactElement {
   return <Touchable style={[useCardStyle({ tone, isHighlighted }), style]} {...touchableProps} />;
 }
+
+const styles = StyleSheet.create({ card: { gap: space.md, padding: space.lg, borderRadius: radii.card } });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { renderComponent } from '@/testing/render-component';
+import { TestDatePicker } from '@/testing/test-date-picker';
 
 import { DateField } from './date-field';
 
@@ -20,4 +21,18 @@ it('gives a screen reader its label and its value', async () => {
   await renderComponent(<DateField label="Start" mode="time" value={VALUE} onChange={jest.fn()} />);
 
   expect(screen.getByRole('button', { name: /^Start, 8:00\sam$/i })).toBeOnTheScreen();
+});
+
+it('never gives the picker a minimumDate after its maximumDate', async () => {
+  const range = { minimumDate: new Date('2027-01-05T08:01:00Z'), maximumDate: VALUE };
+  await renderComponent(
+    <DateField label="Start" mode="date" value={VALUE} onChange={jest.fn()} {...range} />,
+  );
+
+  await userEvent.press(screen.getByRole('button', { name: /^Start/ }));
+
+  expect(screen.UNSAFE_getByType(TestDatePicker).props).toMatchObject({
+    minimumDate: VALUE,
+    maximumDate: VALUE,
+  });
 });

@@ -23,7 +23,13 @@ interface DateFieldProps extends Pick<
 }
 
 /** Shows a date or time, and opens the platform's picker to change it. */
-export function DateField({ label, error, ...pickerProps }: DateFieldProps): ReactElement {
+export function DateField({
+  label,
+  error,
+  minimumDate,
+  maximumDate,
+  ...pickerProps
+}: DateFieldProps): ReactElement {
   const { Picker } = useServices().datePicker;
   const { isDark } = useTheme();
   const styles = useStyles();
@@ -57,13 +63,16 @@ export function DateField({ label, error, ...pickerProps }: DateFieldProps): Rea
       {isOpen && (
         <Picker
           {...pickerProps}
+          // The native pickers throw on an inverted range, which a clock behind the server's can produce.
+          minimumDate={minimumDate && maximumDate && minimumDate > maximumDate ? maximumDate : minimumDate}
+          maximumDate={maximumDate}
           accessibilityLabel={label}
           colorScheme={isDark ? 'dark' : 'light'}
           onClose={() => setIsOpen(false)}
         />
       )}
       {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <AppText role="alert" variant="caption" color="danger">
           {error}
         </AppText>
       )}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space, type Tone } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -32,7 +31,6 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = 'primary', icon, action }: NoticeProps): ReactElement {
   const isError = tone === 'danger';
-  useAnnouncement(isError ? message : null);
   return (
     <Card tone={tone} style={styles.card}>
       <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />

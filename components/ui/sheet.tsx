@@ -2,19 +2,26 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
-  BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useIsScreenCovered } from '@/hooks/use-is-screen-covered';
+import { useSheetPresentation } from '@/hooks/use-sheet-presentation';
 import { createStyles } from '@/hooks/use-theme';
 
 import { PageTitle } from './page-title';
 import { useSheetRegistration } from './sheet-host';
+import { SheetScrollView } from './sheet-scroll-view';
+import { Touchable } from './touchable';
+
+const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 /** True inside a Sheet, whose text inputs must report their focus to it. */
 export const SheetContext = createContext(false);
@@ -28,16 +35,15 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** VoiceOver would activate it with a tap at its centre, under the sheet, so the handle is the close button. */
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
       {...props}
+      {...NOT_ACCESSIBLE}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
     />
   );
 }
@@ -47,40 +53,31 @@ function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactElement {
 }
 
 function SheetHandle(): ReactElement {
-  return <View style={useStyles().handle} />;
+  const { t } = useTranslation();
+  const { close } = useBottomSheet();
+  return (
+    <Touchable label={t('common.close')} hitSlop={space.sm} onPress={() => close()}>
+      <View style={useStyles().handle} />
+    </Touchable>
+  );
 }
 
 export function Sheet({ isOpen, onClose, title, message, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  // Sheets are drawn above every screen, including one that a notification or a quick action opens.
+  const isVisible = !useIsScreenCovered(isOpen) && isOpen;
+  const modalProps = useSheetPresentation(isVisible, onClose);
 
-  useHardwareBack(isOpen, onClose);
-  useSheetRegistration(isOpen);
-
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
+  useHardwareBack(isVisible, onClose);
+  useSheetRegistration(isVisible);
+  useAnnouncement(isVisible ? title : null);
 
   return (
     <BottomSheetModal
-      ref={modalRef}
-      onDismiss={handleDismiss}
+      {...modalProps}
       // An accessible container would hide its children from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...NOT_ACCESSIBLE}
       stackBehavior="push"
       topInset={insets.top + space.sm}
       keyboardBlurBehavior="restore"
@@ -89,17 +86,15 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-        >
-          <PageTitle title={title} subtitle={message} />
-          <SheetContext value>{children}</SheetContext>
-        </View>
-      </BottomSheetScrollView>
+      <SheetScrollView
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+      >
+        <PageTitle title={title} subtitle={message} />
+        <SheetContext value>{children}</SheetContext>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

@@ -86,7 +86,6 @@ export function TextField({
         <Row gap="md" align="flex-start">
           <AppText
             role={errorText ? 'alert' : undefined}
-            aria-live="polite"
             variant="caption"
             color={errorText ? 'danger' : 'textSecondary'}
             style={styles.caption}

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The accessible name. */
@@ -17,7 +24,8 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role={role}
+      // iOS maps `tab` to no trait, so VoiceOver would not say that it can be pressed.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
