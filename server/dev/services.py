@@ -3,7 +3,7 @@ from awwab.services import Services
 from dev.companion_model import create_dev_companion_model
 from dev.fake_mail_sender import FakeMailSender
 from dev.fake_receipt_verifier import FakeReceiptVerifier
-from dev.push_sender import RecordingPushSender
+from dev.recording_push_sender import RecordingPushSender
 
 
 def create_dev_services() -> Services:

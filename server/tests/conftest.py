@@ -7,6 +7,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event
 
 from awwab.accounts.mail_sender import current_mail_sender
+from awwab.accounts.sign_up import create_user
 from awwab.app import create_app
 from awwab.core.database import Base, db
 from awwab.core.rate_limits import limiter
@@ -14,11 +15,10 @@ from awwab.core.sockets import socketio
 from dev.companion_model import CannedCompanionModel
 from dev.databases import create_temporary_database
 from dev.demo_data.library import load_library_demo_data
-from dev.factories import create_onboarded_user
 from dev.fake_mail_sender import FakeMailSender
 from dev.services import create_dev_services
 from dev.settings import create_dev_settings
-from tests.support.accounts import sign_in
+from tests.support.accounts import create_free_account, sign_in
 from tests.support.clients import HttpClient, SocketClient
 
 REFERENCE_TABLE_NAMES = {"sources"}
@@ -65,12 +65,18 @@ def client(app):
 @pytest.fixture
 def create_account(app):
     """Takes `streak_days` and any column of User."""
-    return lambda **options: sign_in(app, create_onboarded_user(**options))
+    return create_free_account
 
 
 @pytest.fixture
 def account(create_account):
     return create_account()
+
+
+@pytest.fixture
+def new_account(app):
+    """An account that has not completed onboarding."""
+    return sign_in(app, create_user(1995))
 
 
 @pytest.fixture

@@ -1,10 +1,9 @@
-from sqlalchemy import func, select
-
 from awwab.billing.bans import propagate_ban
 from awwab.billing.entitlements import publish_entitlement
 from awwab.billing.models import Subscription
 from awwab.billing.ownership import Claim, find_existing_user, resolve_owner_id
 from awwab.billing.receipt_verifier import Store, SubscriptionState
+from awwab.core.advisory_locks import acquire_advisory_lock
 from awwab.core.database import db
 
 
@@ -37,8 +36,7 @@ def save_subscription(state: SubscriptionState, claim: Claim | None = None) -> S
 
 
 def _lock_subscription(store: Store, store_key: str) -> Subscription | None:
-    # An advisory lock also serialises the writers of a row that does not exist yet.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"{store}:{store_key}", 0))))
+    acquire_advisory_lock(f"subscription:{store}:{store_key}")
     return db.session.get(Subscription, (store, store_key), with_for_update=True, populate_existing=True)
 
 

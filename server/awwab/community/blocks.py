@@ -37,9 +37,7 @@ def read_block_page(blocker: User, page: PageQuery) -> BlockPage:
 
 
 def remove_block(blocker: User, block_id: UUID) -> None:
-    if (
-        db.session.scalar(delete(Block).filter_by(id=block_id, blocker_id=blocker.id).returning(Block.id))
-        is None
-    ):
+    statement = delete(Block).filter_by(id=block_id, blocker_id=blocker.id)
+    if db.session.scalar(statement.returning(Block.id)) is None:
         raise NotFoundError(f"Block {block_id} does not exist")
     db.session.commit()

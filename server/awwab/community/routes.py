@@ -6,8 +6,9 @@ from awwab.accounts.authentication import get_onboarded_user
 from awwab.community.access import get_unbanned_user
 from awwab.community.blocks import create_block, read_block_page, remove_block
 from awwab.community.feed import read_feed_page
-from awwab.community.posts import delete_own_post, publish_post
+from awwab.community.posts import delete_own_post
 from awwab.community.preferences import update_preferences
+from awwab.community.publishing import publish_post
 from awwab.community.reactions import remove_reaction, set_reaction
 from awwab.community.schemas import (
     BlockPage,

@@ -6,8 +6,6 @@ from pydantic import TypeAdapter
 from awwab.core.environment import ConfigurationError
 from awwab.library.schemas import SourceRecord
 
-__all__ = ["SourceRecord", "read_catalogue"]
-
 CATALOGUE_PATH = Path(__file__).parents[3] / "data" / "sources.generated.json"
 
 

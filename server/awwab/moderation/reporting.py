@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, exists, func, select
 
+from awwab.accounts.locking import lock_user
 from awwab.accounts.models import User
-from awwab.community.access import enforce_hourly_limit, lock_user
-from awwab.community.live_events import emit_post_removal
+from awwab.community.hourly_limits import enforce_hourly_limit
 from awwab.community.models import Post
-from awwab.community.posts import has_open_reports, lock_post
+from awwab.community.posts import has_open_reports, hide_post, lock_post
 from awwab.community.report_models import Report, ReportReason, ReportStatus, ReportTargetType
 from awwab.core.database import db
 from awwab.core.errors import NotFoundError, UnprocessableError
@@ -22,7 +22,7 @@ def file_post_report(reporter: User, post_id: UUID, reason: ReportReason) -> Non
     post = lock_post(post_id, Post.deleted_at.is_(None))
     if post.user_id == reporter.id:
         raise UnprocessableError("own_post", f"Post {post_id} belongs to the current user")
-    if db.session.scalar(select(Report.id).filter_by(reporter_id=reporter.id, post_id=post.id)) is None:
+    if not _has_reported(reporter, Report.post_id == post.id):
         enforce_hourly_limit(MAX_POST_REPORTS_PER_HOUR, Report.created_at, Report.reporter_id == reporter.id)
         # Reopening a post that a moderator hid would let a later dismissal restore it.
         is_reviewed = post.hidden and not has_open_reports(post)
@@ -45,10 +45,7 @@ def file_partner_report(reporter: User, partnership_id: UUID | None, reason: Rep
     lock_user(reporter)
     partnership = _get_matched_partnership(reporter, partnership_id)
     partner_id = partnership.get_partner_id(reporter.id)
-    if (
-        db.session.scalar(select(Report.id).filter_by(reporter_id=reporter.id, reported_user_id=partner_id))
-        is None
-    ):
+    if not _has_reported(reporter, Report.reported_user_id == partner_id):
         db.session.add(
             Report(
                 reporter_id=reporter.id,
@@ -62,10 +59,8 @@ def file_partner_report(reporter: User, partnership_id: UUID | None, reason: Rep
     db.session.commit()
 
 
-def hide_post(post: Post) -> None:
-    if not post.hidden:
-        post.hidden = True
-        emit_post_removal([post.id])
+def _has_reported(reporter: User, has_target: ColumnElement[bool]) -> bool:
+    return db.session.scalars(select(exists().where(Report.reporter_id == reporter.id, has_target))).one()
 
 
 def _count_open_user_reports(post: Post) -> int:

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from awwab.accounts.locking import lock_user_row
 from awwab.accounts.models import User
-from awwab.community.access import lock_user
 from awwab.community.models import Post
-from awwab.community.posts import erase_deleted_text, lock_post
+from awwab.community.posts import erase_deleted_text, hide_post, lock_post
 from awwab.community.report_models import Report, ReportStatus
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
@@ -13,7 +13,6 @@ from awwab.core.errors import ConflictError, NotFoundError, UnprocessableError
 from awwab.moderation.bans import apply_ban
 from awwab.moderation.models import ModerationAction, ModerationActionType
 from awwab.moderation.queue import CASE_KEY, TARGET_USER_ID
-from awwab.moderation.reporting import hide_post
 
 
 def resolve_case(moderator: User, report_id: UUID, action: ModerationActionType) -> None:
@@ -29,9 +28,7 @@ def resolve_case(moderator: User, report_id: UUID, action: ModerationActionType)
         raise UnprocessableError("action_requires_post", f"Report {report_id} has no post to hide")
 
     # Every transaction locks a user before that user's posts, which prevents deadlocks.
-    target_user = db.session.get(User, case.user_id) if case.user_id else None
-    if target_user:
-        lock_user(target_user)
+    target_user = lock_user_row(case.user_id) if case.user_id else None
     post = lock_post(case.post_id) if case.post_id else None
 
     _close_reports(case.key, report_id, action)

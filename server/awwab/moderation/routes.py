@@ -2,44 +2,18 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from awwab.accounts.authentication import get_current_user, get_onboarded_user
-from awwab.community.access import get_unbanned_user
+from awwab.accounts.authentication import get_current_user
 from awwab.core.pagination import PageQuery
+from awwab.moderation.access import require_moderator
 from awwab.moderation.audit_log import read_action_page
 from awwab.moderation.bans import IS_BAN_IN_FORCE, remove_ban
 from awwab.moderation.models import ModerationActionType
 from awwab.moderation.queue import read_queue_page
-from awwab.moderation.reporting import file_partner_report, file_post_report
 from awwab.moderation.resolution import resolve_case
-from awwab.moderation.roles import require_moderator
-from awwab.moderation.schemas import (
-    ModerationActionPage,
-    ModerationQueuePage,
-    PartnerReportRequest,
-    PostReportRequest,
-    QueueQuery,
-    ResolutionRequest,
-)
+from awwab.moderation.schemas import ModerationActionPage, ModerationQueuePage, QueueQuery, ResolutionRequest
 
-report_blueprint = APIBlueprint("reports", __name__)
 blueprint = APIBlueprint("moderation", __name__, url_prefix="/moderation")
 blueprint.before_request(require_moderator)
-
-
-@report_blueprint.post("/posts/<uuid:post_id>/reports")
-@report_blueprint.input(PostReportRequest, arg_name="body")
-@report_blueprint.output({}, 204)
-def report_post(post_id: UUID, body: PostReportRequest) -> str:
-    file_post_report(get_unbanned_user(), post_id, body.reason)
-    return ""
-
-
-@report_blueprint.post("/partnership/reports")
-@report_blueprint.input(PartnerReportRequest, arg_name="body")
-@report_blueprint.output({}, 204)
-def report_partner(body: PartnerReportRequest) -> str:
-    file_partner_report(get_onboarded_user(), body.partnership_id, body.reason)
-    return ""
 
 
 @blueprint.get("/reports")

@@ -4,8 +4,8 @@ from apiflask import APIBlueprint
 
 from awwab.accounts.authentication import get_current_user
 from awwab.core.pagination import PageQuery
-from awwab.notifications.delivery import delete_notification, list_undelivered_notifications
 from awwab.notifications.schemas import NotificationPage
+from awwab.notifications.undelivered import delete_notification, list_undelivered_notifications
 
 blueprint = APIBlueprint("notifications", __name__)
 

@@ -2,8 +2,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from awwab.accounts.locking import lock_user
 from awwab.accounts.models import User
-from awwab.community.access import enforce_hourly_limit, lock_user
+from awwab.community.hourly_limits import enforce_hourly_limit
 from awwab.core.database import db
 from awwab.core.errors import ConflictError
 from awwab.notifications.delivery import NotificationBody, notify_user

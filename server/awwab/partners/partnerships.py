@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, delete, func, select
+from sqlalchemy import ColumnElement, case, delete, select
 
 from awwab.accounts.models import User
+from awwab.core.advisory_locks import acquire_advisory_lock
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.core.sockets import emit_after_commit
@@ -17,7 +18,7 @@ def lock_matching_pool(user: User) -> None:
 
     Row locks are not enough: two simultaneous requests would each find no row and both stay pending.
     """
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"matching_pool:{user.sex}"))))
+    acquire_advisory_lock(f"matching_pool:{user.sex}")
 
 
 def build_membership_condition(user_id: UUID) -> ColumnElement[bool]:

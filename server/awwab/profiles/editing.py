@@ -1,4 +1,5 @@
 from awwab.accounts.models import User
+from awwab.accounts.onboarding import require_onboarded
 from awwab.contact_details.detection import contains_contact_details
 from awwab.core.clock import get_current_time
 from awwab.core.errors import ConflictError, UnprocessableError
@@ -13,9 +14,13 @@ def _save_fields(user: User, changes: OnboardingRequest | ProfileChangesRequest)
         message = "alias contains a link, a phone number, an email address or a handle"
         raise UnprocessableError("contact_details", message, {"alias": [message]})
     set_profile_columns(user, **changes.model_dump(exclude_unset=True, exclude={"streak_start_at"}))
+    if changes.model_fields_set & {"lat", "city"} and user.lat is None and not user.city:
+        message = "city is required when lat and lng are null"
+        raise UnprocessableError("location_required", message, {"city": [message]})
 
 
 def save_profile(user: User, changes: ProfileChangesRequest) -> None:
+    require_onboarded(user)
     if changes.streak_start_at:
         correct_first_start(user, changes.streak_start_at)
     _save_fields(user, changes)

@@ -5,6 +5,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from awwab.core.fields import Text, TrimmedText
+from awwab.core.visible_text import has_visible_character
 
 # Embeddings, overrides and isolates would reorder the text shown beside an alias.
 BIDI_CONTROL_CLASSES = {"LRE", "RLE", "LRO", "RLO", "PDF", "LRI", "RLI", "FSI", "PDI"}
@@ -18,7 +19,7 @@ def _normalize_alias(text: str) -> str:
             or unicodedata.bidirectional(character) in BIDI_CONTROL_CLASSES
         ):
             raise ValueError("alias contains a control character")
-    if not any(unicodedata.category(character)[0] in "LNPS" for character in alias):
+    if not has_visible_character(alias):
         raise ValueError("alias has no visible character")
     return alias
 

@@ -29,6 +29,10 @@ def set_profile_columns(user: User, **columns: object) -> None:
     user.profile_revision = user.revision
 
 
-def commit_revision(user: User) -> None:
+def emit_sync_update(user: User) -> None:
     emit_after_commit(SYNC_UPDATE_EVENT, SyncUpdateEvent(revision=user.revision), [user.id])
+
+
+def commit_revision(user: User) -> None:
+    emit_sync_update(user)
     db.session.commit()

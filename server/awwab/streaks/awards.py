@@ -69,10 +69,19 @@ def transfer_awards(user: User, source: Streak, target: Streak) -> None:
         if award.days in target_days:
             delete_record(user, MilestoneAward, award.id)
         else:
-            assign_award(user, award, target)
+            _assign_award(user, award, target)
 
 
-def assign_award(user: User, award: MilestoneAward, streak: Streak) -> None:
+def update_award_dates(user: User, streak: Streak, now: datetime) -> None:
+    """Dates the awards of `streak` from its corrected start, and deletes those that fall after `now`."""
+    for award in list_awards(user, streak):
+        if compute_earned_at(streak, award.days) > now:
+            delete_record(user, MilestoneAward, award.id)
+        else:
+            _assign_award(user, award, streak)
+
+
+def _assign_award(user: User, award: MilestoneAward, streak: Streak) -> None:
     award.streak_id = streak.id
     award.earned_at = compute_earned_at(streak, award.days)
     award.revision = user.revision

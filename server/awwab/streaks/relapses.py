@@ -6,17 +6,17 @@ from uuid import UUID
 from sqlalchemy import bindparam, or_, select
 
 from awwab.accounts.models import User
+from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.core.errors import NotFoundError, UnprocessableError
 from awwab.records.signals import progress_changed
 from awwab.records.storage import add_tombstone, find_tombstone, require_tombstone
 from awwab.streaks.awards import (
-    assign_award,
     grant_due_awards,
-    list_awards,
     mark_streak_changed,
     may_have_due_award,
     transfer_awards,
+    update_award_dates,
 )
 from awwab.streaks.first_streak import find_first_streak, start_first_streak
 from awwab.streaks.models import Streak
@@ -43,8 +43,8 @@ def save_relapse(user: User, relapse_id: UUID, relapse: RelapseRequest) -> None:
     if stored_streak := _find_streak_started_by(user, relapse_id):
         _merge_into_previous_streak(user, stored_streak)
     streak = _split_streak(user, relapse_id, relapse)
-    for award in list_awards(user, streak) if stored_streak else ():
-        assign_award(user, award, streak)
+    if stored_streak:
+        update_award_dates(user, streak, get_current_time())
     progress_changed.send(user)
 
 

@@ -4,7 +4,7 @@ from random import Random
 from awwab.accounts.enums import Sex
 from awwab.community.models import ReactionKind
 from awwab.community.reactions import set_reaction
-from dev.demo_data.members import create_demo_member, create_demo_post, has_demo_member
+from dev.demo_data.users import create_demo_post, create_demo_user, has_demo_user
 
 # Alias, sex, streak days and text. The days surround those of a new account and of the test logins.
 DEMO_POSTS = (
@@ -22,10 +22,10 @@ DEMO_POSTS = (
 
 
 def load_community_demo_data() -> None:
-    if has_demo_member(DEMO_POSTS[0][0]):
+    if has_demo_user(DEMO_POSTS[0][0]):
         return
     random = Random(0)
-    authors = [create_demo_member(alias, sex, streak_days) for alias, sex, streak_days, _ in DEMO_POSTS]
+    authors = [create_demo_user(alias, sex, streak_days) for alias, sex, streak_days, _ in DEMO_POSTS]
     for index, (*_, text) in enumerate(DEMO_POSTS):
         post = create_demo_post(authors[index], text, age=timedelta(minutes=12 + 35 * index))
         for reader in random.sample(authors, k=random.randint(3, len(authors))):

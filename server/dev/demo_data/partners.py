@@ -11,7 +11,7 @@ from awwab.partners.matching import request_match
 from awwab.partners.models import EncouragementPreset
 from awwab.partners.overview import SHARED_CHECK_IN_COUNT
 from dev.demo_data.logins import DEMO_LOGINS
-from dev.demo_data.members import create_demo_member, has_demo_member
+from dev.demo_data.users import create_demo_user, has_demo_user
 from dev.factories import create_check_in
 
 PARTNER_ALIAS = "GentleFig"
@@ -19,9 +19,9 @@ PARTNER_ALIAS = "GentleFig"
 
 def load_partners_demo_data() -> None:
     """Gives the premium test login an active partner."""
-    if has_demo_member(PARTNER_ALIAS):
+    if has_demo_user(PARTNER_ALIAS):
         return
-    partner = create_demo_member(PARTNER_ALIAS, Sex.WOMAN, streak_days=98)
+    partner = create_demo_user(PARTNER_ALIAS, Sex.WOMAN, streak_days=98)
     random = Random(0)
     for days_ago in range(SHARED_CHECK_IN_COUNT):
         create_check_in(

@@ -1,5 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 from sqlalchemy import select
 
@@ -10,6 +8,7 @@ from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from tests.billing.api_calls import post_app_store_notification, read_statuses, submit_receipt
 from tests.billing.signing_chain import get_epoch_milliseconds
+from tests.support.concurrency import run_concurrently
 
 pytestmark = pytest.mark.usefixtures("store_verifier")
 
@@ -105,10 +104,7 @@ def test_simultaneous_submissions_entitle_one_account(create_account, app_store,
     accounts = [create_account() for _ in range(6)]
     receipt = app_store.sign_receipt()
 
-    with ThreadPoolExecutor(len(accounts)) as executor:
-        responses = list(
-            executor.map(lambda entry: submit_receipt(entry, receipt, isRestore=is_restore), accounts)
-        )
+    responses = run_concurrently(lambda buyer: submit_receipt(buyer, receipt, isRestore=is_restore), accounts)
 
     assert {response.status_code for response in responses} <= {200, 409}
     assert read_statuses(*accounts).count("active") == 1

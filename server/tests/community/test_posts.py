@@ -3,18 +3,12 @@ from uuid import UUID, uuid4
 import pytest
 
 from awwab.community.models import Post
-from awwab.community.posts import MAX_POSTS_PER_HOUR
+from awwab.community.publishing import MAX_POSTS_PER_HOUR
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
-from tests.support.community import (
-    create_post,
-    create_premium_account,
-    list_feed_ids,
-    run_concurrently,
-    send_post,
-)
-
-CRISIS_TEXT = "I want to kill myself tonight"
+from tests.support.accounts import create_premium_account
+from tests.support.community import CRISIS_TEXT, create_post, list_feed_ids, send_post
+from tests.support.concurrency import run_concurrently
 
 
 @pytest.fixture

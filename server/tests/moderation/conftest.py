@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.community import create_post, create_premium_account
+from tests.support.accounts import create_premium_account
+from tests.support.community import create_post
 
 
 @pytest.fixture

@@ -6,23 +6,35 @@ from sqlalchemy import delete
 from awwab.accounts.models import User
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
+from tests.support.accounts import create_premium_account
 from tests.support.community import (
     create_post,
-    create_premium_account,
     get_partnership,
     list_feed_ids,
+    react_to_post,
     report_from_new_accounts,
     report_post,
     request_partnership,
     resolve_first_case,
+    send_encouragement,
     send_post,
 )
+from tests.support.sync import pull_changes, put_check_in, put_relapse
 
 
 @pytest.fixture
 def ban_author(moderator, post_id):
     report_from_new_accounts(post_id, 1)
     return lambda: resolve_first_case(moderator, "ban")
+
+
+def list_bans(moderator):
+    return moderator.client.get("/moderation/bans").json["items"]
+
+
+def lift_ban(moderator):
+    [ban] = list_bans(moderator)
+    moderator.client.delete(f"/moderation/bans/{ban['id']}")
 
 
 def test_ban_hides_every_post_even_after_the_account_is_purged(account, author, ban_author):
@@ -53,10 +65,10 @@ def test_ban_refuses_every_social_action(author, ban_author):
     responses = [
         author.client.get("/feed"),
         send_post(author),
-        author.client.put(f"/posts/{other_post_id}/reaction", json={"kind": "dua"}),
+        react_to_post(author, other_post_id),
         report_post(author, other_post_id),
         author.client.post("/partnership"),
-        author.client.post("/partnership/encouragements", json={"presetKey": "keep_going"}),
+        send_encouragement(author),
     ]
     assert {(response.status_code, response.json["code"]) for response in responses} == {(403, "banned")}
 
@@ -79,24 +91,46 @@ def test_ban_removes_the_posts_from_open_feeds(account, author, ban_author, conn
     assert socket.get_payloads("feed:remove") == [{"postIds": [post_id]}, {"postIds": [other_post_id]}]
 
 
-def test_banned_user_still_syncs_their_own_records(author, ban_author):
+def test_banned_user_can_log_an_sos_session(author, ban_author):
     ban_author()
 
     session = {"startedAt": get_current_time().isoformat(), "stepsCompleted": 5, "outcome": "completed"}
     author.client.put(f"/sos-sessions/{uuid4()}", json=session)
 
-    assert len(author.client.get("/sync/changes?sinceRevision=0").json["sosSessions"]) == 1
+    assert len(pull_changes(author)["sosSessions"]) == 1
+
+
+def test_banned_user_keeps_their_journal(author, ban_author):
+    ban_author()
+
+    put_check_in(author, journal="Still here")
+
+    assert [check_in["journal"] for check_in in pull_changes(author)["checkIns"]] == ["Still here"]
+
+
+def test_banned_user_can_log_a_relapse(author, ban_author):
+    ban_author()
+
+    put_relapse(author, uuid4(), get_current_time().isoformat())
+
+    assert len(pull_changes(author)["streaks"]) == 2
 
 
 def test_lifting_a_ban_restores_access_and_all_but_the_reported_post(author, ban_author, moderator):
     other_post_id = create_post(author)
     ban_author()
-    [ban] = moderator.client.get("/moderation/bans").json["items"]
 
-    moderator.client.delete(f"/moderation/bans/{ban['id']}")
+    lift_ban(moderator)
 
     assert list_feed_ids(author) == [other_post_id]
-    assert moderator.client.get("/moderation/bans").json["items"] == []
+
+
+def test_lifted_ban_moves_from_the_ban_list_to_the_audit_log(ban_author, moderator):
+    ban_author()
+
+    lift_ban(moderator)
+
+    assert list_bans(moderator) == []
     assert moderator.client.get("/moderation/actions").json["items"][0]["action"] == "lift_ban"
 
 

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -7,20 +7,23 @@ from awwab.accounts.models import User
 from awwab.community.models import Post
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
-from dev.factories import create_check_in
+from tests.support.accounts import create_premium_account
 from tests.support.community import (
+    CRISIS_TEXT,
     create_partners,
     create_post,
-    create_premium_account,
     list_cases,
     list_feed_ids,
     report_from_new_accounts,
+    report_partner,
     report_post,
     request_partnership,
     resolve_first_case,
     resolve_report,
-    run_concurrently,
+    send_encouragement,
 )
+from tests.support.concurrency import run_concurrently
+from tests.support.sync import put_check_in
 
 
 def test_case_groups_reasons_and_account_ages_with_the_content(create_account, moderator, post_id):
@@ -36,24 +39,36 @@ def test_case_groups_reasons_and_account_ages_with_the_content(create_account, m
     ]
 
 
-def test_reports_from_two_partners_form_one_case_without_private_data(author, moderator):
-    create_check_in(author.user, date(2026, 12, 20), journal="sentinel journal")
-    for reporter in (create_premium_account(), create_premium_account()):
-        request_partnership(author)
-        request_partnership(reporter)
-        author.client.post("/partnership/encouragements", json={"presetKey": "keep_going"})
-        reporter.client.post("/partnership/reports", json={"reason": "harassment"})
+def report_from_new_partner(account):
+    reporter = create_premium_account()
+    request_partnership(account)
+    request_partnership(reporter)
+    send_encouragement(account)
+    report_partner(reporter)
+
+
+def test_reports_from_two_partners_form_one_case(author, moderator):
+    for _ in range(2):
+        report_from_new_partner(author)
 
     [case] = list_cases(moderator)
 
     assert (len(case["reports"]), case["sentEncouragementCount"]) == (2, 2)
+
+
+def test_partner_case_omits_the_journal_and_the_user_id(author, moderator):
+    put_check_in(author, journal="sentinel journal")
+    report_from_new_partner(author)
+
+    [case] = list_cases(moderator)
+
     assert "sentinel" not in str(case)
     assert str(author.id) not in str(case)
 
 
 def test_post_with_self_harm_risk_is_on_the_first_page(author, moderator, post_id):
     report_from_new_accounts(post_id, 3)
-    crisis_post_id = create_post(author, "I want to kill myself tonight")
+    crisis_post_id = create_post(author, CRISIS_TEXT)
 
     first_page = moderator.client.get("/moderation/reports?limit=1").json
     second_page = moderator.client.get(f"/moderation/reports?limit=1&cursor={first_page['nextCursor']}").json
@@ -97,7 +112,7 @@ def test_only_one_of_two_simultaneous_resolutions_is_applied_and_recorded(modera
 
 
 def test_partner_report_has_nothing_to_hide(moderator):
-    create_partners()[0].client.post("/partnership/reports", json={"reason": "other"})
+    report_partner(create_partners()[0])
 
     assert resolve_first_case(moderator, "hide").status_code == 422
 

@@ -1,16 +1,18 @@
 from awwab.moderation.reporting import MAX_POST_REPORTS_PER_HOUR
+from tests.support.accounts import create_premium_account
 from tests.support.community import (
+    CRISIS_TEXT,
     create_partners,
     create_post,
-    create_premium_account,
     get_partnership,
     list_cases,
     list_feed_ids,
     report_from_new_accounts,
+    report_partner,
     report_post,
     request_partnership,
-    run_concurrently,
 )
+from tests.support.concurrency import run_concurrently
 
 
 def test_third_reporter_hides_the_post_from_everyone(account, author, moderator, post_id):
@@ -37,7 +39,7 @@ def test_three_simultaneous_reports_hide_the_post(account, create_account, post_
 
 
 def test_automatic_report_does_not_count_towards_hiding(account, author):
-    post_id = create_post(author, "I want to kill myself tonight")
+    post_id = create_post(author, CRISIS_TEXT)
 
     report_from_new_accounts(post_id, 2)
 
@@ -58,7 +60,7 @@ def test_reports_are_rate_limited(account, post_id):
 def test_reporting_a_partner_ends_the_partnership(moderator):
     reporter, reported = create_partners()
 
-    reporter.client.post("/partnership/reports", json={"reason": "harassment"})
+    report_partner(reporter)
 
     assert get_partnership(reported)["partner"] is None
     assert [case["targetType"] for case in list_cases(moderator)] == ["user"]
@@ -70,7 +72,7 @@ def test_former_partner_can_be_reported_without_ending_the_current_partnership(a
     request_partnership(reporter)
     request_partnership(create_premium_account())
 
-    reporter.client.post("/partnership/reports", json={"reason": "other", "partnershipId": former["id"]})
+    report_partner(reporter, partnershipId=former["id"])
 
     overview = get_partnership(reporter)
     assert (overview["status"], overview["formerPartnerships"][0]["isReported"]) == ("active", True)
@@ -79,8 +81,6 @@ def test_former_partner_can_be_reported_without_ending_the_current_partnership(a
 def test_user_cannot_report_another_users_partnership(account):
     partnership_id = get_partnership(create_partners()[0])["id"]
 
-    response = account.client.post(
-        "/partnership/reports", json={"reason": "other", "partnershipId": partnership_id}
-    )
+    response = report_partner(account, partnershipId=partnership_id)
 
     assert response.status_code == 404

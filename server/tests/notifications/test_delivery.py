@@ -3,11 +3,10 @@ from datetime import timedelta
 import time_machine
 from sqlalchemy import select
 
-from awwab.core.clock import get_current_time
 from awwab.core.database import db
-from awwab.notifications.delivery import delete_expired_notifications
 from awwab.notifications.models import Notification
 from awwab.notifications.stored_push_sender import StoredPushSender
+from awwab.notifications.undelivered import delete_expired_notifications
 
 
 def list_notifications(account):
@@ -43,7 +42,7 @@ def test_other_user_can_neither_list_nor_acknowledge_it(account, create_account)
 def test_cleanup_deletes_only_notifications_older_than_seven_days(account):
     send_notification(account, "Old")
 
-    with time_machine.travel(get_current_time() + timedelta(days=7, seconds=1)):
+    with time_machine.travel(timedelta(days=7, seconds=1)):
         send_notification(account, "New")
         delete_expired_notifications.run()
 

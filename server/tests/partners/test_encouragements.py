@@ -6,8 +6,8 @@ import pytest
 from awwab.notifications.delivery import NotificationBody, current_push_sender
 from awwab.notifications.stored_push_sender import StoredPushSender
 from awwab.partners.encouragements import MAX_ENCOURAGEMENTS_PER_HOUR
-from dev.push_sender import PushCall, RecordingPushSender
-from tests.support.community import create_partners, get_partnership
+from dev.recording_push_sender import PushCall, RecordingPushSender
+from tests.support.community import create_partners, get_partnership, send_encouragement
 
 pytestmark = pytest.mark.usefixtures("app")
 
@@ -15,10 +15,6 @@ pytestmark = pytest.mark.usefixtures("app")
 @pytest.fixture
 def push_sender(override_dependency):
     return override_dependency(current_push_sender, RecordingPushSender(StoredPushSender()))
-
-
-def send_encouragement(account, preset_key="keep_going", **fields):
-    return account.client.post("/partnership/encouragements", json={"presetKey": preset_key, **fields})
 
 
 def test_match_notifies_both_users(push_sender):

@@ -6,25 +6,29 @@ import time_machine
 from sqlalchemy import insert
 from sqlalchemy.exc import IntegrityError
 
+from awwab.accounts.authentication import AccountDeletedError
 from awwab.community.models import Block
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
+from awwab.partners.matching import request_match
 from awwab.partners.models import OpenPartnership, Partnership
 from dev.premium import grant_premium
+from tests.support.accounts import create_premium_account
 from tests.support.community import (
+    block_author,
     create_partners,
     create_post,
-    create_premium_account,
     get_partnership,
+    list_blocks,
     report_post,
     request_partnership,
-    run_concurrently,
 )
+from tests.support.concurrency import run_concurrently
 
 pytestmark = pytest.mark.usefixtures("app")
 
 
-def queue_both(first, second):
+def create_pending_requests(first, second):
     """Blocks the pair, so that both stay pending."""
     db.session.add(Block(blocker_id=first.id, blocked_id=second.id))
     db.session.commit()
@@ -51,7 +55,7 @@ def test_repeated_request_keeps_the_original():
 
 def test_similar_streak_outranks_recent_activity():
     similar = create_premium_account(streak_days=39, last_active_at=get_current_time() - timedelta(days=2))
-    queue_both(create_premium_account(streak_days=41), similar)
+    create_pending_requests(create_premium_account(streak_days=41), similar)
 
     request_partnership(create_premium_account(streak_days=10))
 
@@ -61,7 +65,7 @@ def test_similar_streak_outranks_recent_activity():
 def test_recent_activity_decides_between_similar_streaks():
     inactive = create_premium_account(streak_days=10, last_active_at=get_current_time() - timedelta(days=2))
     recent = create_premium_account(streak_days=30)
-    queue_both(inactive, recent)
+    create_pending_requests(inactive, recent)
 
     request_partnership(create_premium_account(streak_days=10))
 
@@ -74,14 +78,35 @@ def test_distant_streak_matches_when_nobody_closer_waits():
     assert request_partnership(create_premium_account())["status"] == "active"
 
 
-def test_request_expires_after_seven_days():
-    waiting = create_premium_account()
-    request_partnership(waiting)
+@pytest.fixture
+def expired_requester(app):
+    account = create_premium_account()
+    request_partnership(account)
+    with time_machine.travel(timedelta(days=7, seconds=1)):
+        yield account
 
-    with time_machine.travel(get_current_time() + timedelta(days=7, seconds=1)):
-        assert request_partnership(create_premium_account())["status"] == "pending"
-        assert get_partnership(waiting)["hasRequestExpired"] is True
-        assert request_partnership(waiting)["status"] == "active"
+
+def test_request_is_not_matched_after_seven_days(expired_requester):
+    assert request_partnership(create_premium_account())["status"] == "pending"
+
+
+def test_requester_is_told_that_the_request_expired(expired_requester):
+    assert get_partnership(expired_requester)["hasRequestExpired"] is True
+
+
+def test_expired_request_can_be_renewed(expired_requester):
+    request_partnership(create_premium_account())
+
+    assert request_partnership(expired_requester)["status"] == "active"
+
+
+def test_request_that_overlaps_its_accounts_deletion_is_refused():
+    account = create_premium_account()
+    account.user.deleted_at = get_current_time()
+    db.session.commit()
+
+    with pytest.raises(AccountDeletedError):
+        request_match(account.user)
 
 
 def test_cancelled_request_is_not_matched():
@@ -94,7 +119,7 @@ def test_cancelled_request_is_not_matched():
 
 def test_request_is_not_matched_after_its_subscription_expires(account):
     grant_premium(account.id, "trial")
-    with time_machine.travel(get_current_time() + timedelta(days=13)) as clock:
+    with time_machine.travel(timedelta(days=13)) as clock:
         request_partnership(account)
         clock.shift(timedelta(days=5))
 
@@ -109,25 +134,22 @@ def test_former_partners_are_never_matched_again():
     assert [request_partnership(partner)["status"] for partner in partners] == ["pending", "pending"]
 
 
-@pytest.mark.parametrize("order", [1, -1])
-@pytest.mark.parametrize(
-    "action", [report_post, lambda account, post_id: account.client.post(f"/posts/{post_id}/block")]
-)
-def test_report_or_block_prevents_a_match_in_both_directions(action, order):
+@pytest.mark.parametrize("request_order", [list, reversed])
+@pytest.mark.parametrize("action", [report_post, block_author])
+def test_report_or_block_prevents_a_match_in_both_directions(action, request_order):
     author, reader = create_premium_account(), create_premium_account()
     action(reader, create_post(author))
 
-    assert [request_partnership(account)["status"] for account in [author, reader][::order]] == [
-        "pending",
-        "pending",
-    ]
+    statuses = [request_partnership(account)["status"] for account in request_order([author, reader])]
+
+    assert statuses == ["pending", "pending"]
 
 
 def test_waiting_pair_is_matched_once_the_block_is_removed():
     blocker = create_premium_account()
-    queue_both(blocker, create_premium_account())
+    create_pending_requests(blocker, create_premium_account())
 
-    blocker.client.delete(f"/blocks/{blocker.client.get('/blocks').json['items'][0]['id']}")
+    blocker.client.delete(f"/blocks/{list_blocks(blocker)[0]['id']}")
 
     assert get_partnership(blocker)["status"] == "active"
 

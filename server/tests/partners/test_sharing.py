@@ -4,12 +4,11 @@ import pytest
 import time_machine
 
 from awwab.accounts.signals import account_deleted
-from awwab.core.clock import get_current_time
 from awwab.core.database import db
-from awwab.records.signals import progress_changed
 from dev.factories import create_check_in
 from dev.premium import grant_premium
-from tests.support.community import create_partners, get_partnership, request_partnership
+from tests.support.community import create_partners, get_partnership, request_partnership, send_encouragement
+from tests.support.sync import put_check_in
 
 CHECK_IN_DATE = date(2026, 12, 20)
 
@@ -32,7 +31,7 @@ def test_partner_sees_only_streak_start_date_mood_urge_and_prayers(partners):
 def test_response_omits_private_text_alias_and_user_id(partners):
     viewer, partner = partners
     create_check_in(partner.user, CHECK_IN_DATE, journal="sentinel journal", triggers=["sentinel trigger"])
-    partner.client.post("/partnership/encouragements", json={"presetKey": "keep_going"})
+    send_encouragement(partner)
 
     body = viewer.client.get("/partnership").text.lower()
 
@@ -40,12 +39,11 @@ def test_response_omits_private_text_alias_and_user_id(partners):
     assert str(partner.id) not in body
 
 
-def test_progress_change_emits_an_event_without_data(partners, connect_socket):
+def test_partners_check_in_emits_an_event_without_data(partners, connect_socket):
     viewer, partner = partners
     socket = connect_socket(viewer.token)
 
-    progress_changed.send(partner.user)
-    db.session.commit()
+    put_check_in(partner, journal="sentinel journal")
 
     assert socket.get_payloads("partner:update") == [{}]
 
@@ -76,9 +74,8 @@ def test_excused_day_equals_a_day_without_prayer_sharing(partners):
 def test_access_ends_for_both_users_with_the_partnership(partners):
     partners[0].client.delete("/partnership")
 
-    assert [(view["status"], view["partner"]) for view in map(get_partnership, partners)] == [
-        ("ended", None)
-    ] * 2
+    overviews = map(get_partnership, partners)
+    assert [(overview["status"], overview["partner"]) for overview in overviews] == [("ended", None)] * 2
 
 
 def test_account_deletion_ends_the_partnership(partners):
@@ -94,7 +91,7 @@ def test_partnership_outlives_the_subscription(create_account):
         grant_premium(partner.id, "trial")
         request_partnership(partner)
 
-    with time_machine.travel(get_current_time() + timedelta(days=20)):
+    with time_machine.travel(timedelta(days=20)):
         response = partners[0].client.post("/partnership/encouragements", json={"presetKey": "keep_going"})
 
         assert (response.status_code, get_partnership(partners[0])["status"]) == (201, "active")
@@ -102,5 +99,5 @@ def test_partnership_outlives_the_subscription(create_account):
 
 @pytest.mark.parametrize(("inactive_days", "expected"), [(6.9, False), (7.1, True)])
 def test_rematch_is_offered_after_seven_inactive_days(partners, inactive_days, expected):
-    with time_machine.travel(get_current_time() + timedelta(days=inactive_days)):
+    with time_machine.travel(timedelta(days=inactive_days)):
         assert get_partnership(partners[0])["isRematchOffered"] is expected

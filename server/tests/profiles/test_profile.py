@@ -1,13 +1,6 @@
 import pytest
 
-from awwab.accounts.sign_up import create_user
-from tests.support.accounts import sign_in
 from tests.support.sync import ONBOARDING, format_time_ago, pull_changes
-
-
-@pytest.fixture
-def new_account(app):
-    return sign_in(app, create_user(1995))
 
 
 def put_onboarding(account, **fields):
@@ -37,6 +30,20 @@ def test_repeated_onboarding_cannot_change_sex(new_account):
     put_onboarding(new_account, sex="woman")
 
     assert put_onboarding(new_account, sex="man").json["code"] == "sex_immutable"
+
+
+@pytest.mark.parametrize("city", [None, " "])
+def test_onboarding_without_coordinates_requires_a_city(new_account, city):
+    assert put_onboarding(new_account, lat=None, lng=None, city=city).json["code"] == "location_required"
+
+
+@pytest.mark.parametrize("location", [{"lat": None, "lng": None}, {"lat": 0, "lng": 0, "city": None}])
+def test_onboarding_accepts_either_a_city_or_coordinates(new_account, location):
+    assert put_onboarding(new_account, **location).status_code == 200
+
+
+def test_update_before_onboarding_is_refused(new_account):
+    assert patch_profile(new_account, alias="Quiet Cedar").json["code"] == "onboarding_required"
 
 
 def test_update_cannot_change_sex_or_role(account):
@@ -83,7 +90,9 @@ def test_alias_can_be_in_any_script(account, alias):
     assert patch_profile(account, alias=f"  {alias} ").json["alias"] == alias
 
 
-@pytest.mark.parametrize("alias", ["ab", " a  ", "a" * 21, "\u200b" * 3, "abc\u202edef", "abc\x07"])
+@pytest.mark.parametrize(
+    "alias", ["ab", " a  ", "a" * 21, "\u200b" * 3, "\u3164" * 3, "abc\u202edef", "abc\x07"]
+)
 def test_invalid_alias_is_rejected(account, alias):
     assert list(patch_profile(account, alias=alias).json["fields"]) == ["alias"]
 

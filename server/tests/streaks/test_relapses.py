@@ -7,14 +7,8 @@ from zoneinfo import ZoneInfo
 import pytest
 import time_machine
 
-from awwab.accounts.sign_up import create_user
 from awwab.streaks.current_streak import compute_streak_days
-from tests.support.accounts import sign_in
-from tests.support.sync import format_time_ago, pull_changes
-
-
-def put_relapse(account, relapse_id, occurred_at, **fields):
-    return account.client.put(f"/relapses/{relapse_id}", json={"occurredAt": occurred_at} | fields)
+from tests.support.sync import format_time_ago, pull_changes, put_relapse
 
 
 def list_award_days(changes):
@@ -45,6 +39,18 @@ def test_backdated_relapse_keeps_only_the_awards_due_when_it_was_logged(create_a
     assert sorted(award["days"] for award in awards if award["streakId"] != relapse_id) == [1, 7, 30]
 
 
+def test_moving_a_relapse_later_leaves_no_award_dated_in_the_future(create_account):
+    account = create_account(streak_days=50)
+    relapse_id = str(uuid4())
+    put_relapse(account, relapse_id, format_time_ago(days=40))
+    pull_changes(account)
+
+    put_relapse(account, relapse_id, format_time_ago(days=2))
+
+    awards = pull_changes(account)["awards"]
+    assert [award["days"] for award in awards if award["streakId"] == relapse_id] == [1]
+
+
 def test_replayed_relapse_does_not_return_after_undo(create_account):
     account = create_account(streak_days=5)
     relapse_id = uuid4()
@@ -66,15 +72,13 @@ def test_relapse_in_the_future_is_clamped_to_the_server_time(create_account):
     )
 
 
-def test_relapse_without_an_open_streak_opens_one(app):
-    account = sign_in(app, create_user(1995))
+def test_relapse_without_an_open_streak_opens_one(new_account):
     relapse_id = str(uuid4())
 
-    put_relapse(account, relapse_id, format_time_ago(hours=1))
+    put_relapse(new_account, relapse_id, format_time_ago(hours=1))
 
-    assert [streak["id"] for streak in pull_changes(account)["streaks"] if not streak["endAt"]] == [
-        relapse_id
-    ]
+    streaks = pull_changes(new_account)["streaks"]
+    assert [streak["id"] for streak in streaks if not streak["endAt"]] == [relapse_id]
 
 
 def test_first_streak_cannot_be_deleted(account):

@@ -1,10 +1,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from flask import current_app
 from flask.testing import FlaskClient
 
 from awwab.accounts.models import User
 from awwab.accounts.sessions import start_session
+from dev.factories import create_onboarded_user
+from dev.premium import grant_premium
 
 EMAIL = "amina@example.com"
 
@@ -33,3 +36,13 @@ def sign_in(app, user, device_name=None):
     client = app.test_client()
     client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {session.session_token}"
     return Account(user.id, user, session.session_token, session.device_token, client)
+
+
+def create_free_account(**options):
+    return sign_in(current_app._get_current_object(), create_onboarded_user(**options))
+
+
+def create_premium_account(**options):
+    account = create_free_account(**options)
+    grant_premium(account.id)
+    return account

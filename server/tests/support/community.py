@@ -1,24 +1,10 @@
 """Helpers shared by the feed, partner and moderation tests."""
 
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 from uuid import uuid4
 
-from flask import current_app
+from tests.support.accounts import create_free_account, create_premium_account
 
-from dev.factories import create_onboarded_user
-from dev.premium import grant_premium
-from tests.support.accounts import sign_in
-
-
-def create_free_account(**options):
-    return sign_in(current_app._get_current_object(), create_onboarded_user(**options))
-
-
-def create_premium_account(**options):
-    account = create_free_account(**options)
-    grant_premium(account.id)
-    return account
+CRISIS_TEXT = "I want to kill myself tonight"
 
 
 def send_post(account, text="One day at a time.", post_id=None):
@@ -33,6 +19,18 @@ def create_post(account, text="One day at a time."):
 
 def list_feed_ids(account):
     return [post["id"] for post in account.client.get("/feed").json["items"]]
+
+
+def react_to_post(account, post_id):
+    return account.client.put(f"/posts/{post_id}/reaction", json={"kind": "dua"})
+
+
+def block_author(account, post_id):
+    return account.client.post(f"/posts/{post_id}/block")
+
+
+def list_blocks(account):
+    return account.client.get("/blocks").json["items"]
 
 
 def report_post(account, post_id, reason="spam"):
@@ -60,6 +58,14 @@ def create_partners(**options):
     return partners
 
 
+def send_encouragement(account, preset_key="keep_going", **fields):
+    return account.client.post("/partnership/encouragements", json={"presetKey": preset_key, **fields})
+
+
+def report_partner(account, **fields):
+    return account.client.post("/partnership/reports", json={"reason": "harassment", **fields})
+
+
 def list_cases(moderator):
     return moderator.client.get("/moderation/reports").json["items"]
 
@@ -70,14 +76,3 @@ def resolve_report(moderator, report_id, action):
 
 def resolve_first_case(moderator, action):
     return resolve_report(moderator, list_cases(moderator)[0]["id"], action)
-
-
-def run_concurrently(function, arguments):
-    barrier = Barrier(len(arguments))
-
-    def call_after_barrier(argument):
-        barrier.wait()
-        return function(argument)
-
-    with ThreadPoolExecutor(len(arguments)) as executor:
-        return list(executor.map(call_after_barrier, arguments))

@@ -39,3 +39,7 @@ def build_check_in(**fields):
 
 def put_check_in(account, **fields):
     return account.client.put(CHECK_IN_PATH, json=build_check_in(**fields))
+
+
+def put_relapse(account, relapse_id, occurred_at, **fields):
+    return account.client.put(f"/relapses/{relapse_id}", json={"occurredAt": occurred_at} | fields)

@@ -5,13 +5,20 @@ import pytest
 
 from awwab.sync import changes as changes_module
 from dev.factories import create_check_in
-from tests.support.sync import CHECK_IN_PATH, build_check_in, format_time_ago, pull_changes, put_check_in
+from tests.support.sync import (
+    CHECK_IN_PATH,
+    build_check_in,
+    format_time_ago,
+    pull_changes,
+    put_check_in,
+    put_relapse,
+)
 
 
 def create_history(account, day_count):
     for index in range(day_count):
         create_check_in(account.user, date(2025, 1, 1) + timedelta(days=index))
-        account.client.put(f"/relapses/{uuid4()}", json={"occurredAt": format_time_ago(minutes=index + 1)})
+        put_relapse(account, uuid4(), format_time_ago(minutes=index + 1))
 
 
 def test_pull_omits_what_the_device_already_has(account):

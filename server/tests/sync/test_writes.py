@@ -1,9 +1,9 @@
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
 from awwab.core.sockets import socketio
+from tests.support.concurrency import run_concurrently
 from tests.support.sync import CHECK_IN_PATH, build_check_in, pull_changes, put_check_in
 
 RECORD_ID = "00000000-0000-4000-8000-000000000001"
@@ -129,8 +129,7 @@ def test_idempotency_keys_are_scoped_to_their_user(account, create_account):
 def test_concurrent_check_ins_lose_no_journal(account):
     journals = {str(uuid4()) for _ in range(8)}
 
-    with ThreadPoolExecutor(4) as executor:
-        list(executor.map(lambda journal: put_check_in(account, journal=journal), journals))
+    run_concurrently(lambda journal: put_check_in(account, journal=journal), journals)
 
     (check_in,) = pull_changes(account)["checkIns"]
     assert set(check_in["journal"].split("\n\n")) == journals

@@ -11,11 +11,11 @@ from dev.factories import create_onboarded_user
 from dev.premium import grant_premium
 
 
-def has_demo_member(alias: str) -> bool:
+def has_demo_user(alias: str) -> bool:
     return db.session.get(User, uuid5(NAMESPACE_OID, alias)) is not None
 
 
-def create_demo_member(alias: str, sex: Sex, streak_days: int) -> User:
+def create_demo_user(alias: str, sex: Sex, streak_days: int) -> User:
     created_at = get_current_time() - timedelta(days=streak_days)
     user = create_onboarded_user(
         streak_days, id=uuid5(NAMESPACE_OID, alias), alias=alias, sex=sex, created_at=created_at

@@ -1,26 +1,14 @@
 import click
-from flask import request
 from flask.cli import AppGroup
 from sqlalchemy import Text, cast, select
 
-from awwab.accounts.authentication import get_current_user
 from awwab.accounts.enums import Role
 from awwab.accounts.hashing import hash_credential
 from awwab.accounts.models import User
 from awwab.core.database import db
-from awwab.core.errors import ForbiddenError
 from awwab.moderation.profile_changes import change_profile
 
 moderator_commands = AppGroup("moderators", help="Grant or revoke the moderator role.")
-
-
-def require_moderator() -> None:
-    # OPTIONS requests are not authenticated.
-    if request.method == "OPTIONS":
-        return
-    user = get_current_user()
-    if user.role != Role.MODERATOR or user.is_banned:
-        raise ForbiddenError("moderator_required", "This route requires the moderator role")
 
 
 @moderator_commands.command("grant")

@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from awwab.accounts.authentication import AccountDeletedError
+from awwab.accounts.models import User
+from awwab.core.database import db
+
+
+def lock_user_row(user_id: UUID) -> User | None:
+    """Reloads the user and serialises this transaction with their other writes, a ban and a deletion."""
+    return db.session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+
+
+def lock_user(user: User) -> None:
+    """Locks the row of the user who is writing, unless another device has just deleted the account."""
+    locked_user = lock_user_row(user.id)
+    if locked_user is None or locked_user.deleted_at is not None:
+        raise AccountDeletedError

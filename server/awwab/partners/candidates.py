@@ -1,0 +1,53 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select, union_all
+
+from awwab.accounts.models import User
+from awwab.billing.access import build_premium_condition
+from awwab.community.models import Post
+from awwab.community.report_models import Report
+from awwab.community.visibility import build_unblocked_condition
+from awwab.core.database import db
+from awwab.partners.models import REQUEST_LIFETIME, Partnership, PartnershipStatus
+from awwab.partners.partnerships import build_membership_condition, build_partner_id_column
+from awwab.streaks.current_streak import find_streak_start
+from awwab.streaks.models import Streak
+
+PREFERRED_STREAK_DIFFERENCE = timedelta(days=30)
+
+
+def find_best_request(user: User, now: datetime) -> Partnership | None:
+    streak_start = find_streak_start(user.id) or now
+    has_similar_streak = Streak.start_at.between(
+        streak_start - PREFERRED_STREAK_DIFFERENCE, streak_start + PREFERRED_STREAK_DIFFERENCE
+    )
+    return db.session.scalar(
+        select(Partnership)
+        .join(User, User.id == Partnership.user_a_id)
+        .join(Streak, (Streak.user_id == User.id) & Streak.end_at.is_(None))
+        .where(
+            Partnership.status == PartnershipStatus.PENDING,
+            Partnership.created_at > now - REQUEST_LIFETIME,
+            User.id != user.id,
+            User.sex == user.sex,
+            User.banned_at.is_(None),
+            User.deleted_at.is_(None),
+            build_premium_condition(User.id),
+            build_unblocked_condition(user.id, User.id),
+            ~_build_shared_history_condition(user.id),
+        )
+        .order_by(has_similar_streak.desc(), User.last_active_at.desc(), Partnership.created_at)
+        .limit(1)
+    )
+
+
+def _build_shared_history_condition(user_id: UUID) -> ColumnElement[bool]:
+    """True for a User who was the partner of `user_id`, reported them or was reported by them."""
+    related_users = union_all(
+        select(build_partner_id_column(user_id).label("id")).where(build_membership_condition(user_id)),
+        # Only a partner can file a report about a user, so the first query covers those reports.
+        select(Post.user_id).join(Report).where(Report.reporter_id == user_id),
+        select(Report.reporter_id).join(Post).where(Post.user_id == user_id),
+    ).subquery()
+    return exists().where(related_users.c.id == User.id)
