@@ -11,6 +11,12 @@ export async function prepareBrowser(): Promise<void> {
   // Hinting rounds glyph widths, so text would wrap differently than on a phone.
   document.head.insertAdjacentHTML('beforeend', '<style>* { text-rendering: geometricPrecision }</style>');
 
+  // A browser lets Tab reach a transparent view, and a phone does not.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>#lockable-content[aria-hidden="true"] { visibility: hidden }</style>',
+  );
+
   await loadScript('/canvaskit.js');
   Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: (fileName) => `/${fileName}` }) });
 }

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,13 +20,14 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, isModal = false, onBack, trailing }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // Undefined on the lock screen, which is outside the navigator.
+  const navigation = useContext(NavigationContext);
   return (
     <Row gap="sm">
       <IconButton
         icon={isModal ? 'close' : 'chevron-left'}
         label={t(isModal ? 'common.close' : 'common.back')}
-        onPress={onBack ?? ((): void => navigation.goBack())}
+        onPress={onBack ?? ((): void => navigation?.goBack())}
       />
       <View style={styles.title}>
         {title !== undefined && (
