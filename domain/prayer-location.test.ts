@@ -18,6 +18,7 @@ const profile = { ...toProfileLocation(location), calcMethod: 'Jafari', asrMetho
 it('rounds the coordinates for the profile to one decimal', () => {
   expect(toProfileLocation(location)).toEqual({
     city: 'Oslo, Norway',
+    countryCode: 'NO',
     lat: 59.9,
     lng: 10.8,
     tz: 'Europe/Oslo',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getUtcOffsetMinutes } from './local-date';
-import { type Position, type PrayerSettings, roundCoordinate } from './prayer-settings';
+import { type PrayerSettings, roundCoordinate } from './prayer-settings';
 
 export const prayerLocationSchema = z.object({
   city: z.string(),
@@ -15,12 +15,12 @@ export const prayerLocationSchema = z.object({
 /** A location as the user chose it, with a position that never leaves the device. */
 export type PrayerLocation = z.infer<typeof prayerLocationSchema>;
 
-export type ProfileLocation = Position & { city: string; tz: string };
+export type ProfileLocation = Omit<PrayerLocation, 'source'>;
 
 type PrayerProfile = Omit<PrayerSettings, 'lat' | 'lng'> & { lat: number | null; lng: number | null };
 
-export function toProfileLocation({ city, lat, lng, tz }: PrayerLocation): ProfileLocation {
-  return { city, tz, lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
+export function toProfileLocation({ city, countryCode, lat, lng, tz }: PrayerLocation): ProfileLocation {
+  return { city, countryCode, tz, lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
 }
 
 /** False once another device has moved the profile to a different location. */

@@ -20,11 +20,22 @@ const SUNNI_METHOD_COUNTRIES: Partial<Record<CalcMethod, string[]>> = {
   Qatar: ['QA'],
 };
 
-/** `countryCode` is ISO 3166-1 alpha-2, or undefined while no location is chosen. */
-export function getDefaultCalcMethod(madhhab: Madhhab, countryCode = ''): CalcMethod {
+/** `countryCode` is ISO 3166-1 alpha-2, and absent while no location is chosen. */
+export function getDefaultCalcMethod(madhhab: Madhhab, countryCode?: string | null): CalcMethod {
   if (madhhab === 'shia') return countryCode === 'IR' ? 'Tehran' : 'Jafari';
-  const countryMethod = CALC_METHODS.find((method) => SUNNI_METHOD_COUNTRIES[method]?.includes(countryCode));
+  const countryMethod = CALC_METHODS.find((method) =>
+    SUNNI_METHOD_COUNTRIES[method]?.includes(countryCode ?? ''),
+  );
   return countryMethod ?? 'MuslimWorldLeague';
+}
+
+/** A default method follows the new `madhhab`; any other method was the user's choice and is kept. */
+export function buildMadhhabChanges(
+  profile: { madhhab: Madhhab; calcMethod: CalcMethod; countryCode: string | null },
+  madhhab: Madhhab,
+): { madhhab: Madhhab; calcMethod?: CalcMethod } {
+  if (profile.calcMethod !== getDefaultCalcMethod(profile.madhhab, profile.countryCode)) return { madhhab };
+  return { madhhab, calcMethod: getDefaultCalcMethod(madhhab, profile.countryCode) };
 }
 
 /** adhan has no Jafari preset and does not delay Umm al-Qura's Isha in Ramadan. */

@@ -41,7 +41,7 @@ test('the server receives the position of the phone rounded to one decimal', asy
 
   await expect
     .poll(() => user.callApi('GET /me'))
-    .toMatchObject({ city: 'Manchester, UK', lat: 53.5, lng: -2.2 });
+    .toMatchObject({ city: 'Manchester, UK', countryCode: 'GB', lat: 53.5, lng: -2.2 });
 });
 
 test('a reminder changed in airplane mode is rescheduled at once', async ({ page, device }) => {

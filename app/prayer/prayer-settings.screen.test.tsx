@@ -13,6 +13,7 @@ beforeEach(async () => {
     profile: {
       lat: 24.8607,
       lng: 67.0011,
+      countryCode: 'PK',
       tz: 'Asia/Karachi',
       prayerAdjustments: { fajr: 30, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 },
     },

@@ -6,11 +6,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Sheet } from '@/components/ui/sheet';
+import { buildMadhhabChanges } from '@/domain/prayer-methods';
 import { MADHHABS } from '@/domain/profile-fields';
 import type { Madhhab } from '@/domain/source';
 import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
-import { buildMadhhabChanges } from '@/store/prayer/default-method';
 
 export function MadhhabRow(): ReactElement {
   const { t } = useTranslation();

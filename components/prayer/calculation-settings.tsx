@@ -1,11 +1,11 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { getDefaultCalcMethod } from '@/domain/prayer-methods';
 import type { PrayerSettings } from '@/domain/prayer-settings';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
-import { findDefaultMethod } from '@/store/prayer/default-method';
 import type { Profile } from '@/store/records/record-types';
 
 import { CityPickerSheet } from './city-picker-sheet';
@@ -22,8 +22,6 @@ export function CalculationSettings({ profile, settings }: CalculationSettingsPr
   const { changeLocation, changeCalculation } = usePrayerSettingsActions();
   const [openSheet, setOpenSheet] = useState<'city' | 'method' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { madhhab, lat, lng } = profile;
-  const suggestedMethod = useMemo(() => findDefaultMethod({ madhhab, lat, lng }), [madhhab, lat, lng]);
 
   return (
     <>
@@ -46,7 +44,7 @@ export function CalculationSettings({ profile, settings }: CalculationSettingsPr
         isOpen={openSheet === 'method'}
         onClose={closeSheet}
         value={settings}
-        suggestedMethod={suggestedMethod}
+        suggestedMethod={getDefaultCalcMethod(profile.madhhab, profile.countryCode)}
         onChange={changeCalculation}
       />
     </>

@@ -22,7 +22,7 @@ it('sends only rounded coordinates to the server', async () => {
   await store.dispatch(saveLocation({ ...OSLO, source: 'device' }));
 
   expect(selectUnconfirmedWrites(store.getState())).toEqual([
-    { type: 'updateProfile', changes: { city: 'Oslo, Norway', lat: 59.9, lng: 10.8, tz: 'Europe/Oslo' } },
+    { type: 'updateProfile', changes: { ...OSLO, lat: 59.9, lng: 10.8 } },
   ]);
 });
 
@@ -35,6 +35,14 @@ it("follows the device's position after a time zone change", async () => {
     lat: 21.4,
     tz: 'Asia/Riyadh',
   });
+});
+
+it('updates the country, which selects the emergency number, with the location', async () => {
+  const { store } = await simulateTravelToMakkah('device');
+
+  await store.dispatch(refreshStaleLocation());
+
+  expect(selectProfile(store.getState())?.countryCode).toBe('SA');
 });
 
 it('names a position far from every city as near the closest one', async () => {
