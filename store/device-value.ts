@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import type { ZodType } from 'zod';
 
 import { deviceValuesChanged, type DeviceValueScope } from './device-values.slice';
-import { selectUserId } from './session/session.selectors';
+import { selectHasSession, selectUserId } from './session/session.selectors';
 import { DEVICE_PREFIX, getUserPrefix } from './storage/storage-keys';
 import type { AppThunk, RootState } from './store-types';
 
@@ -47,6 +47,8 @@ export function setDeviceValue<Value>(
   value: NoInfer<Value>,
 ): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { storage, storageQueue }) => {
+    // A request can settle after its session has ended, when the user's values are no longer loaded.
+    if (scope === 'user' && !selectHasSession(getState())) return Promise.resolve(false);
     const values = { [key]: value };
     const prefix = selectWritablePrefix(getState(), scope);
     dispatch(deviceValuesChanged({ scope, values }));

@@ -62,6 +62,12 @@ it('suggests an update for a source that the app does not bundle', async () => {
   expect(screen.getByText(/Update the app/)).toBeOnTheScreen();
 });
 
+it('offers no bookmark without a session', async () => {
+  await renderComponent(<SourceScreen route={{ params: { sourceId: 'quran-39-53' } }} />, { profile: null });
+
+  expect(screen.queryByRole('button', { name: /^Bookmark/ })).toBeNull();
+});
+
 it('gives every control a role and a label', async () => {
   await renderSource('quran-39-53');
 

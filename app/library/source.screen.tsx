@@ -15,10 +15,12 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { findSource } from '@/data/source-catalogue';
+import { useSessionStatus } from '@/hooks/use-session-status';
 
 export function SourceScreen({ route }: StaticScreenProps<{ sourceId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSignedIn = useSessionStatus() === 'signedIn';
   const source = findSource(route.params.sourceId);
 
   if (!source) {
@@ -37,7 +39,7 @@ export function SourceScreen({ route }: StaticScreenProps<{ sourceId: string }>)
   const actions = (
     <Row gap="sm">
       <CopySourceButton source={source} />
-      <BookmarkButton source={source} />
+      {isSignedIn && <BookmarkButton source={source} />}
     </Row>
   );
   return (

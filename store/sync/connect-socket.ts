@@ -36,6 +36,8 @@ export function connectSocket(): AppThunk<() => void> {
       socket.off('connect', requestSync).off('sync:update', requestSync);
       socket.off('connect_error', handleRefusal).off('disconnect', handleRefusal);
       socket.disconnect();
+      // Socket.IO would send the events that it buffered while offline in the next user's session.
+      socket.sendBuffer = [];
     };
   };
 }
