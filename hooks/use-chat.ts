@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useMemo } from 'react';
 
@@ -36,7 +35,6 @@ export interface Chat {
 
 export function useChat(): Chat {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const socket = useSocket();
   const history = useChatHistory();
   const { openPaywall } = useFeatureAccess('unlimitedChat');
@@ -78,8 +76,7 @@ export function useChat(): Chat {
       dispatch(restoreDraft(message.text));
       dispatch(removeUnconfirmedMessages([message.id]));
     }
-    // The user may have opened SOS or crisis help since sending.
-    if (navigation.isFocused()) openPaywall();
+    openPaywall();
   });
 
   const emitMessage = useCallback(

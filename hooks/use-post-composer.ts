@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode, isApiError } from '@/api/api-error';
 import { publishPostDraft } from '@/store/community/post-draft';
 
+import { useCloseScreen } from './use-close-screen';
 import { useErrorMessage } from './use-error-message';
 import { useFeatureAccess } from './use-feature-access';
 import { useAppDispatch } from './use-store';
@@ -28,7 +28,7 @@ function isCrisisRejection(error: unknown): boolean {
 
 export function usePostComposer(): PostComposer {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -42,7 +42,7 @@ export function usePostComposer(): PostComposer {
       setState(isCrisis ? { status: 'crisisPublished' } : EDITING);
       if (isCrisis) return;
       showToast(t('community.composer.published'));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     } catch (error) {
       const isCrisis = isCrisisRejection(error);
       setState({ status: isCrisis ? 'crisisRejected' : 'editing', errorMessage: getErrorMessage(error) });

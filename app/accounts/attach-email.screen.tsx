@@ -1,10 +1,11 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmailConflict } from '@/components/accounts/email-conflict';
 import { EmailVerification } from '@/components/accounts/email-verification';
 import type { EmailCredentials } from '@/domain/sign-in-codes';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { attachEmail } from '@/store/session/recovery-methods';
@@ -14,7 +15,7 @@ type AttachEmailScreenProps = StaticScreenProps<{ link: EmailCredentials } | und
 export function AttachEmailScreen({ route }: AttachEmailScreenProps): ReactElement {
   const link = route.params?.link;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [conflictingCredentials, setConflictingCredentials] = useState<EmailCredentials | null>(null);
@@ -23,7 +24,7 @@ export function AttachEmailScreen({ route }: AttachEmailScreenProps): ReactEleme
     if ((await dispatch(attachEmail(credentials))) === 'emailInUse')
       return setConflictingCredentials(credentials);
     showToast(t('accounts.email.attached'));
-    navigation.goBack();
+    closeScreen();
   }
 
   if (conflictingCredentials !== null) return <EmailConflict credentials={conflictingCredentials} />;
