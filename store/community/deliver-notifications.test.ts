@@ -33,3 +33,12 @@ it('leaves a notification for another device when permission is denied', async (
 
   expect(undelivered).toEqual([NOTIFICATION]);
 });
+
+it('keeps a notification that the system refused to show', async () => {
+  const { store, reminders, undelivered } = await createStoreWithNotification();
+  jest.spyOn(reminders, 'showNow').mockRejectedValue(new Error('Notifications are unavailable'));
+
+  await store.dispatch(deliverNotifications());
+
+  expect(undelivered).toEqual([NOTIFICATION]);
+});

@@ -3,10 +3,12 @@ import { selectSignedInUserId } from '@/store/session/session.selectors';
 import type { AppThunk } from '@/store/store-types';
 import { createTaskQueue } from '@/store/task-queue';
 
+import { callEndpoint } from '../call-endpoint';
+
 // A return to the foreground also reconnects the socket, and both would show the same notifications.
 const deliveryQueue = createTaskQueue();
 
-/** Shows the server's undelivered notifications. One that is not acknowledged is retried by the next call. */
+/** Shows the server's undelivered notifications. Never rejects: the next call retries any that failed. */
 export function deliverNotifications(): AppThunk<Promise<void>> {
   return (dispatch, getState, { reminders }) =>
     deliveryQueue(async () => {
@@ -19,7 +21,7 @@ export function deliverNotifications(): AppThunk<Promise<void>> {
 
       for (const { id, title, body } of [...page.data.items].reverse()) {
         await reminders.showNow({ id, title, body, target: 'partner' });
-        await dispatch(acknowledgeNotification.initiate({ notificationId: id }, { track: false }));
+        await dispatch(callEndpoint(acknowledgeNotification, { notificationId: id }));
       }
-    });
+    }).catch(() => undefined);
 }

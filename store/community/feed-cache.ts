@@ -4,6 +4,8 @@ import { applyReaction } from '@/domain/feed';
 import type { AppThunk } from '@/store/store-types';
 import { createTaskQueue } from '@/store/task-queue';
 
+import { callEndpoint } from '../call-endpoint';
+
 // Quick taps must reach the server in the order that the screen showed them.
 const reactionQueue = createTaskQueue();
 
@@ -49,9 +51,11 @@ export function toggleReaction(
     dispatch(setCachedReaction(postId, isRemoval ? null : kind));
     try {
       await reactionQueue(() =>
-        isRemoval
-          ? dispatch(deleteReaction.initiate({ postId }, { track: false })).unwrap()
-          : dispatch(putReaction.initiate({ postId, reactionRequest: { kind } }, { track: false })).unwrap(),
+        dispatch(
+          isRemoval
+            ? callEndpoint(deleteReaction, { postId })
+            : callEndpoint(putReaction, { postId, reactionRequest: { kind } }),
+        ),
       );
     } catch (error) {
       dispatch(setCachedReaction(postId, ownReaction));

@@ -6,6 +6,8 @@ import type { PublishedPost } from '@/api/endpoints.generated';
 import { defineDeviceValue, selectDeviceValue, setDeviceValue } from '@/store/device-value';
 import type { AppThunk } from '@/store/store-types';
 
+import { callEndpoint } from '../call-endpoint';
+
 const EMPTY_DRAFT = { text: '' };
 
 /** `id` is set by the first attempt and dropped by an edit, so only an unchanged draft counts as a retry. */
@@ -22,8 +24,7 @@ export function publishPostDraft(): AppThunk<Promise<PublishedPost>> {
     const { id = randomUUID(), text } = selectDeviceValue(getState(), postDraft);
     const postRequest = { id, text };
     await dispatch(setDeviceValue(postDraft, postRequest));
-    const request = communityApi.endpoints.createPost.initiate({ postRequest }, { track: false });
-    const post = await dispatch(request).unwrap();
+    const post = await dispatch(callEndpoint(communityApi.endpoints.createPost, { postRequest }));
     await dispatch(setDeviceValue(postDraft, EMPTY_DRAFT));
     return post;
   };

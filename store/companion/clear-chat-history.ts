@@ -1,12 +1,13 @@
 import { companionApi } from '@/api/companion.api';
 
+import { callEndpoint } from '../call-endpoint';
 import { setDeviceValue } from '../device-value';
 import type { AppThunk } from '../store-types';
 import { unconfirmedMessages } from './chat-storage';
 
 export function clearChatHistory(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(companionApi.endpoints.deleteChatMessages.initiate(undefined, { track: false })).unwrap();
+    await dispatch(callEndpoint(companionApi.endpoints.deleteChatMessages, undefined));
     dispatch(
       companionApi.util.updateQueryData('getChatHistory', undefined, () => ({
         pages: [{ items: [], nextCursor: null }],

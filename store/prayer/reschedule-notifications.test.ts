@@ -91,3 +91,13 @@ it('does not repeat the initial permission prompt', async () => {
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });
+
+it('offers the prompt again when the system could not show it', async () => {
+  const { store, services } = await createTestStore();
+  services.reminders.permission = 'requestable';
+  jest.spyOn(services.reminders, 'requestPermission').mockRejectedValue(new Error('No current activity'));
+
+  await store.dispatch(requestInitialPermission());
+
+  expect(selectDeviceValue(store.getState(), notificationStatus)).toBe('requestable');
+});

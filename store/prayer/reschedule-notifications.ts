@@ -78,7 +78,8 @@ export function rescheduleNotifications(): AppThunk<Promise<void>> {
 /** Shows the system's prompt if it can still be shown, and resolves to whether notifications are allowed. */
 export function requestNotificationPermission(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { reminders }) => {
-    const permission = await reminders.requestPermission();
+    // After a failed prompt, rescheduling reports the actual permission through `notificationStatus`.
+    const permission = await reminders.requestPermission().catch(() => null);
     await dispatch(setDeviceValue(wasPermissionRequested, true));
     await dispatch(rescheduleNotifications());
     return permission === 'granted';
