@@ -4,8 +4,8 @@ import { findMilestoneToCelebrate } from '@/domain/milestone-status';
 import { getAwardKey, type MilestoneDays } from '@/domain/milestones';
 import { defineDeviceValue } from '@/store/device-value';
 
+import { useClockSelector } from './use-clock-selector';
 import { useDeviceValue } from './use-device-value';
-import { useNow } from './use-now';
 import { useCurrentStreak } from './use-streaks';
 
 /** More than one key is kept, because removing a relapse reopens an earlier streak. */
@@ -19,10 +19,9 @@ const celebratedAwardKeys = defineDeviceValue({
 });
 
 export function useCelebration(): { days: MilestoneDays; dismiss: () => void } | null {
-  const now = useNow();
   const streak = useCurrentStreak();
   const [awardKeys, setAwardKeys] = useDeviceValue(celebratedAwardKeys);
-  const days = streak && findMilestoneToCelebrate(streak, awardKeys, now);
+  const days = useClockSelector((now) => streak && findMilestoneToCelebrate(streak, awardKeys, now));
   if (streak === null || days === null) return null;
 
   const awardKey = getAwardKey({ streakId: streak.id, days });

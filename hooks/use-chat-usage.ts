@@ -4,17 +4,16 @@ import { useEffect } from 'react';
 import { companionApi } from '@/api/companion.api';
 import type { ChatUsage } from '@/api/endpoints.generated';
 
+import { useClockSelector } from './use-clock-selector';
 import { useFeatureAccess } from './use-feature-access';
-import { useNow } from './use-now';
 import { useSocketEvent } from './use-socket-event';
 
 /** Returns undefined for premium users, and until the usage has loaded. */
 export function useChatUsage(): ChatUsage | undefined {
   const { hasAccess } = useFeatureAccess('unlimitedChat');
   const [fetchUsage, { data: usage }] = companionApi.endpoints.getChatUsage.useLazyQuery();
-  const now = useNow();
   const isNeeded = useIsFocused() && !hasAccess;
-  const hasReset = usage !== undefined && new Date(usage.resetsAt) <= now;
+  const hasReset = useClockSelector((now) => usage !== undefined && new Date(usage.resetsAt) <= now);
 
   function refreshUsage(): void {
     if (isNeeded) void fetchUsage();

@@ -6,8 +6,8 @@ import {
 } from '@/domain/entitlement';
 import { cachedEntitlement } from '@/store/billing/cached-entitlement';
 
+import { useClockSelector } from './use-clock-selector';
 import { useDeviceValue } from './use-device-value';
-import { useNow } from './use-now';
 
 interface CurrentEntitlement extends Entitlement {
   isPremium: boolean;
@@ -16,10 +16,7 @@ interface CurrentEntitlement extends Entitlement {
 
 export function useEntitlement(): CurrentEntitlement {
   const [entitlement] = useDeviceValue(cachedEntitlement);
-  const now = useNow();
-  return {
-    ...entitlement,
-    isPremium: isPremiumAt(entitlement, now),
-    phase: getSubscriptionPhase(entitlement, now),
-  };
+  const isPremium = useClockSelector((now) => isPremiumAt(entitlement, now));
+  const phase = useClockSelector((now) => getSubscriptionPhase(entitlement, now));
+  return { ...entitlement, isPremium, phase };
 }

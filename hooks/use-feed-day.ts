@@ -1,7 +1,7 @@
 import { computeStreakDays, findOpenStreak } from '@/domain/streaks';
 import { createStoredRecordsSelector } from '@/store/records/stored-records.selectors';
 
-import { useNow } from './use-now';
+import { useClockSelector } from './use-clock-selector';
 import { useAppSelector } from './use-store';
 
 const selectStoredStreaks = createStoredRecordsSelector('streaks');
@@ -9,6 +9,5 @@ const selectStoredStreaks = createStoredRecordsSelector('streaks');
 /** The streak day that the server centres the feed on. A relapse that is still in the outbox does not count. */
 export function useFeedDay(): number {
   const startAt = useAppSelector((state) => findOpenStreak(selectStoredStreaks(state))?.startAt);
-  const now = useNow();
-  return startAt === undefined ? 0 : computeStreakDays(new Date(startAt), now);
+  return useClockSelector((now) => (startAt === undefined ? 0 : computeStreakDays(new Date(startAt), now)));
 }

@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
 import { classifyBirthYear, parseBirthYear } from '@/domain/age-gate';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useNow } from '@/hooks/use-now';
+import { useClockSelector } from '@/hooks/use-clock-selector';
 
 import { PromptScreen } from './prompt-screen';
 
@@ -20,7 +20,7 @@ interface AgeGateProps {
 
 export function AgeGate({ subtitle, onAdultConfirmed }: AgeGateProps): ReactElement {
   const { t } = useTranslation();
-  const currentYear = useNow().getUTCFullYear();
+  const currentYear = useClockSelector((now) => now.getUTCFullYear());
   const { run, errorMessage } = useAsyncAction();
   const [borderlineYear, setBorderlineYear] = useState<number | null>(null);
   const [isBlocked, setIsBlocked] = useState(false);

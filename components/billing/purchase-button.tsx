@@ -8,9 +8,9 @@ import { SkeletonBlock } from '@/components/ui/skeleton';
 import { radii, sizes } from '@/constants/theme';
 import { computeRenewalDate, type Offer } from '@/domain/offers';
 import type { Checkout } from '@/hooks/use-checkout';
+import { useClockSelector } from '@/hooks/use-clock-selector';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useNow } from '@/hooks/use-now';
 
 interface PurchaseButtonProps {
   offer: Offer | undefined;
@@ -59,7 +59,7 @@ export function PurchaseButton({
 function RenewalDisclosure({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
-  const date = formatDate(computeRenewalDate(offer, useNow()), 'longDate');
+  const date = useClockSelector((now) => formatDate(computeRenewalDate(offer, now), 'longDate'));
   const price = t(`billing.plans.${offer.plan}.price`, { price: offer.formattedPrice });
   return (
     <AppText variant="caption" color="textSecondary" isCentered>

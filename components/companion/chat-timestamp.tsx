@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { countDaysBetween, getLocalDate } from '@/domain/local-date';
 import { useDateFormat } from '@/hooks/use-date-format';
-import { useNow } from '@/hooks/use-now';
 import { useTimeZone } from '@/hooks/use-time-zone';
+import { useToday } from '@/hooks/use-today';
 
 const RECENT_DAY_KEYS = ['common.today', 'common.yesterday'] as const;
 
@@ -13,7 +13,7 @@ export function ChatTimestamp({ createdAt }: { createdAt: string }): ReactElemen
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const timeZone = useTimeZone();
-  const today = getLocalDate(useNow(), timeZone);
+  const today = useToday();
   const dayKey = RECENT_DAY_KEYS[countDaysBetween(getLocalDate(new Date(createdAt), timeZone), today)];
   return (
     <AppText variant="caption" color="textSecondary" isCentered>

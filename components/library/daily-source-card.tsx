@@ -5,18 +5,16 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { listSources } from '@/data/source-catalogue';
 import { selectDailySource } from '@/domain/library/daily-source';
-import { getLocalDate } from '@/domain/local-date';
-import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
-import { useTimeZone } from '@/hooks/use-time-zone';
+import { useToday } from '@/hooks/use-today';
 
 import { SourceQuote } from './source-quote';
 
 export function DailySourceCard(): ReactElement | null {
   const { t } = useTranslation();
   const profile = useProfile();
-  const localDate = getLocalDate(useNow(), useTimeZone());
-  const source = profile?.madhhab && selectDailySource(listSources(), localDate, profile.madhhab);
+  const today = useToday();
+  const source = profile?.madhhab && selectDailySource(listSources(), today, profile.madhhab);
   if (!source) return null;
   return (
     <Card>

@@ -6,8 +6,8 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { hasUnansweredSupportRequest } from '@/domain/partnership';
+import { useClockSelector } from '@/hooks/use-clock-selector';
 import { useFeatureAccess } from '@/hooks/use-feature-access';
-import { useNow } from '@/hooks/use-now';
 
 import { EncouragementHistory } from './encouragement-history';
 import { EncouragementPicker } from './encouragement-picker';
@@ -30,12 +30,14 @@ export function ActivePartnership({
   onOpenSheet,
 }: ActivePartnershipProps): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
+  const isSupportRequested = useClockSelector((now) =>
+    hasUnansweredSupportRequest(partnership.encouragements, now),
+  );
   const { hasAccess, openPaywall } = useFeatureAccess('partnerMatching');
 
   return (
     <>
-      {hasUnansweredSupportRequest(partnership.encouragements, now) && (
+      {isSupportRequested && (
         <Notice
           tone="accent"
           icon="hand-heart-outline"

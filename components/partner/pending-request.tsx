@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { countRemainingRequestDays } from '@/domain/partnership';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useNow } from '@/hooks/use-now';
+import { useClockSelector } from '@/hooks/use-clock-selector';
 import { useUserSex } from '@/hooks/use-user-sex';
 
 import { NotificationsOffNotice } from './notifications-off-notice';
@@ -16,7 +16,7 @@ import { SharingSummary } from './sharing-summary';
 export function PendingRequest({ expiresAt }: { expiresAt: string }): ReactElement {
   const { t } = useTranslation();
   const sex = useUserSex();
-  const now = useNow();
+  const remainingDays = useClockSelector((now) => countRemainingRequestDays(new Date(expiresAt), now));
   const [cancelRequest] = communityApi.useEndPartnershipMutation();
   const { run, isRunning, errorMessage } = useAsyncAction();
 
@@ -25,7 +25,7 @@ export function PendingRequest({ expiresAt }: { expiresAt: string }): ReactEleme
       <EmptyState
         icon="account-heart-outline"
         title={t(`partner.pending.title.${sex}`)}
-        message={t('partner.pending.message', { count: countRemainingRequestDays(new Date(expiresAt), now) })}
+        message={t('partner.pending.message', { count: remainingDays })}
       />
       <NotificationsOffNotice />
       <SharingSummary />

@@ -6,13 +6,12 @@ import { Column, Row } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { Stepper } from '@/components/ui/stepper';
 import { space } from '@/constants/theme';
-import { getLocalDate } from '@/domain/local-date';
 import { MAX_OFFSET_MINUTES, type PrayerAdjustments, type PrayerSettings } from '@/domain/prayer-settings';
 import { listPrayers } from '@/domain/prayer-times';
-import { useNow } from '@/hooks/use-now';
 import { usePrayerFormat } from '@/hooks/use-prayer-format';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
 import { createStyles } from '@/hooks/use-theme';
+import { useToday } from '@/hooks/use-today';
 
 import { EstimateLabel } from './estimate-label';
 
@@ -30,7 +29,7 @@ export function AdjustmentSettings({ adjustments, settings }: AdjustmentSettings
   const styles = useStyles();
   const { formatTime } = usePrayerFormat(settings.tz);
   const { changeCalculation } = usePrayerSettingsActions();
-  const prayers = listPrayers(getLocalDate(useNow(), settings.tz), settings);
+  const prayers = listPrayers(useToday(settings.tz), settings);
 
   return (
     <ListGroup title={t('prayer.settings.adjustments')} footnote={t('prayer.settings.adjustmentsNote')}>

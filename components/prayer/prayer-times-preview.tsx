@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
-import { getLocalDate } from '@/domain/local-date';
 import type { PrayerSettings } from '@/domain/prayer-settings';
 import { listPrayers } from '@/domain/prayer-times';
-import { useNow } from '@/hooks/use-now';
 import { usePrayerFormat } from '@/hooks/use-prayer-format';
+import { useToday } from '@/hooks/use-today';
 
 import { EstimateLabel } from './estimate-label';
 
 export function PrayerTimesPreview({ settings }: { settings: PrayerSettings }): ReactElement {
   const { t } = useTranslation();
   const { formatShortTime, describePrayer } = usePrayerFormat(settings.tz);
-  const prayers = listPrayers(getLocalDate(useNow(), settings.tz), settings);
+  const prayers = listPrayers(useToday(settings.tz), settings);
 
   return (
     <Row gap="xs" align="flex-start" justify="space-between" wrap>

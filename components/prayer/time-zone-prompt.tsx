@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
-import { useNow } from '@/hooks/use-now';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
 import { useProfile } from '@/hooks/use-profile';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -21,8 +20,7 @@ export function TimeZonePrompt(): ReactElement {
   const dispatch = useAppDispatch();
   const city = useProfile()?.city ?? t('prayer.location.unnamed');
   const deviceTimeZone = useTimeZone();
-  const now = useNow();
-  const isStale = useAppSelector((state) => selectIsLocationStale(state, deviceTimeZone, now));
+  const isStale = useAppSelector((state) => selectIsLocationStale(state, deviceTimeZone, new Date()));
   const { changeLocation } = usePrayerSettingsActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
