@@ -42,7 +42,7 @@ test('a plan in the user’s words reaches SOS on a second device', async ({ pag
 
   await pressButton(page, 'Add a plan');
   await page.getByRole('radio', { name: 'I feel lonely' }).click();
-  await page.getByRole('radio', { name: 'My own words' }).last().click();
+  await page.getByRole('radio', { name: 'My own words' }).click();
   await page.getByLabel('What you’ll do').fill('Ring <Nani> & make chai');
   await pressButton(page, 'Save');
 
@@ -73,7 +73,7 @@ test('the reminder defaults to half an hour before the hardest hours', async ({ 
   await uploadPatternHistory(user, 50);
   await device.openApp({ user, screen: 'Patterns' });
 
-  await pressButton(page, /^Pause reminder/);
+  await pressButton(page, /^Hardest-hour reminder/);
   await page.getByRole('switch', { name: 'Remind me daily' }).click();
 
   await expect.poll(() => user.callApi('GET /me')).toMatchObject({ hardestHourReminderTime: '21:30' });

@@ -21,6 +21,8 @@ const DAY_PERIOD_ICONS: Record<DayPeriod, IconName> = {
   night: 'weather-night',
 };
 
+const TREND_ICONS = { falling: 'trending-down', rising: 'trending-up', none: 'trending-neutral' } as const;
+
 interface PatternDescription {
   icon: IconName;
   title: string;
@@ -72,9 +74,10 @@ export function usePatternDescription(pattern: Pattern): PatternDescription {
     const earlierMean = computeMean(earlierLevels);
     const laterMean = computeMean(laterLevels);
     const direction = laterMean < earlierMean ? 'falling' : 'rising';
+    const trend = isSignificant ? direction : 'none';
     return {
-      icon: 'chart-line-variant',
-      title: t(`programme.patterns.trend.titles.${isSignificant ? direction : 'none'}`),
+      icon: TREND_ICONS[trend],
+      title: t(`programme.patterns.trend.titles.${trend}`),
       sentence: t('programme.patterns.trend.sentence', {
         earlierCount: earlierLevels.length,
         earlierMean: earlierMean.toFixed(1),

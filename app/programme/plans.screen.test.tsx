@@ -55,6 +55,7 @@ it('edits a plan without creating a second one', async () => {
   const plan = buildPlan();
   const { getPlans } = await renderEditor(plan);
 
+  await pressButton(/^Make wudu/);
   await selectPreset('Leave the room');
   await pressButton('Save');
 
@@ -65,7 +66,9 @@ it('restores typed text after a preset was selected', async () => {
   await renderEditor();
   await typeTrigger('the house is empty');
 
+  await pressButton('Choose a situation instead');
   await selectPreset('I’m bored');
+  await pressButton(/^I’m bored/);
   await selectCustomTrigger();
 
   expect(screen.getByLabelText('The situation')).toHaveDisplayValue('the house is empty');

@@ -63,6 +63,7 @@ it('revises the existing plan for the trigger', async () => {
   await selectOption('Stress');
   await pressButton('Next');
 
+  await pressButton(/^Make wudu/);
   await selectOption('Take a walk');
   await pressButton('Save to my plan');
 

@@ -35,19 +35,33 @@ function StatusMarker({ position, status }: LessonPathEntry): ReactElement {
   );
 }
 
+/** Half of the line that leads from `origin` to the lesson after it. */
+function Connector({ origin }: { origin: LessonPathEntry | undefined }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.connector,
+        origin?.status === 'completed' && styles.completedConnector,
+        !origin && styles.hidden,
+      ]}
+    />
+  );
+}
+
 interface LessonPathRowProps {
   entry: LessonPathEntry;
-  isFirst: boolean;
+  /** Undefined for the first row of a unit. */
+  previousEntry: LessonPathEntry | undefined;
   isLast: boolean;
 }
 
-export function LessonPathRow({ entry, isFirst, isLast }: LessonPathRowProps): ReactElement {
+export function LessonPathRow({ entry, previousEntry, isLast }: LessonPathRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { lesson, position, status } = entry;
   const statusText = t(`programme.lessons.statuses.${status}`);
-  const connectorStyle = [styles.connector, status === 'completed' && styles.completedConnector];
 
   return (
     <Touchable
@@ -57,9 +71,9 @@ export function LessonPathRow({ entry, isFirst, isLast }: LessonPathRowProps): R
       style={styles.row}
     >
       <Column align="center">
-        <View style={[connectorStyle, isFirst && styles.hidden]} />
+        <Connector origin={previousEntry} />
         <StatusMarker {...entry} />
-        <View style={[connectorStyle, isLast && styles.hidden]} />
+        <Connector origin={isLast ? undefined : entry} />
       </Column>
       <Card isHighlighted={status === 'next'} style={styles.card}>
         {status === 'next' && (

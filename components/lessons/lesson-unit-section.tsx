@@ -26,7 +26,7 @@ export function LessonUnitSection({ unit }: { unit: LessonUnit }): ReactElement 
           <LessonPathRow
             key={entry.lesson.id}
             entry={entry}
-            isFirst={index === 0}
+            previousEntry={entries[index - 1]}
             isLast={index === entries.length - 1}
           />
         ))}

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Question } from '@/components/check-in/question';
 import { ChoiceChips } from '@/components/library/choice-chips';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { TextField } from '@/components/ui/text-field';
 import {
   MAX_PLAN_TEXT_CHARACTERS,
@@ -23,9 +26,11 @@ interface PlanFieldProps {
 function PlanField({ control, name, presets }: PlanFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name, rules: { validate: validateText } });
-  const [isCustom, setIsCustom] = useState(field.value !== '' && !presets.includes(field.value));
+  const selectionView = presets.includes(field.value) ? 'preset' : 'custom';
+  // The list collapses after a selection, so that both halves of the plan fit on the screen.
+  const [view, setView] = useState<'list' | 'preset' | 'custom'>(field.value === '' ? 'list' : selectionView);
   // Held apart from the form's value, so that selecting a preset does not discard it.
-  const [customText, setCustomText] = useState(isCustom ? field.value : '');
+  const [customText, setCustomText] = useState(selectionView === 'custom' ? field.value : '');
   const customOption = t('programme.plans.custom');
   const title = t(`programme.plans.fields.${name}.title`);
 
@@ -35,7 +40,7 @@ function PlanField({ control, name, presets }: PlanFieldProps): ReactElement {
   }
 
   function selectOption(option: string): void {
-    setIsCustom(option === customOption);
+    setView(option === customOption ? 'custom' : 'preset');
     field.onChange(option === customOption ? customText : option);
   }
 
@@ -46,26 +51,48 @@ function PlanField({ control, name, presets }: PlanFieldProps): ReactElement {
 
   return (
     <Question title={title} error={fieldState.error?.message || undefined}>
-      <ChoiceChips
-        label={title}
-        options={[...presets, customOption].map((option) => ({ value: option, label: option }))}
-        value={isCustom ? customOption : field.value}
-        onChange={selectOption}
-        wrap
-      />
-      {isCustom && (
-        <TextField
-          label={t(`programme.plans.fields.${name}.label`)}
-          placeholder={t(`programme.plans.fields.${name}.placeholder`)}
-          autoFocus={customText === ''}
-          autoCapitalize={name === 'trigger' ? 'none' : 'sentences'}
-          multiline
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
-          maxCharacters={MAX_PLAN_TEXT_CHARACTERS}
-          value={customText}
-          onChangeText={changeCustomText}
+      {view === 'list' && (
+        <ChoiceChips
+          label={title}
+          options={[...presets, customOption].map((option) => ({ value: option, label: option }))}
+          value={field.value !== '' && selectionView === 'custom' ? customOption : field.value}
+          onChange={selectOption}
+          wrap
         />
+      )}
+      {view === 'preset' && (
+        <ListGroup>
+          <ListRow
+            title={field.value}
+            subtitle={t('programme.plans.changeHint')}
+            icon={name === 'trigger' ? 'flag-outline' : 'arrow-right-bottom'}
+            onPress={() => setView('list')}
+          />
+        </ListGroup>
+      )}
+      {view === 'custom' && (
+        <>
+          <TextField
+            label={t(`programme.plans.fields.${name}.label`)}
+            placeholder={t(`programme.plans.fields.${name}.placeholder`)}
+            autoFocus={customText === ''}
+            autoCapitalize={name === 'trigger' ? 'none' : 'sentences'}
+            multiline
+            submitBehavior="blurAndSubmit"
+            returnKeyType="done"
+            maxCharacters={MAX_PLAN_TEXT_CHARACTERS}
+            value={customText}
+            onChangeText={changeCustomText}
+            isLabelHidden
+          />
+          <Button
+            label={t(`programme.plans.fields.${name}.showList`)}
+            variant="text"
+            isCompact
+            onPress={() => setView('list')}
+            style={{ alignSelf: 'flex-start' }}
+          />
+        </>
       )}
     </Question>
   );

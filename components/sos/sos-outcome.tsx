@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CrisisHelpLink } from '@/components/crisis/crisis-help-link';
+import { SourceQuote } from '@/components/library/source-quote';
 import { ToolRow } from '@/components/tools/tool-row';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -17,6 +18,8 @@ import { useProfile } from '@/hooks/use-profile';
 import { useToast } from '@/hooks/use-toast';
 
 import { NextActionNotice } from './next-action-notice';
+
+const EASE_AYAH_ID = 'quran-94-5-6';
 
 interface SosOutcomeProps {
   chosenAction: string | null;
@@ -77,6 +80,9 @@ export function SosOutcome({ chosenAction, onAnswer, onRestart }: SosOutcomeProp
             </ListGroup>
           )}
           <CrisisHelpLink />
+          <Column justify="center" style={{ flexGrow: 1 }}>
+            <SourceQuote sourceId={EASE_AYAH_ID} />
+          </Column>
         </>
       )}
     </Screen>

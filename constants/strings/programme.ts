@@ -100,8 +100,9 @@ export const programme = {
   },
   plans: {
     title: 'Your plan',
-    description: 'Decide now, so that a hard moment only has to follow. SOS shows these first.',
-    count_zero: 'Decide now what you’ll do in a hard moment',
+    description:
+      'Decide now, so that a hard moment only has to follow. SOS shows these first. Tap one to change it.',
+    count_zero: 'What you’ll do in a hard moment',
     count_one: '{{count}} if-then plan, ready in SOS',
     count_other: '{{count}} if-then plans, ready in SOS',
     empty: {
@@ -124,18 +125,21 @@ export const programme = {
     suggestionTitle: 'Suggested by your patterns',
     quickActionHint: 'To reach SOS faster, press and hold Awwab’s icon and choose “{{label}}”.',
     tooLong: 'Keep each part to {{maxCharacters}} characters.',
+    changeHint: 'Tap to change',
     custom: 'My own words',
     fields: {
       trigger: {
         title: 'If…',
         label: 'The situation',
         placeholder: 'I pick up my phone in bed',
+        showList: 'Choose a situation instead',
         missing: 'Choose a situation, or write your own.',
       },
       action: {
         title: 'Then I will…',
         label: 'What you’ll do',
         placeholder: 'Make tea in the kitchen',
+        showList: 'Choose an action instead',
         missing: 'Choose an action, or write your own.',
       },
     },
@@ -168,8 +172,8 @@ export const programme = {
     },
   },
   reminder: {
-    title: 'Pause reminder',
-    off: 'Off · A nudge before your hardest hour',
+    title: 'Hardest-hour reminder',
+    off: 'Off · A quiet nudge beforehand',
     message: 'One a day, shortly before your hardest hour. It only invites you to take a quiet moment.',
   },
   trustedPerson: {
@@ -181,14 +185,14 @@ export const programme = {
     nameMissing: 'Enter a name or a nickname.',
     nameTooLong: 'Use a shorter name.',
     phoneNumber: 'Phone number',
-    phoneNumberInvalid: 'Enter their whole number in digits, such as +44 7700 900123.',
+    phoneNumberInvalid: 'Enter their whole number, in digits.',
     remove: 'Remove this person',
     removeTitle: 'Remove their number?',
     removeConfirm: 'Remove',
     call: 'Call {{name}}',
     callHint: 'You don’t have to say why',
     text: 'Text {{name}}',
-    textHint: 'Opens a short message for you to send',
+    textHint: 'A short message, ready to send',
     textBody: 'Salam, are you free to talk for a few minutes?',
     cannotText: 'This device can’t send texts. The number is {{phoneNumber}}.',
   },

@@ -47,7 +47,7 @@ export const sos = {
   },
   question: {
     title: 'Has the urge eased?',
-    message: 'Either answer is fine. You’ve already made some room.',
+    message: 'Either answer is fine.',
     yes: 'Yes, it eased',
     no: 'Not yet',
   },

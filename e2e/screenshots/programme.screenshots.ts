@@ -60,7 +60,9 @@ test('patterns and plans', async ({ page, device }) => {
   await pressButton(page, 'Save');
   await page.getByRole('button', { name: 'Trusted person, Bilal' }).waitFor();
 
-  await device.navigate('Home');
+  await device.navigate('Journey');
+  await page.getByRole('button', { name: /^Lesson 1/ }).scrollIntoViewIfNeeded();
+  await device.captureScreen('programme-journey');
   await openSosStep(page, 'Redirect');
   await page.getByRole('radio').first().click();
   await device.captureScreen('programme-sos-redirect');
