@@ -1,23 +1,15 @@
-from typing import Annotated
+from base64 import urlsafe_b64decode
+from typing import Annotated, Self
 
 from cryptography.fernet import Fernet
-from pydantic import AfterValidator, Field, HttpUrl, field_validator
+from pydantic import AfterValidator, Field, HttpUrl, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode
 
 from awwab.core.environment import read_environment
-from awwab.core.settings import Settings, SocketAsyncMode
+from awwab.core.secret_strength import validate_secret
+from awwab.core.settings import Settings
 
-MIN_SECRET_LENGTH = 32
-MIN_DISTINCT_CHARACTER_COUNT = 8
-
-
-def _validate_secret(secret: str) -> str:
-    if len(secret) < MIN_SECRET_LENGTH or len(set(secret)) < MIN_DISTINCT_CHARACTER_COUNT:
-        raise ValueError(f"expected at least {MIN_SECRET_LENGTH} random characters")
-    return secret
-
-
-Secret = Annotated[str, AfterValidator(_validate_secret)]
+Secret = Annotated[str, AfterValidator(validate_secret)]
 
 
 class ProductionEnvironment(BaseSettings):
@@ -27,6 +19,8 @@ class ProductionEnvironment(BaseSettings):
     jwt_secret_key: Secret
     email_hash_key: Secret
     encryption_keys: Annotated[tuple[str, ...], NoDecode]
+    # The app requires HTTPS, so a proxy that terminates TLS is the usual case.
+    trusted_proxy_count: int = Field(default=1, ge=0)
 
     @field_validator("encryption_keys", mode="before")
     @classmethod
@@ -35,10 +29,17 @@ class ProductionEnvironment(BaseSettings):
         for key in keys:
             # Raises a ValueError that describes the expected format.
             Fernet(key)
+            validate_secret(urlsafe_b64decode(key).decode("latin-1"))
         return keys
 
+    @model_validator(mode="after")
+    def require_distinct_keys(self) -> Self:
+        if self.jwt_secret_key == self.email_hash_key:
+            raise ValueError("JWT_SECRET_KEY equals EMAIL_HASH_KEY; expected two different secrets")
+        return self
 
-def load_production_settings(socket_async_mode: SocketAsyncMode) -> Settings:
+
+def load_production_settings() -> Settings:
     environment = read_environment(ProductionEnvironment)
     return Settings(
         database_url=environment.database_url,
@@ -47,5 +48,5 @@ def load_production_settings(socket_async_mode: SocketAsyncMode) -> Settings:
         jwt_secret_key=environment.jwt_secret_key,
         email_hash_key=environment.email_hash_key,
         encryption_keys=environment.encryption_keys,
-        socket_async_mode=socket_async_mode,
+        trusted_proxy_count=environment.trusted_proxy_count,
     )

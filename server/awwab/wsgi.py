@@ -1,8 +1,10 @@
-"""The API: `gunicorn -k gevent --worker-connections 5000 awwab.wsgi:app`.
+"""The API. Run `gunicorn` in the directory of gunicorn.conf.py."""
 
-Do not pass `--preload`: psycopg must be imported after gevent patches the worker.
-"""
-
+from awwab.accounts.revoked_sockets import start_revocation_monitor
 from awwab.production import create_production_app
 
-app = create_production_app("gevent")
+# Twice the app's request timeout. Tasks and commands have no limit.
+DATABASE_TIMEOUT_SECONDS = 30
+
+app = create_production_app("gevent", DATABASE_TIMEOUT_SECONDS)
+start_revocation_monitor(app)

@@ -18,8 +18,8 @@ CODE_LIFETIME_MINUTES = 15
 MAX_ATTEMPT_COUNT = 5
 
 
-def send_email_code(email: str) -> None:
-    """Never reads the users table, so neither the response nor its timing reveals an account."""
+def create_email_code(email: str) -> str:
+    """Replaces any earlier code of `email`, and commits."""
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     columns = {
         "code_hash": _hash_code(email, code),
@@ -32,6 +32,12 @@ def send_email_code(email: str) -> None:
         .on_conflict_do_update(index_elements=[EmailCode.email_hash], set_=columns)
     )
     db.session.commit()
+    return code
+
+
+def send_email_code(email: str) -> None:
+    """Never reads the users table, so neither the response nor its timing reveals an account."""
+    code = create_email_code(email)
     # Sent within the request: a task would store the address and the code in Redis.
     try:
         current_mail_sender.get().send(build_sign_in_mail(email, code, CODE_LIFETIME_MINUTES))

@@ -10,6 +10,7 @@ from awwab.accounts.authentication import authenticate_request
 from awwab.accounts.mail_sender import MailSender, current_mail_sender
 from awwab.accounts.socket_authentication import register_socket_authentication
 from awwab.accounts.tasks import remove_expired_credentials
+from awwab.core.request_bodies import release_connection_for_upload
 from awwab.core.settings import Settings
 from awwab.core.tasks import schedule_periodic_task
 
@@ -25,6 +26,7 @@ def register_accounts(app: Flask, settings: Settings, mail_sender: MailSender) -
     Mail(app)
     current_mail_sender.bind(app, mail_sender)
     app.before_request(authenticate_request)
+    app.before_request(release_connection_for_upload)
     register_socket_authentication()
     app.register_blueprint(routes.blueprint)
     app.register_blueprint(session_routes.blueprint)

@@ -1,21 +1,26 @@
 from collections.abc import Callable
+from datetime import timedelta
 from functools import partial
+from uuid import uuid4
 
-from blinker import Signal
 from flask import request, session
 from flask_socketio import disconnect, join_room
 from socketio.exceptions import ConnectionRefusedError
 from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.exc import SQLAlchemyError
 
 from awwab.accounts.authentication import authenticate_token, get_current_user
 from awwab.accounts.models import DeviceSession, SocketConnection, User
 from awwab.accounts.session_tokens import InvalidSessionError, SessionClaims
+from awwab.core.clock import get_current_time
 from awwab.core.database import db, run_after_commit
 from awwab.core.errors import UnauthorizedError
+from awwab.core.logs import current_request_id, log_fields
+from awwab.core.socket_shutdown import mark_socket_busy
 from awwab.core.sockets import get_user_room, socketio
 
-# Sent with the User as sender, inside the connect handler, where a receiver can call `join_room`.
-socket_connected = Signal()
+# Bounds the rows that a stopped process leaves behind. An app that is still open reconnects.
+MAX_SOCKET_LIFETIME = timedelta(hours=2)
 
 
 def get_socket_id() -> str:
@@ -24,15 +29,32 @@ def get_socket_id() -> str:
     return sid
 
 
-def register_socket_event(event: str, handler: Callable[[User, object], None]) -> None:
-    """Calls `handler(user, payload)` after a new session check, because a socket outlives its token."""
+def register_socket_event(
+    event: str,
+    handler: Callable[[User, object], None],
+    outage_handler: Callable[[object], None] | None = None,
+) -> None:
+    """Calls `handler(user, payload)` after a new session check, because a socket outlives its token.
+
+    Calls `outage_handler(payload)` instead when the database cannot answer that check.
+    """
 
     def handle_event(payload: object = None, *_extra_arguments: object) -> None:
+        current_request_id.set(uuid4().hex)
+        log_fields("socket_event", event=event)
+        with mark_socket_busy(get_socket_id()):
+            dispatch_event(payload)
+
+    def dispatch_event(payload: object) -> None:
         try:
             authenticate_token(session.get("token", ""))
         except UnauthorizedError:
             disconnect()
             return
+        except SQLAlchemyError:
+            if outage_handler:
+                outage_handler(payload)
+            raise
         handler(get_current_user(), payload)
 
     socketio.on_event(event, handle_event)
@@ -53,7 +75,6 @@ def _accept_connection(auth: object = None) -> None:
         raise ConnectionRefusedError(error.code, {"code": error.code}) from None
     session["token"] = token
     join_room(get_user_room(claims.user_id))
-    socket_connected.send(get_current_user())
 
 
 def _store_connection(claims: SessionClaims) -> None:
@@ -61,9 +82,8 @@ def _store_connection(claims: SessionClaims) -> None:
     active_session = select(DeviceSession.id).filter_by(id=claims.session_id, revoked_at=None)
     if db.session.scalar(active_session.with_for_update(read=True)) is None:
         raise InvalidSessionError
-    db.session.add(
-        SocketConnection(sid=get_socket_id(), session_id=claims.session_id, expires_at=claims.expires_at)
-    )
+    expires_at = min(claims.expires_at, get_current_time() + MAX_SOCKET_LIFETIME)
+    db.session.add(SocketConnection(sid=get_socket_id(), session_id=claims.session_id, expires_at=expires_at))
     db.session.commit()
 
 

@@ -47,6 +47,15 @@ def handle_chat_send(user: User, payload: object) -> None:
         emitter.emit_error(ChatErrorCode.REPLY_FAILED)
 
 
+def handle_chat_send_without_database(payload: object) -> None:
+    """The crisis guidance is a fixed text, so it needs no session check."""
+    request = ChatSend.model_validate(payload)
+    emitter = TurnEmitter(request.id)
+    if detect_crisis(request.text):
+        emitter.emit_guidance()
+    emitter.emit_error(ChatErrorCode.REPLY_FAILED)
+
+
 def _run_turn(user: User, sex: Sex, request: ChatSend, is_crisis: bool) -> list[ChatMessageRecord]:
     try:
         turn = begin_turn(user, request, is_crisis, current_companion_model.get().timeout_seconds)

@@ -10,9 +10,14 @@ from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, registry
 
 from awwab.core.logs import log_exception
+from awwab.core.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
+# Shorter than the app's request timeout, so that an overloaded worker answers 503.
+POOL_TIMEOUT_SECONDS = 10
+# Without these, a connection to a host that has disappeared blocks for the kernel's 15 minutes or more.
+TCP_TIMEOUT_OPTIONS = {"keepalives_idle": 10, "keepalives_interval": 5, "tcp_user_timeout": 20_000}
 CALLBACKS_KEY = "after_commit_callbacks"
 IS_COMMITTED_KEY = "is_committed"
 NAMING_CONVENTION = {
@@ -46,13 +51,23 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def register_database(app: Flask, database_url: str) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
+def register_database(app: Flask, settings: Settings) -> None:
+    # The idle timeout releases the row locks of a worker that has frozen or lost its network.
+    timeout = f"{settings.database_timeout_seconds}s"
+    options = (
+        f"-c timezone=UTC -c statement_timeout={timeout} -c idle_in_transaction_session_timeout={timeout}"
+    )
+    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(settings.database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "pool_pre_ping": True,
         "pool_size": 10,
-        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        "pool_timeout": POOL_TIMEOUT_SECONDS,
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": options,
+            **TCP_TIMEOUT_OPTIONS,
+        },
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)

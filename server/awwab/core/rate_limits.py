@@ -1,10 +1,26 @@
+from ipaddress import IPv6Address, IPv6Network
+
 from flask import Flask, current_app
 from flask_limiter import Limiter, RouteLimit
 from flask_limiter.util import get_remote_address
 
 from awwab.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 
-limiter = Limiter(get_remote_address)
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+
+def _get_address_key() -> str:
+    """An IPv6 subscriber can use any address of their network, so the network is counted."""
+    try:
+        address = IPv6Address(get_remote_address())
+    except ValueError:
+        return get_remote_address()
+    return str(
+        address.ipv4_mapped or IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    )
+
+
+limiter = Limiter(_get_address_key)
 
 
 def limit_by_address(limit: str) -> RouteLimit:

@@ -20,5 +20,9 @@ class Settings:
     # None confines the server to one process: tasks run eagerly and rate limits are counted in memory.
     redis_url: str | None = field(repr=False)
     socket_async_mode: SocketAsyncMode = "threading"
+    # Limits each statement and each idle period inside a transaction; 0 is no limit.
+    database_timeout_seconds: int = 0
+    # The number of proxies that append to X-Forwarded-For.
+    trusted_proxy_count: int = 0
     checks_socket_origin: bool = True
     limits_by_address: bool = True

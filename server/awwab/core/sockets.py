@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_socketio import SocketIO
@@ -53,6 +54,16 @@ def _limit_buffered_message_size() -> None:
     engine._async = engine._async | {"websocket": create_websocket}
 
 
+def _decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Android offers permessage-deflate, which keeps about 300 KB of zlib state for each socket."""
+
+    def call_without_extensions(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return call_without_extensions
+
+
 def register_sockets(app: Flask, settings: Settings) -> None:
     socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
@@ -65,4 +76,5 @@ def register_sockets(app: Flask, settings: Settings) -> None:
         max_http_buffer_size=MAX_MESSAGE_BYTES,
     )
     _limit_buffered_message_size()
+    app.wsgi_app = _decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     socketio.on_error_default(_handle_socket_error)

@@ -4,7 +4,8 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 
-from awwab.core.settings import Settings
+from awwab.core.clock import get_current_time
+from awwab.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 
 
 def get_celery(app: Flask) -> Celery:
@@ -14,7 +15,12 @@ def get_celery(app: Flask) -> Celery:
 
 def schedule_periodic_task(app: Flask, task: "Task[[], Any]", interval: timedelta) -> None:
     """Has Celery beat run `task`, a `@shared_task`, once every `interval`."""
-    get_celery(app).conf.beat_schedule[task.name] = {"task": task.name, "schedule": interval}
+    get_celery(app).conf.beat_schedule[task.name] = {
+        "task": task.name,
+        "schedule": interval,
+        # Due at once when beat has no state file; otherwise frequent deployments would postpone it forever.
+        "last_run_at": get_current_time() - interval,
+    }
 
 
 def register_tasks(app: Flask, settings: Settings) -> None:
@@ -26,6 +32,11 @@ def register_tasks(app: Flask, settings: Settings) -> None:
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
         broker_url=settings.redis_url or "memory://",
+        # A request gives up at once when Redis is down, and a worker never does.
+        broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
+        task_publish_retry_policy={"max_retries": 1},
+        broker_connection_max_retries=None,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         task_always_eager=settings.redis_url is None,
         task_ignore_result=True,
         # A task whose worker dies is delivered again, so every task must be idempotent.

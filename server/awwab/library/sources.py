@@ -1,9 +1,9 @@
 from collections.abc import Sequence
 
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, insert, select
 
 from awwab.core.database import db
-from awwab.core.errors import NotFoundError
+from awwab.core.errors import NotFoundError, ServiceUnavailableError
 from awwab.library.models import Source
 from awwab.library.schemas import SourceRecord
 
@@ -13,6 +13,11 @@ def replace_sources(records: Sequence[SourceRecord]) -> None:
     db.session.execute(delete(Source))
     db.session.execute(insert(Source), [record.model_dump(by_alias=False) for record in records])
     db.session.commit()
+
+
+def require_loaded_sources(_sender: object) -> None:
+    if db.session.scalar(select(Source.id).limit(1)) is None:
+        raise ServiceUnavailableError("sources_missing", "Run `flask load-sources`")
 
 
 def get_stored_source(source_id: str) -> Source:

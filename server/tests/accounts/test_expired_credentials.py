@@ -3,7 +3,8 @@ from datetime import timedelta
 import time_machine
 from sqlalchemy import select
 
-from awwab.accounts.models import EmailCode
+from awwab.accounts.models import EmailCode, SocketConnection
+from awwab.accounts.socket_authentication import MAX_SOCKET_LIFETIME
 from awwab.accounts.tasks import remove_expired_credentials
 from awwab.core.database import db
 
@@ -32,3 +33,12 @@ def test_socket_with_a_valid_token_stays_open(account, connect_socket):
     remove_expired_credentials()
 
     assert socket.is_connected()
+
+
+def test_socket_row_is_deleted_after_the_maximum_lifetime(account, connect_socket):
+    connect_socket(account.token)
+
+    with time_machine.travel(MAX_SOCKET_LIFETIME):
+        remove_expired_credentials()
+
+    assert db.session.scalars(select(SocketConnection)).all() == []

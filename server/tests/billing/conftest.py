@@ -4,7 +4,6 @@ from threading import Thread
 
 import pytest
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from werkzeug.serving import make_server
 
 from awwab.billing.app_store.client import AppStoreClient
@@ -14,6 +13,7 @@ from awwab.billing.google_play.verifier import GooglePlayVerifier
 from awwab.billing.purchases import current_receipt_verifier
 from awwab.billing.settings import AppStoreSettings, GooglePlaySettings
 from awwab.billing.store_verifier import StoreReceiptVerifier
+from dev.loopback.production_environment import encode_private_key
 from tests.billing.mock_stores import APP_ID, NOTIFICATION_TOKEN, MockAppStore, MockGooglePlay
 from tests.billing.signing_chain import SigningChain
 
@@ -25,10 +25,6 @@ def serve_on_loopback(mock_store):
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.005}, daemon=True).start()
         yield mock_store
         server.shutdown()
-
-
-def encode_private_key(key):
-    return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
 
 
 @pytest.fixture(scope="session")

@@ -11,7 +11,7 @@ from flask import Flask, abort, request
 from tests.billing.signing_chain import get_epoch_milliseconds
 
 APP_ID = "app.awwab.test"
-NOTIFICATION_TOKEN = "n" * 32
+NOTIFICATION_TOKEN = "5f0c9a1e7b3d4c28a6e1f09b7d2c8e43"
 GOOGLE_PURCHASES_PATH = f"/androidpublisher/v3/applications/{APP_ID}/purchases"
 
 

@@ -5,7 +5,7 @@ from awwab.companion.openai_model import MAX_RESPONSE_BYTES, OpenAiCompatibleMod
 from awwab.companion.settings import CompanionSettings
 from awwab.core.environment import ConfigurationError
 from dev.companion_model import create_dev_companion_model
-from tests.companion.model_server import (
+from dev.loopback.model_server import (
     DONE,
     PING,
     ModelServer,

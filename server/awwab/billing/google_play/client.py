@@ -4,9 +4,9 @@ from http import HTTPStatus
 import httpx
 import jwt
 
-from awwab.billing.google_play.payloads import ServiceAccount, SubscriptionPurchase, TokenResponse
+from awwab.billing.google_play.payloads import SubscriptionPurchase, TokenResponse
 from awwab.billing.receipt_verifier import InvalidReceiptError
-from awwab.billing.settings import GooglePlaySettings
+from awwab.billing.settings import GooglePlaySettings, ServiceAccount
 from awwab.billing.store_http import STORE_TIMEOUT_SECONDS, parse_response, require_success, send_request
 from awwab.core.clock import get_current_time
 

@@ -2,17 +2,9 @@
 
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, SecretStr
+from pydantic import AwareDatetime, BaseModel, Field
 
 from awwab.billing.store_http import StorePayload
-
-
-class ServiceAccount(BaseModel):
-    model_config = ConfigDict(hide_input_in_errors=True)
-
-    client_email: str
-    private_key: SecretStr
-    token_uri: str
 
 
 class TokenResponse(BaseModel):
