@@ -5,7 +5,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { ToastHost } from '@/components/ui/toast-host';
 import { i18n } from '@/constants/i18n';
 import { ServicesProvider } from '@/hooks/use-services';
 import { ThemeNameContext } from '@/hooks/use-theme';
@@ -30,9 +29,7 @@ export function Providers({ services, store, children }: PropsWithChildren<AppDe
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
-                <ThemeProvider>
-                  <ToastHost>{children}</ToastHost>
-                </ThemeProvider>
+                <ThemeProvider>{children}</ThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
 import type { AppServices } from '@/services/app-services';
+import { startLockTimeout } from '@/store/app-lock/start-lock-timeout';
 import { type AppStore, createAppStore } from '@/store/create-app-store';
 import { runBackgroundJobs } from '@/store/run-background-jobs';
 import { loadDeviceState } from '@/store/session/load-device-state';
@@ -13,6 +14,7 @@ export function createApp(services: AppServices): { App: ComponentType; store: A
   void SplashScreen.preventAutoHideAsync();
   const store = createAppStore(services);
   const deviceStateLoad = store.dispatch(loadDeviceState());
+  store.dispatch(startLockTimeout());
   void services.backgroundTask.register(async () => {
     await deviceStateLoad;
     await store.dispatch(runBackgroundJobs());

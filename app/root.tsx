@@ -2,11 +2,15 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
+import { ErrorBoundary } from '@/components/privacy/error-boundary';
+import { SwitcherCover } from '@/components/privacy/switcher-cover';
 import { fontAssets } from '@/constants/fonts';
+import { redactError } from '@/domain/error-redaction';
 import { useDataSync } from '@/hooks/use-data-sync';
+import { usePrivacyPreferences } from '@/hooks/use-privacy-preferences';
 import { useSessionStatus } from '@/hooks/use-session-status';
-import { AppNavigator } from '@/navigation/app-navigator';
 
+import { ProtectedNavigator } from './protected-navigator';
 import { type AppDependencies, Providers } from './providers';
 
 function RootContent(): ReactElement | null {
@@ -15,17 +19,31 @@ function RootContent(): ReactElement | null {
   const isReady = (areFontsLoaded || fontError !== null) && sessionStatus !== 'loading';
 
   useDataSync();
+  usePrivacyPreferences();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return isReady ? <AppNavigator /> : null;
+  if (!isReady) return null;
+  return (
+    <>
+      <ProtectedNavigator />
+      <SwitcherCover />
+    </>
+  );
+}
+
+/** React hands an uncaught render error to the native crash handler directly, message included. */
+function throwRedactedError(error: unknown): never {
+  throw redactError(error);
 }
 
 export function Root(dependencies: AppDependencies): ReactElement {
   return (
-    <Providers {...dependencies}>
-      <RootContent />
-    </Providers>
+    <ErrorBoundary renderFallback={throwRedactedError}>
+      <Providers {...dependencies}>
+        <RootContent />
+      </Providers>
+    </ErrorBoundary>
   );
 }

@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { useIsConcealed } from './use-is-concealed';
+
 function subscribeToAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
   return () => subscription.remove();
@@ -10,6 +12,8 @@ function isAppActive(): boolean {
   return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
 }
 
+/** Also false beneath the lock screen, where timers and refreshes must pause. */
 export function useIsAppActive(): boolean {
-  return useSyncExternalStore(subscribeToAppState, isAppActive);
+  const isConcealed = useIsConcealed();
+  return useSyncExternalStore(subscribeToAppState, isAppActive) && !isConcealed;
 }

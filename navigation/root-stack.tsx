@@ -14,6 +14,7 @@ import { companionRoutes } from './routes/companion.routes';
 import { journalRoutes } from './routes/journal.routes';
 import { libraryRoutes } from './routes/library.routes';
 import { prayerRoutes } from './routes/prayer.routes';
+import { privacyRoutes } from './routes/privacy.routes';
 import { programmeRoutes } from './routes/programme.routes';
 import { syncRoutes } from './routes/sync.routes';
 import { toolsRoutes } from './routes/tools.routes';
@@ -42,6 +43,7 @@ export const RootStack = createNativeStackNavigator({
         ...communityRoutes,
         ...journalRoutes,
         ...prayerRoutes,
+        ...privacyRoutes,
         ...programmeRoutes,
         ...syncRoutes,
         ...toolsRoutes,

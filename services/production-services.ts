@@ -2,10 +2,16 @@ import Constants from 'expo-constants';
 
 import type { AppServices } from './app-services';
 import { createBilling } from './billing.service';
+import { createCrashReporter } from './crash-reporter.service';
 import { createDeviceServices } from './device-services';
 
 export function createProductionServices(): AppServices {
-  return { ...createDeviceServices(), apiUrl: getConfiguredApiUrl(), billing: createBilling() };
+  return {
+    crashReporter: createCrashReporter(),
+    ...createDeviceServices(),
+    apiUrl: getConfiguredApiUrl(),
+    billing: createBilling(),
+  };
 }
 
 function getConfiguredApiUrl(): string {

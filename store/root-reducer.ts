@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/api/base-api';
 
+import { appLockSlice } from './app-lock/app-lock.slice';
 import { connectionSlice } from './connection.slice';
 import { deviceValuesSlice } from './device-values.slice';
 import { outboxSlice } from './outbox/outbox.slice';
@@ -10,6 +11,7 @@ import { sessionSlice } from './session/session.slice';
 
 export const rootReducer = combineSlices(
   baseApi,
+  appLockSlice,
   connectionSlice,
   deviceValuesSlice,
   outboxSlice,

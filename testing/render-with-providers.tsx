@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { baseApi } from '@/api/base-api';
 import { Providers } from '@/app/providers';
+import { ToastHost } from '@/components/ui/toast-host';
 import type { AppStore } from '@/store/create-app-store';
 
 import { createTestStore, type TestStoreOptions } from './create-test-store';
@@ -21,7 +22,7 @@ export async function renderWithProviders(element: ReactElement, options?: TestS
   renderedStores.push(context.store);
   await renderAsync(
     <Providers services={context.services} store={context.store}>
-      {element}
+      <ToastHost>{element}</ToastHost>
     </Providers>,
   );
   return context;

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { LockOfferCard } from '@/components/app-lock/lock-offer-card';
 import { CheckInRow } from '@/components/check-in/check-in-row';
 import { HomeHero } from '@/components/home/home-hero';
 import { SosButton } from '@/components/home/sos-button';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactElement {
       <SosButton />
       <OfflineBanner />
       <SyncNotice />
+      <LockOfferCard />
       <CelebrationCard />
       <ListGroup>
         <CheckInRow />

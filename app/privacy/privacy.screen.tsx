@@ -2,14 +2,48 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+
+const SECTIONS = [
+  { name: 'stored', icon: 'database-lock-outline' },
+  { name: 'readers', icon: 'eye-outline' },
+  { name: 'transfers', icon: 'cloud-upload-outline' },
+  { name: 'device', icon: 'cellphone-lock' },
+  { name: 'control', icon: 'tune-variant' },
+] as const;
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={t('privacy.policy.title')} />}>
-      <AppText variant="lead">{t('privacy.policy.summary')}</AppText>
+      <Notice
+        tone="success"
+        icon="shield-check-outline"
+        title={t('privacy.policy.promiseTitle')}
+        message={t('privacy.policy.promise')}
+      />
+      {SECTIONS.map(({ name, icon }) => (
+        <Card key={name}>
+          <Row gap="md">
+            <IconTile icon={icon} />
+            <Column flex={1}>
+              <AppText role="heading" variant="heading">
+                {t(`privacy.policy.${name}.title`)}
+              </AppText>
+            </Column>
+          </Row>
+          {t(`privacy.policy.${name}.points`, { returnObjects: true }).map((point) => (
+            <AppText key={point} color="textSecondary">
+              {point}
+            </AppText>
+          ))}
+        </Card>
+      ))}
     </Screen>
   );
 }

@@ -18,6 +18,8 @@ import { HardestHourReminderRow } from '@/components/patterns/hardest-hour-remin
 import { PlansRow } from '@/components/plans/plans-row';
 import { TrustedPersonRow } from '@/components/plans/trusted-person-row';
 import { PrayerSettingsRows } from '@/components/prayer/prayer-settings-rows';
+import { AccountDataGroup } from '@/components/privacy/account-data-group';
+import { PrivacyRows } from '@/components/privacy/privacy-rows';
 import { AppearanceRow } from '@/components/settings/appearance-row';
 import { SyncRow } from '@/components/sync/sync-row';
 import { ListGroup } from '@/components/ui/list-group';
@@ -53,8 +55,10 @@ export function SettingsScreen(): ReactElement {
         <CommunitySettingsRows />
       </ListGroup>
       <ListGroup title={t('settings.sections.privacy')}>
+        <PrivacyRows />
         <DevicesRow />
       </ListGroup>
+      <AccountDataGroup />
       <ListGroup title={t('settings.sections.app')}>
         <AppearanceRow />
         <SyncRow />

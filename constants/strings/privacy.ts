@@ -1,7 +1,82 @@
+import { appLock } from './app-lock';
+import { privacyPolicy } from './privacy-policy';
+
 export const privacy = {
-  policy: {
-    title: 'Your privacy',
-    summary:
-      'Awwab never asks for your real name. What you write is encrypted on your phone and in our database, is never shown to other members unless you post it, and is never sold or used for ads.',
+  lock: appLock,
+  policy: privacyPolicy,
+  dataSection: 'Your data',
+  switcher: {
+    title: 'Hide in app switcher',
+    subtitle: 'Shows a plain cover',
+    androidSubtitle: 'Also blocks screenshots',
+  },
+  crashReports: { title: 'Send crash reports', subtitle: 'Never your words or alias' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'It’s nothing you did, and everything you saved is safe.',
+  },
+  export: {
+    title: 'Export my data',
+    rowSubtitle: 'Everything, as one file',
+    heading: 'Your journey is yours',
+    message: 'One file with your streaks, check-ins, journal, chats and settings. You can import it later.',
+    warningTitle: 'The file isn’t locked',
+    warning: 'Anyone who opens it can read everything. Save it somewhere only you can reach.',
+    action: 'Export file',
+  },
+  import: {
+    title: 'Import a file',
+    rowSubtitle: 'Restore from an export',
+    heading: 'Bring your journey back',
+    message: 'Choose a file that you exported from this or another Awwab account.',
+    note: 'What’s here now stays. The file adds what’s missing, including entries and resets that you have since removed.',
+    action: 'Choose file',
+    running: 'Importing',
+    doneTitle: 'Your journey is restored',
+    doneMessage: 'It will appear on all your devices in a moment.',
+    unchangedTitle: 'Already up to date',
+    unchangedMessage: 'Everything in that file is already in your account.',
+    collections: {
+      streaks: 'Streaks',
+      checkIns: 'Check-ins',
+      sosSessions: 'SOS sessions',
+      toolSessions: 'Exercises',
+      chatMessages: 'Chat messages',
+      plans: 'Plans',
+      lessonCompletions: 'Lessons',
+      bookmarks: 'Bookmarks',
+      reminderSettings: 'Reminders',
+    },
+    errors: {
+      import_empty: 'That file is empty. Nothing was changed.',
+      import_not_json: 'That file is cut short, damaged or not a .json file. Nothing was changed.',
+      import_not_export: 'That file isn’t an Awwab export. Nothing was changed.',
+      import_newer_version: 'That file is from a newer version of Awwab. Nothing was changed.',
+      import_invalid_value: 'Part of that file is missing or invalid ({{path}}). Nothing was changed.',
+      payload_too_large: 'That file is larger than {{limit}} MB. Nothing was changed.',
+    },
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'Before you go',
+    message: 'Deleting is permanent. You’re welcome back at any time.',
+    records: {
+      title: 'Your journey is erased',
+      subtitle: 'From this phone now, and from our server within 30 days.',
+    },
+    devices: { title: 'Every device is signed out', subtitle: 'Any partnership ends too.' },
+    posts: {
+      title: 'Your posts lose your alias',
+      subtitle: 'To remove one fully, delete it in the feed first.',
+    },
+    subscriptionTitle: 'A subscription isn’t cancelled',
+    subscription: 'If you have one, cancel it in the App Store or Google Play, or it will keep renewing.',
+    exportFirst: 'Export my data first',
+    action: 'Delete my account',
+    confirmTitle: 'Delete everything?',
+    confirmMessage: 'Your streaks, journal and chats can’t be brought back.',
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+    done: 'Your account is deleted.',
   },
 } as const;

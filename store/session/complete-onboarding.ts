@@ -4,6 +4,7 @@ import { toPrayerProfileFields } from '@/domain/prayer-setup';
 
 import { callEndpoint } from '../call-endpoint';
 import { defineDeviceValue, setDeviceValue } from '../device-value';
+import { isLockOfferPending } from '../privacy/privacy-preferences';
 import type { AppThunk } from '../store-types';
 import { synchronize } from '../sync/synchronize';
 
@@ -21,6 +22,7 @@ export function completeOnboarding(answers: OnboardingAnswers): AppThunk<Promise
     if (prayerFields === null) throw new Error('answers.prayerSetup has no location');
     const onboardingRequest = { ...profileFields, ...prayerFields, whyText: whyText || null };
     await dispatch(callEndpoint(generatedApi.endpoints.completeOnboarding, { onboardingRequest }));
+    await dispatch(setDeviceValue(isLockOfferPending, true));
     await dispatch(synchronize());
     await dispatch(setDeviceValue(storedOnboardingDraft, null));
   };

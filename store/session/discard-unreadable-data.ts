@@ -1,7 +1,7 @@
 import type { EncryptedStorage } from '../storage/encrypted-storage';
-import { DEVICE_PREFIX, ENCRYPTED_PREFIX, getUserPrefix } from '../storage/storage-keys';
+import { ENCRYPTED_PREFIX, getUserPrefix } from '../storage/storage-keys';
 import type { AppThunk } from '../store-types';
-import { readCredentials, writeCredentials } from './credentials-storage';
+import { readCredentials } from './credentials-storage';
 import { loadDeviceState } from './load-device-state';
 
 async function listUnreadableNames(storage: EncryptedStorage, prefix: string): Promise<string[]> {
@@ -18,10 +18,6 @@ export function discardUnreadableData(): AppThunk<Promise<void>> {
     async function removeUnreadableValues(): Promise<void> {
       const credentials = await readCredentials(secureStorage);
       if (credentials !== null) {
-        // The app lock is a device value: discarding it must not open the account without a sign-in.
-        if ((await listUnreadableNames(storage, DEVICE_PREFIX)).length > 0) {
-          await writeCredentials(secureStorage, { ...credentials, sessionToken: null, deviceToken: null });
-        }
         await storage.remove(getUserPrefix(credentials.userId, 'records'));
       }
       await storage.remove(ENCRYPTED_PREFIX, await listUnreadableNames(storage, ENCRYPTED_PREFIX));

@@ -17,7 +17,6 @@ export function eraseDeviceData(): AppThunk<Promise<void>> {
       const userId = selectUserId(getState());
       if (userId === null) return;
       await Promise.all(USER_SECTIONS.map((section) => storage.remove(getUserPrefix(userId, section))));
-      // The app lock is a device value, so it must outlast the credentials if the app is killed here.
       await removeCredentials(secureStorage);
       await storage.remove(DEVICE_PREFIX);
       dispatch(deviceDataErased());

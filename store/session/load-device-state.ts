@@ -14,7 +14,9 @@ export function loadDeviceState(): AppThunk<Promise<void>> {
         await removePreviousInstallationSecrets(secureStorage);
         const [values, userData] = await Promise.all([
           storage.read(DEVICE_PREFIX),
-          readCredentials(secureStorage).then((credentials) => readUserData(storage, credentials)),
+          readCredentials(secureStorage).then((credentials) =>
+            readUserData(storage, secureStorage, credentials),
+          ),
         ]);
         dispatch(deviceValuesChanged({ scope: 'device', values }));
         dispatch(userDataLoaded(userData));

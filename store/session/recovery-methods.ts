@@ -1,10 +1,12 @@
 import { getErrorCode } from '@/api/api-error';
 import { generatedApi } from '@/api/endpoints.generated';
-import type { EmailCredentials } from '@/domain/sign-in-codes';
+import { type EmailCredentials, normalizeRecoveryCode } from '@/domain/sign-in-codes';
 
+import { storeRecoveryCodeHash } from '../app-lock/configure-lock';
 import { callEndpoint } from '../call-endpoint';
 import type { AppThunk } from '../store-types';
 import { syncRequested } from '../sync/start-sync-scheduler';
+import { selectUserId } from './session.selectors';
 
 const { endpoints } = generatedApi;
 
@@ -26,10 +28,17 @@ export function attachEmail(credentials: EmailCredentials): AppThunk<Promise<'at
   };
 }
 
+/** Rejects unless `recoveryCode` is the account's current code. */
+export function checkRecoveryCode(recoveryCode: string): AppThunk<Promise<unknown>> {
+  return callEndpoint(endpoints.checkRecoveryCode, { recoveryCodeCheckRequest: { recoveryCode } });
+}
+
 /** Replaces any earlier recovery code. */
 export function createRecoveryCode(): AppThunk<Promise<string>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const userId = selectUserId(getState());
     const { recoveryCode } = await dispatch(callEndpoint(endpoints.createRecoveryCode, undefined));
+    if (userId !== null) await dispatch(storeRecoveryCodeHash(userId, normalizeRecoveryCode(recoveryCode)));
     dispatch(syncRequested());
     return recoveryCode;
   };

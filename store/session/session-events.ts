@@ -1,11 +1,14 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import type { AppLock } from '@/domain/app-lock';
+
 import type { Operation } from '../outbox/operation';
 import type { Partitions, SyncCheckpoint } from '../records/record-types';
 import type { Credentials } from './credentials-storage';
 
 export interface UserData {
   credentials: Credentials | null;
+  appLock: AppLock | null;
   checkpoint: SyncCheckpoint | null;
   partitions: Partitions;
   /** False when `partitions` omits older months that are in storage. */

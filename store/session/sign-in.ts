@@ -3,6 +3,7 @@ import { generatedApi } from '@/api/endpoints.generated';
 import type { EmailCredentials } from '@/domain/sign-in-codes';
 import { getDeviceName } from '@/services/device-name';
 
+import { storeRecoveryCodeHash } from '../app-lock/configure-lock';
 import { callEndpoint } from '../call-endpoint';
 import type { AppThunk } from '../store-types';
 import { ACCOUNT_DELETED_CODE, eraseDeviceData } from './end-session';
@@ -46,6 +47,7 @@ export function signInWithRecoveryCode(recoveryCode: string): AppThunk<Promise<v
   return async (dispatch) => {
     const recoverySignInRequest = { recoveryCode, deviceName: getDeviceName() };
     const session = await dispatch(callEndpoint(endpoints.signInWithRecoveryCode, { recoverySignInRequest }));
+    await dispatch(storeRecoveryCodeHash(session.userId, recoveryCode));
     await dispatch(startSession(session));
   };
 }

@@ -29,7 +29,11 @@ export function startSession({ userId, sessionToken, deviceToken }: SignInResult
         issuedAtMs: Date.now(),
       };
       await writeCredentials(secureStorage, credentials);
-      dispatch(await readUserData(storage, credentials).then(userDataLoaded, () => storageReadFailed()));
+      dispatch(
+        await readUserData(storage, secureStorage, credentials).then(userDataLoaded, () =>
+          storageReadFailed(),
+        ),
+      );
       dispatch(baseApi.util.resetApiState());
     }
 

@@ -19,7 +19,7 @@ import formatVersion1 from './format-version-1.fixture.json';
 import { DEVICE_PREFIX, getUserPrefix } from './storage-keys';
 
 const draft = defineDeviceValue({ key: 'draft', scope: 'user', schema: z.string(), defaultValue: '' });
-const lock = defineDeviceValue({ key: 'lock', scope: 'device', schema: z.boolean(), defaultValue: false });
+const flag = defineDeviceValue({ key: 'flag', scope: 'device', schema: z.boolean(), defaultValue: false });
 const CHECKPOINT_KEY = `${getUserPrefix(TEST_USER_ID, 'records')}checkpoint`;
 
 async function dumpStorage() {
@@ -35,7 +35,7 @@ async function createPopulatedStore() {
     enqueueWrite({ type: 'putPlan', plan: buildPlan({ action: 'SENTINEL plan' }) }),
   );
   await context.store.dispatch(setDeviceValue(draft, 'SENTINEL draft'));
-  await context.store.dispatch(setDeviceValue(lock, true));
+  await context.store.dispatch(setDeviceValue(flag, true));
   return context;
 }
 
@@ -94,7 +94,7 @@ describe('a read error', () => {
     ['a corrupt value', () => AsyncStorage.setItem(CHECKPOINT_KEY, btoa('x'.repeat(40)))],
     [
       'a value moved from another key',
-      async () => AsyncStorage.setItem(CHECKPOINT_KEY, (await AsyncStorage.getItem(`${DEVICE_PREFIX}lock`))!),
+      async () => AsyncStorage.setItem(CHECKPOINT_KEY, (await AsyncStorage.getItem(`${DEVICE_PREFIX}flag`))!),
     ],
     ['a missing encryption key', ({ secureStorage }) => secureStorage.removeItem(ENCRYPTION_KEY_NAME)],
     [
@@ -107,7 +107,7 @@ describe('a read error', () => {
     const expectedPairs = await dumpStorage();
 
     const { store } = await restartTestStore(services);
-    await store.dispatch(setDeviceValue(lock, false));
+    await store.dispatch(setDeviceValue(flag, false));
 
     expect(selectSessionStatus(store.getState())).toBe('storageError');
     expect(await dumpStorage()).toEqual(expectedPairs);
@@ -133,13 +133,13 @@ describe('a read error', () => {
     expect(selectPlans(store.getState())).toMatchObject([{ action: 'SENTINEL plan' }]);
   });
 
-  it('in a device value, such as the app lock, requires a sign-in after it is discarded', async () => {
+  it('in a device value can be discarded without ending the session', async () => {
     const { services } = await createPopulatedStore();
-    await AsyncStorage.setItem(`${DEVICE_PREFIX}lock`, 'corrupt');
+    await AsyncStorage.setItem(`${DEVICE_PREFIX}flag`, 'corrupt');
     const { store } = await restartTestStore(services);
 
     await store.dispatch(discardUnreadableData());
 
-    expect(store.getState().session.credentials).toMatchObject({ sessionToken: null, deviceToken: null });
+    expect(store.getState().session.credentials?.sessionToken).toBe('session-token');
   });
 });

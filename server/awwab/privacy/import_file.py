@@ -35,11 +35,17 @@ def parse_import_file(upload: FileStorage) -> ImportedJourney:
         ) from None
 
 
+def _parse_decimal(text: str) -> float:
+    """Some tools save 3 as 3.0, which a strict integer field would refuse."""
+    number = float(text)
+    return int(number) if number.is_integer() else number
+
+
 def _parse_json(file_name: str, content: bytes) -> object:
     if not content.strip():
         raise UnprocessableError("import_empty", f"{file_name} is empty")
     try:
-        return json.loads(content)
+        return json.loads(content, parse_float=_parse_decimal)
     except ValueError as error:
         location = f" at line {error.lineno}" if isinstance(error, JSONDecodeError) else ""
         raise UnprocessableError(

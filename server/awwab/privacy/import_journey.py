@@ -6,6 +6,8 @@ from awwab.accounts.models import User
 from awwab.bookmarks.models import Bookmark
 from awwab.check_ins.editing import merge_edit
 from awwab.check_ins.models import CheckIn
+from awwab.community.preferences import apply_preferences
+from awwab.community.schemas import CommunitySettingsRequest
 from awwab.companion.models import ChatMessage
 from awwab.companion.schemas import ChatMessageStatus, Citation
 from awwab.core.database import db
@@ -31,6 +33,7 @@ def import_journey(user: User, journey: ImportedJourney) -> ImportSummary:
     start_revision(user)
     streak_count = import_streaks(user, journey.streaks, journey.awards)
     _import_profile(user, journey.profile)
+    _import_sharing_limits(user, journey.community_settings)
     summary = ImportSummary(
         streaks=streak_count,
         check_ins=_import_check_ins(user, journey.check_ins),
@@ -55,6 +58,14 @@ def _import_profile(user: User, profile: OnboardingRequest) -> None:
     values = profile.model_dump(include=OPTIONAL_PROFILE_FIELDS, exclude_none=True)
     if missing_values := {name: value for name, value in values.items() if not getattr(user, name)}:
         set_profile_columns(user, **missing_values)
+
+
+def _import_sharing_limits(user: User, settings: CommunitySettingsRequest) -> None:
+    """A file can reduce what the user shares, but never increase it."""
+    if settings.shares_prayer_counts is False:
+        apply_preferences(user, CommunitySettingsRequest(shares_prayer_counts=False))
+    if settings.is_feed_same_sex:
+        apply_preferences(user, CommunitySettingsRequest(is_feed_same_sex=True))
 
 
 def _import_check_ins(user: User, check_ins: Sequence[ImportedCheckIn]) -> int:

@@ -8,6 +8,7 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, FailFast, Field, ValidationInfo, field_validator
 
 from awwab.check_ins.schemas import CheckInRequest
+from awwab.community.schemas import CommunitySettingsRequest
 from awwab.companion.models import ChatRole
 from awwab.companion.schemas import ChatMessageStatus
 from awwab.core.clock import get_current_time
@@ -117,6 +118,7 @@ class ImportedChatMessage(RequestSchema):
 class ImportedJourney(RequestSchema):
     format_version: Literal[1]
     profile: OnboardingRequest
+    community_settings: CommunitySettingsRequest
     streaks: Records[ImportedStreak]
     awards: Records[ImportedAward]
     check_ins: Records[ImportedCheckIn]

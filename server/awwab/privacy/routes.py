@@ -2,20 +2,19 @@ from apiflask import APIBlueprint
 from flask import request
 
 from awwab.accounts.authentication import get_current_user, limit_by_user
-from awwab.accounts.recovery_codes import hash_recovery_code
-from awwab.core.errors import UnprocessableError
 from awwab.privacy.deletion import close_account
 from awwab.privacy.export import build_export
 from awwab.privacy.export_schemas import AccountExport
 from awwab.privacy.import_file import MAX_IMPORT_BYTES, parse_import_file
 from awwab.privacy.import_journey import import_journey
+from awwab.privacy.recovery_code_check import require_own_recovery_code
 from awwab.privacy.schemas import ImportRequest, ImportSummary, RecoveryCodeCheckRequest
 
 blueprint = APIBlueprint("privacy", __name__)
 
 
 @blueprint.before_request
-def raise_upload_limit() -> None:
+def increase_upload_limit() -> None:
     if request.endpoint == "privacy.import_account":
         request.max_content_length = MAX_IMPORT_BYTES
 
@@ -47,6 +46,5 @@ def import_account(body: ImportRequest) -> ImportSummary:
 @blueprint.input(RecoveryCodeCheckRequest, arg_name="body")
 @blueprint.output({}, 204)
 def check_recovery_code(body: RecoveryCodeCheckRequest) -> str:
-    if hash_recovery_code(body.recovery_code) != get_current_user().recovery_code_hash:
-        raise UnprocessableError("invalid_recovery_code", "recoveryCode is not the code of this account")
+    require_own_recovery_code(get_current_user(), body.recovery_code)
     return ""

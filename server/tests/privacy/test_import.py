@@ -112,6 +112,19 @@ def test_onboarded_user_keeps_their_answers_and_gains_the_missing_ones(export, c
     assert (profile["alias"], profile["sex"], profile["whyText"]) == ("New Alias", "woman", SENTINELS["why"])
 
 
+@pytest.mark.parametrize("is_file_restrictive", [True, False])
+def test_more_private_community_settings_win(export, account, is_file_restrictive):
+    restrictive_settings = {"isFeedSameSex": True, "sharesPrayerCounts": False}
+    if is_file_restrictive:
+        export["communitySettings"] = restrictive_settings
+    else:
+        account.client.patch("/community/settings", json=restrictive_settings)
+
+    import_export(account, export)
+
+    assert account.client.get("/community/settings").json == restrictive_settings
+
+
 def test_import_completes_a_missing_onboarding(app, export):
     account = sign_in(app, create_user(1995))
 

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from awwab.core.registration import MAX_REQUEST_BYTES
+from awwab.core.request_bodies import MAX_REQUEST_BYTES
 from awwab.privacy.import_file import MAX_IMPORT_BYTES
 from tests.privacy.journeys import VERSION_1_PATH, export_account, import_export, select_journey, upload_file
 
@@ -14,6 +14,7 @@ RESAVED_FILES = {
     "UTF-16": INDENTED_TEXT.encode("utf-16"),
     "CRLF": INDENTED_TEXT.replace("\n", "\r\n").encode(),
     "sorted keys and escapes": json.dumps(EXPORT, sort_keys=True).encode(),
+    "integers as decimals": json.dumps(json.loads(INDENTED_TEXT, parse_int=float)).encode(),
     "reversed streaks": json.dumps(EXPORT | {"streaks": EXPORT["streaks"][::-1]}).encode(),
     "above the limit of other routes": (INDENTED_TEXT + " " * MAX_REQUEST_BYTES).encode(),
 }

@@ -1,0 +1,1 @@
+export const BIOMETRIC_ICONS = { face: 'face-recognition', fingerprint: 'fingerprint' } as const;

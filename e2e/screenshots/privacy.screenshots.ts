@@ -1,0 +1,71 @@
+import { readFile } from 'node:fs/promises';
+
+import { pressButton } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { completeLockSetup, enterPin, importFile } from '../support/privacy';
+import { createUser } from '../support/users';
+
+test('app lock', async ({ page, device }) => {
+  await device.openApp({ user: await createUser(), screen: 'AppLockSetup' });
+  await device.captureScreen('privacy-lock-setup');
+  await completeLockSetup(page);
+  await device.navigate('AppLockOptions');
+  await enterPin(page);
+  await page.getByRole('radio', { name: 'Immediately' }).click();
+  await page.getByRole('switch').click();
+  await expect(page.getByText('App lock is on.')).toBeHidden();
+  await device.captureScreen('privacy-lock-options');
+  await device.navigate('Settings');
+  await page.getByRole('button', { name: 'Delete account' }).evaluate((row) => row.scrollIntoView(false));
+  await device.captureScreen('privacy-settings');
+
+  await page.evaluate(() => Object.assign(devApp.services.biometrics, { result: 'refused' }));
+  await device.setAppState('background');
+  await device.captureScreen('privacy-switcher-cover');
+  await device.setAppState('active');
+  for (const digit of '000') await pressButton(page, digit);
+  await device.captureScreen('privacy-lock');
+  await pressButton(page, 'Take a breath');
+  await device.captureScreen('privacy-lock-breathing');
+  await pressButton(page, 'Done');
+  for (let index = 0; index < 5; index += 1) await enterPin(page, '000000');
+  await device.captureScreen('privacy-lock-delay');
+  await pressButton(page, 'Forgot PIN');
+  await page.getByRole('textbox', { name: 'Recovery code' }).fill('ABCD-1234');
+  await pressButton(page, 'Continue');
+  await device.captureScreen('privacy-lock-reset');
+});
+
+test('account data', async ({ page, device }) => {
+  await device.openApp({ user: await createUser({ entitlement: 'active' }), screen: 'Privacy' });
+  await device.captureScreen('privacy-policy');
+  await device.navigate('ExportData');
+  await device.captureScreen('privacy-export');
+  await device.navigate('ImportData');
+  await importFile(page, '{"formatVersion": 1}');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await device.captureScreen('privacy-import-error');
+  await importFile(page, await readFile('server/tests/privacy/export-version-1.json', 'utf8'));
+  await expect(page.getByRole('heading', { name: 'Your journey is restored' })).toBeVisible();
+  await device.captureScreen('privacy-import-result');
+  await device.navigate('DeleteAccount');
+  await device.captureScreen('privacy-delete');
+  await device.setAirplaneMode(true);
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete for good');
+  await device.captureScreen('privacy-delete-offline');
+});
+
+test('lock offer and crash', async ({ page, device }) => {
+  await device.openApp({ user: await createUser() });
+  await page.evaluate(() =>
+    devApp.store.dispatch({
+      type: 'deviceValues/deviceValuesChanged',
+      payload: { scope: 'user', values: { isLockOfferPending: true } },
+    }),
+  );
+  await device.captureScreen('privacy-lock-offer');
+  await device.navigate('ToolPlayer');
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await device.captureScreen('privacy-crash');
+});

@@ -1,0 +1,58 @@
+import { i18n } from '@/constants/i18n';
+import { type AppLock, computeRetryDelayMs } from '@/domain/app-lock';
+import type { BiometricResult } from '@/services/biometrics.service';
+
+import type { AppThunk } from '../store-types';
+import { appLockChanged, appUnlocked, selectAppLock, selectRemainingDelayMs } from './app-lock.slice';
+import { NO_FAILED_ATTEMPTS, updateAppLock } from './configure-lock';
+import { matchesHash } from './secret-hash';
+
+/** Applies in memory first: a failing secure store must neither lift a delay nor refuse the right PIN. */
+function updateAttemptState(changes: Partial<AppLock>): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const lock = selectAppLock(getState());
+    dispatch(appLockChanged(lock && { ...lock, ...changes }));
+    await dispatch(updateAppLock(changes)).catch(() => undefined);
+  };
+}
+
+/** Resolves to false without a comparison while a delay is running. */
+export function verifyPin(pin: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const lock = selectAppLock(getState());
+    if (lock === null || lock.remainingDelayMs > 0) return false;
+    const isCorrect = await matchesHash(pin, lock.pinHash);
+    const failedAttemptCount = isCorrect ? 0 : lock.failedAttemptCount + 1;
+    const remainingDelayMs = computeRetryDelayMs(failedAttemptCount);
+    await dispatch(updateAttemptState({ failedAttemptCount, remainingDelayMs }));
+    return isCorrect;
+  };
+}
+
+export function reduceRetryDelay(elapsedMs: number): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(
+      updateAttemptState({ remainingDelayMs: Math.max(0, selectRemainingDelayMs(getState()) - elapsedMs) }),
+    );
+}
+
+/** Never asks the server, where anyone who can read the user's email could have created a new code. */
+export function verifyRecoveryCode(recoveryCode: string): AppThunk<Promise<boolean>> {
+  return async (_dispatch, getState) => {
+    const lock = selectAppLock(getState());
+    return lock !== null && matchesHash(recoveryCode, lock.recoveryCodeHash);
+  };
+}
+
+export function unlockWithBiometrics(): AppThunk<Promise<BiometricResult>> {
+  return async (dispatch, getState, { biometrics }) => {
+    if (!selectAppLock(getState())?.usesBiometrics) return 'refused';
+    const result = await biometrics.authenticate(i18n.t('privacy.lock.biometrics.prompt'));
+    if (result === 'enrollmentChanged') await dispatch(updateAttemptState({ usesBiometrics: false }));
+    if (result === 'accepted') {
+      dispatch(appUnlocked());
+      await dispatch(updateAttemptState(NO_FAILED_ATTEMPTS));
+    }
+    return result;
+  };
+}
