@@ -1,16 +1,19 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Replaces Android's back action with `onBack` while `isEnabled` is true. */
+import { useIsConcealed } from './use-is-concealed';
+
+/** Replaces Android's back action with `onBack` while `isEnabled` is true, except beneath the app lock. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
+  const isActive = !useIsConcealed() && isEnabled;
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    if (!isActive || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }

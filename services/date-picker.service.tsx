@@ -45,10 +45,7 @@ export function AndroidPicker(props: DatePickerProps): null {
   useEffect(() => {
     void openDialogs();
     // A dialog has its own window, which would stay above whatever replaces the field.
-    return () => {
-      void DateTimePickerAndroid.dismiss('date');
-      void DateTimePickerAndroid.dismiss('time');
-    };
+    return () => void dismissAndroidDialogs();
   }, []);
   return null;
 }
@@ -75,6 +72,11 @@ function openAndroidDialog(
       onError: () => resolve(null),
     });
   });
+}
+
+/** `dismiss` rejects when the activity is already gone. */
+async function dismissAndroidDialogs(): Promise<void> {
+  await Promise.allSettled([DateTimePickerAndroid.dismiss('date'), DateTimePickerAndroid.dismiss('time')]);
 }
 
 function clampToRange(value: Date, { minimumDate, maximumDate }: DatePickerProps): Date {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { ConcealmentContext } from '@/hooks/use-is-concealed';
 import { renderComponent } from '@/testing/render-component';
 import { TestDatePicker } from '@/testing/test-date-picker';
 
@@ -35,4 +36,16 @@ it('never gives the picker a minimumDate after its maximumDate', async () => {
     minimumDate: VALUE,
     maximumDate: VALUE,
   });
+});
+
+it('shows no picker beneath the app lock', async () => {
+  await renderComponent(
+    <ConcealmentContext value>
+      <DateField label="Start" mode="date" value={VALUE} onChange={jest.fn()} />
+    </ConcealmentContext>,
+  );
+
+  await userEvent.press(screen.getByRole('button', { name: /^Start/ }));
+
+  expect(screen.UNSAFE_queryByType(TestDatePicker)).toBeNull();
 });

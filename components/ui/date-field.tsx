@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { radii, sizes, space } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useIsConcealed } from '@/hooks/use-is-concealed';
 import { useServices } from '@/hooks/use-services';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { DatePickerProps } from '@/services/date-picker.service';
@@ -35,6 +36,8 @@ export function DateField({
   const styles = useStyles();
   const { formatDate } = useDateFormat();
   const [isOpen, setIsOpen] = useState(false);
+  // Android's dialog would be drawn above the lock screen.
+  if (useIsConcealed() && isOpen) setIsOpen(false);
   const valueText = formatDate(pickerProps.value, DATE_STYLES[pickerProps.mode]);
 
   function togglePicker(): void {
