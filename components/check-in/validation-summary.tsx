@@ -3,7 +3,6 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import type { CheckInFieldProps } from '@/hooks/use-check-in-form';
 
 const VALIDATED_FIELDS = ['mood', 'prayers', 'journal'] as const;
@@ -13,13 +12,11 @@ export function ValidationSummary({ control }: CheckInFieldProps): ReactElement 
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
   const fieldName = VALIDATED_FIELDS.find((name) => errors[name]);
-  const message = fieldName && t(`journal.checkIn.invalid.${fieldName}`);
-  useAnnouncement(message);
-  if (!message) return null;
+  if (fieldName === undefined) return null;
 
   return (
     <AppText variant="caption" color="danger" isCentered>
-      {message}
+      {t(`journal.checkIn.invalid.${fieldName}`)}
     </AppText>
   );
 }
