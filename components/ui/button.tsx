@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { type ColorName, radii, sizes, space } from '@/constants/theme';
@@ -39,10 +39,21 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill, border } = VARIANT_COLORS[variant];
+  const isActionPending = useRef(false);
+
+  // A second tap can arrive before `isLoading` has rendered.
+  function handlePress(): void {
+    if (isActionPending.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    isActionPending.current = true;
+    void result.finally(() => (isActionPending.current = false));
+  }
+
   return (
     <Touchable
       label={label}
-      onPress={() => void onPress()}
+      onPress={handlePress}
       aria-busy={isLoading}
       disabled={isLoading || disabled}
       style={[

@@ -1,0 +1,23 @@
+import { render } from '@testing-library/react-native';
+
+import { pressButton } from '@/testing/press-button';
+
+import { Button } from './button';
+
+it('ignores a press while its action is pending', async () => {
+  const onPress = jest.fn(() => new Promise(() => {}));
+  render(<Button label="Save" onPress={onPress} />);
+
+  await pressButton('Save', 2);
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('accepts a press once its action has finished', async () => {
+  const onPress = jest.fn(async () => {});
+  render(<Button label="Save" onPress={onPress} />);
+
+  await pressButton('Save', 2);
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
