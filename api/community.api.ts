@@ -5,13 +5,7 @@ import {
   type ModerationActionPage,
   type ModerationQueuePage,
 } from './endpoints.generated';
-
-type Cursor = string | null;
-
-const infiniteQueryOptions = {
-  initialPageParam: null,
-  getNextPageParam: ({ nextCursor }: { nextCursor: Cursor }): Cursor => nextCursor,
-};
+import { type Cursor, infiniteQueryOptions } from './pagination';
 
 /** One module, because a report, a block or a ban invalidates queries of all three features. */
 export const communityApi = generatedApi

@@ -1,11 +1,12 @@
 import { type ChatMessagePage, generatedApi } from './endpoints.generated';
+import { type Cursor, infiniteQueryOptions } from './pagination';
 
 const HISTORY_PAGE_SIZE = 30;
 
 export const companionApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
-    getChatHistory: build.infiniteQuery<ChatMessagePage, void, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor },
+    getChatHistory: build.infiniteQuery<ChatMessagePage, void, Cursor>({
+      infiniteQueryOptions,
       query: ({ pageParam }) => ({
         url: '/chat/messages',
         params: { cursor: pageParam, limit: HISTORY_PAGE_SIZE },

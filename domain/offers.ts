@@ -2,15 +2,15 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
 export const PLANS = ['yearly', 'monthly'] as const;
-export type Plan = (typeof PLANS)[number];
+export type SubscriptionPlan = (typeof PLANS)[number];
 
-export const PRODUCT_IDS: Record<Plan, string> = {
+export const PRODUCT_IDS: Record<SubscriptionPlan, string> = {
   yearly: 'awwab.premium.yearly',
   monthly: 'awwab.premium.monthly',
 };
 
 export interface Offer {
-  plan: Plan;
+  plan: SubscriptionPlan;
   /** The recurring price, formatted by the store. */
   formattedPrice: string;
   priceMicros: number;
@@ -19,7 +19,7 @@ export interface Offer {
   trialDays: number | null;
 }
 
-const MONTH_COUNTS: Record<Plan, number> = { yearly: 12, monthly: 1 };
+const MONTH_COUNTS: Record<SubscriptionPlan, number> = { yearly: 12, monthly: 1 };
 const DAYS_PER_UNIT: Record<string, number> = { D: 1, W: 7, M: 30, Y: 365 };
 const MICROS_PER_UNIT = 1_000_000;
 
@@ -31,7 +31,7 @@ export function parsePeriodDays(period: string): number {
   );
 }
 
-export function findPlan(productId: string | null | undefined): Plan | undefined {
+export function findPlan(productId: string | null | undefined): SubscriptionPlan | undefined {
   return PLANS.find((plan) => PRODUCT_IDS[plan] === productId);
 }
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from './use-profile';
+import { useUserSex } from './use-user-sex';
 
 export function useCompanionName(): string {
   const { t } = useTranslation();
-  return t(`companion.names.${useProfile()?.sex ?? 'man'}`);
+  return t(`companion.names.${useUserSex()}`);
 }

@@ -1,19 +1,10 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
-/** Returns the current time, refreshed at each multiple of `intervalMs` and on return to the foreground. */
-export function useNow(intervalMs = 60_000): Date {
+import { subscribeToClock } from '@/services/clock';
+
+/** Re-renders the caller once a minute. Prefer `useClockSelector` for a value that changes less often. */
+export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
-
-  useEffect(() => {
-    const refreshNow = (): void => setNow(new Date());
-    const timer = setTimeout(refreshNow, intervalMs - (Date.now() % intervalMs));
-    const subscription = AppState.addEventListener('change', refreshNow);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [intervalMs, now]);
-
+  useEffect(() => subscribeToClock(() => setNow(new Date())), []);
   return now;
 }

@@ -10,8 +10,8 @@ interface SheetRequest {
   errorMessage: string | undefined;
 }
 
-/** Closes a sheet with a toast when its request succeeds. A failure is shown until the sheet closes. */
-export function useSheetRequest(successMessage: string, onClose: () => void): SheetRequest {
+/** Closes a sheet when its request succeeds. A failure is shown until the sheet closes. */
+export function useSheetRequest(successMessage: string | undefined, onClose: () => void): SheetRequest {
   const showToast = useToast();
   const { run, isRunning, errorMessage } = useAsyncAction();
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -25,7 +25,7 @@ export function useSheetRequest(successMessage: string, onClose: () => void): Sh
     setIsSubmitted(true);
     if (!(await run(sendRequest))) return;
     close();
-    showToast(successMessage);
+    if (successMessage !== undefined) showToast(successMessage);
   }
 
   return { submit, close, isRunning, errorMessage: isSubmitted ? errorMessage : undefined };

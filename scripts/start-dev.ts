@@ -19,7 +19,7 @@ async function startDevelopment(): Promise<void> {
   superviseProcess(
     spawn('.venv/bin/python', ['-m', 'dev'], { cwd: 'server', stdio: ['ignore', 'inherit', 'inherit'] }),
   );
-  // Expo starts second, so that its output cannot bury a database error.
+  // Expo starts second, so that a database error is the last output.
   while (!(await isApiPortServing())) await setTimeout(POLL_INTERVAL_MS);
 
   copyCanvasKit();

@@ -1,4 +1,11 @@
-import { findPlan, type Offer, parsePeriodDays, type Plan, PLANS, PRODUCT_IDS } from '@/domain/offers';
+import {
+  findPlan,
+  type Offer,
+  parsePeriodDays,
+  type SubscriptionPlan,
+  PLANS,
+  PRODUCT_IDS,
+} from '@/domain/offers';
 import {
   loadStoreBillingModule,
   type NativeOffer,
@@ -19,8 +26,8 @@ export type PurchaseResult =
 /** The device's app store. A method rejects when the store is unavailable or refuses the payment. */
 export interface Billing {
   getOffers(): Promise<Offer[]>;
-  startTrial(plan: Plan, userId: string): Promise<PurchaseResult>;
-  purchase(plan: Plan, userId: string): Promise<PurchaseResult>;
+  startTrial(plan: SubscriptionPlan, userId: string): Promise<PurchaseResult>;
+  purchase(plan: SubscriptionPlan, userId: string): Promise<PurchaseResult>;
   /** May prompt for store credentials, so it runs only on the user's request. */
   restore(): Promise<StoreTransaction | null>;
   /** The store account's current subscription. It grants nothing until the server verifies it. */
@@ -31,7 +38,11 @@ export interface Billing {
   subscribeToTransactions(listener: () => void): () => void;
 }
 
-function findOffer(offers: NativeOffer[], plan: Plan, kind: 'base' | 'trial'): NativeOffer | undefined {
+function findOffer(
+  offers: NativeOffer[],
+  plan: SubscriptionPlan,
+  kind: 'base' | 'trial',
+): NativeOffer | undefined {
   return offers.find(
     (offer) => offer.productId === PRODUCT_IDS[plan] && (offer.trialPeriod ? 'trial' : 'base') === kind,
   );
@@ -46,7 +57,11 @@ export function createBilling(native: StoreBillingModule = loadStoreBillingModul
     return transactions.filter(({ productId }) => findPlan(productId)).map(convertTransaction);
   }
 
-  async function purchaseOffer(plan: Plan, kind: 'base' | 'trial', userId: string): Promise<PurchaseResult> {
+  async function purchaseOffer(
+    plan: SubscriptionPlan,
+    kind: 'base' | 'trial',
+    userId: string,
+  ): Promise<PurchaseResult> {
     // Eligibility is read again, so that a user who chose a trial is never charged instead.
     const offer = findOffer(await native.getOffers([PRODUCT_IDS[plan]]), plan, kind);
     if (!offer) throw new Error(`The store has no ${kind} offer for productId ${PRODUCT_IDS[plan]}`);

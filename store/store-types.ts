@@ -11,7 +11,7 @@ export interface ThunkExtra extends AppServices {
   socket: AppSocket;
   startListening: TypedStartListening<RootState, AppDispatch>;
   storage: EncryptedStorage;
-  /** Serialises storage writes, so that none lands after the user's data is erased. */
+  /** Serialises storage writes, so that none runs after the user's data is erased. */
   storageQueue: TaskQueue;
   /** Serialises sync passes and sign-in, so that the user cannot change during a pass. */
   syncQueue: TaskQueue;

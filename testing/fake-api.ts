@@ -69,5 +69,4 @@ export function createFakeApi() {
   };
 }
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
 export type FakeHandlers = Record<string, Handler>;

@@ -2,9 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ChatMessageRecord, ChatSend } from '@/api/endpoints.generated';
 import { CompanionScreen } from '@/app/companion/companion.screen';
-import type { AppThunk } from '@/store/store-types';
 
-import type { TestStoreOptions } from './create-test-store';
+import { type TestStoreOptions, waitForQueuedTasks } from './create-test-store';
 import { renderComponent } from './render-component';
 
 export function buildChatMessage(overrides: Partial<ChatMessageRecord> = {}): ChatMessageRecord {
@@ -34,10 +33,6 @@ export function buildExchange(message: Partial<ChatMessageRecord>, replyText: st
   return [buildChatMessage(message), buildChatMessage(reply)];
 }
 
-function waitForStorage(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { storageQueue }) => storageQueue(() => Promise.resolve());
-}
-
 /** Renders the Companion tab over `server`, whose fields the test can change. */
 export async function renderChat(messages: ChatMessageRecord[] = [], options: TestStoreOptions = {}) {
   const server = { messages, remainingCount: 8 };
@@ -59,7 +54,7 @@ export async function renderChat(messages: ChatMessageRecord[] = [], options: Te
   const runAndPersist = (action: () => void) =>
     act(async () => {
       action();
-      await result.store.dispatch(waitForStorage());
+      await waitForQueuedTasks(result.store);
     });
   const listSentMessages = () =>
     result.socket.emitted.map(({ payload }) => payload as ChatSend & { id: string });

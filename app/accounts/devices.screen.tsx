@@ -3,34 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { useListDevicesQuery, useSignOutOtherDevicesMutation } from '@/api/endpoints.generated';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { OfflineBanner } from '@/components/ui/offline-banner';
+import { RequestSheet } from '@/components/ui/request-sheet';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SkeletonCards } from '@/components/ui/skeleton';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useToast } from '@/hooks/use-toast';
 
 export function DevicesScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
-  const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useListDevicesQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [signOutOtherDevices, signOutResult] = useSignOutOtherDevicesMutation();
+  const [signOutOtherDevices] = useSignOutOtherDevicesMutation();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const hasOtherDevices = data?.items.some(({ isCurrent }) => !isCurrent);
-
-  async function confirmSignOut(): Promise<void> {
-    if ((await signOutOtherDevices()).error) return;
-    setIsConfirmOpen(false);
-    showToast(t('accounts.devices.done'));
-    await refetch();
-  }
 
   return (
     <Screen
@@ -69,16 +60,15 @@ export function DevicesScreen(): ReactElement {
           ))}
         </ListGroup>
       )}
-      <ConfirmSheet
+      <RequestSheet
         isOpen={isConfirmOpen}
         onClose={() => setIsConfirmOpen(false)}
         title={t('accounts.devices.confirmTitle')}
         message={t('accounts.devices.confirmMessage')}
         confirmLabel={t('accounts.devices.confirm')}
         isDestructive
-        isLoading={signOutResult.isLoading}
-        error={signOutResult.error && getErrorMessage(signOutResult.error)}
-        onConfirm={confirmSignOut}
+        successMessage={t('accounts.devices.done')}
+        sendRequest={() => signOutOtherDevices().unwrap().then(refetch)}
       />
     </Screen>
   );

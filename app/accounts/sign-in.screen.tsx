@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { SignInOption } from '@/components/accounts/sign-in-option';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Column } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -44,7 +44,7 @@ export function SignInScreen(): ReactElement {
         subtitle={t(`accounts.signIn.${variant}Subtitle`)}
       />
       <Column gap="md">
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
         {deviceToken !== null && (
           <SignInOption
             method="device"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInOption } from '@/components/accounts/sign-in-option';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
@@ -25,7 +26,7 @@ export function SignUpScreen({ route }: StaticScreenProps<{ birthYear: number }>
       <PageTitle title={t('accounts.signIn.newTitle')} subtitle={t('accounts.signIn.newSubtitle')} />
       <Column gap="md">
         {replacesAccount && <Notice tone="accent" message={t('accounts.signIn.replaceWarning')} />}
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
         <SignInOption
           method="anonymous"
           isHighlighted

@@ -7,6 +7,7 @@ import type { PremiumFeature } from '@/domain/entitlement';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { createNetworkError } from '@/testing/fake-api';
 import { buildEntitlement } from '@/testing/grant-premium';
+import { pressButton } from '@/testing/press-button';
 import { renderComponent } from '@/testing/render-component';
 
 import { PaywallScreen } from './paywall.screen';
@@ -20,14 +21,10 @@ async function renderPaywall(storeAccount: Partial<StoreAccount> = {}, feature?:
   }).then((context) => ({ ...context, billing }));
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z') }));
 afterEach(() => jest.useRealTimers());
 
-it('labels every control', async () => {
+it('gives every control a role and a label', async () => {
   await renderPaywall({}, 'unlimitedChat');
   await screen.findByRole('radio', { name: /Yearly/, checked: true });
 

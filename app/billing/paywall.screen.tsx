@@ -14,7 +14,7 @@ import { Column } from '@/components/ui/layout';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import type { PremiumFeature } from '@/domain/entitlement';
-import type { Plan } from '@/domain/offers';
+import type { SubscriptionPlan } from '@/domain/offers';
 import { useCheckout } from '@/hooks/use-checkout';
 import { useEntitlement } from '@/hooks/use-entitlement';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
@@ -32,7 +32,7 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
   const { offers, reloadOffers } = useOffers();
   const { isPremium } = useEntitlement();
   const [wasPremiumOnOpen] = useState(isPremium);
-  const [selectedPlan, setSelectedPlan] = useState<Plan>();
+  const [selectedPlan, setSelectedPlan] = useState<SubscriptionPlan>();
   const offer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
   const feature = route.params?.feature;
   const isOpenedByChat = feature === 'unlimitedChat';

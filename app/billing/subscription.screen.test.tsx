@@ -7,7 +7,7 @@ import { renderComponent } from '@/testing/render-component';
 
 import { SubscriptionScreen } from './subscription.screen';
 
-it('labels every control', async () => {
+it('gives every control a role and a label', async () => {
   const { store } = await renderComponent(<SubscriptionScreen />);
   await grantPremium(store, { status: 'expired' });
 

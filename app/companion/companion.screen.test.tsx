@@ -16,7 +16,7 @@ it('names the persona after the user’s sex', async () => {
   expect(screen.getByRole('heading', { name: 'Rafiqa' })).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+it('gives every control a role and a label', async () => {
   await renderChat(CITED_EXCHANGE);
 
   expectAccessibleControls();

@@ -48,7 +48,7 @@ it('offers a call button with no session and no request', async () => {
   expect(api.requests).toEqual([]);
 });
 
-it('labels every control', async () => {
+it('gives every control a role and a label', async () => {
   await renderInCountry('US');
 
   expectAccessibleControls();

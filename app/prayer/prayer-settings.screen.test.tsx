@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-it('has accessible controls', () => {
+it('gives every control a role and a label', () => {
   expectAccessibleControls();
 });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
@@ -64,7 +64,7 @@ export function AgeGate({ subtitle, onAdultConfirmed }: AgeGateProps): ReactElem
           submitLabel={t('common.continue')}
           onSubmit={submitYear}
         >
-          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
         </PromptScreen>
       )}
       <Sheet

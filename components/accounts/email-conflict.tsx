@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
@@ -52,7 +53,7 @@ export function EmailConflict({ credentials }: { credentials: EmailCredentials }
         />
       )}
 
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button
         variant={isRecoverable ? 'secondary' : 'danger'}
         label={t('accounts.email.conflict.switch')}

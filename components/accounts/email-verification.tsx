@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Column } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { EMAIL_CODE_LENGTH, type EmailCredentials, parseEmail, parseEmailCode } from '@/domain/sign-in-codes';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -73,9 +73,7 @@ export function EmailVerification({ link, submitLabel, onSubmit }: EmailVerifica
       submitLabel={submitLabel}
       onSubmit={(code) => onSubmit({ email, code })}
     >
-      {resendAction.errorMessage !== undefined && (
-        <Notice tone="danger" message={resendAction.errorMessage} />
-      )}
+      <ErrorNotice message={resendAction.errorMessage} />
       <Column>
         <Button
           variant="text"

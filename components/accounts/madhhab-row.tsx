@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Sheet } from '@/components/ui/sheet';
 import { buildMadhhabChanges } from '@/domain/prayer-methods';
@@ -48,7 +48,7 @@ export function MadhhabRow(): ReactElement {
             />
           ))}
         </ListGroup>
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
       </Sheet>
     </>
   );

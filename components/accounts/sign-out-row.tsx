@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
@@ -55,9 +56,7 @@ export function SignOutRow(): ReactElement {
             message={t('accounts.signOut.unsynced', { count: unsyncedCount })}
           />
         )}
-        {signOutAction.errorMessage !== undefined && (
-          <Notice tone="danger" message={signOutAction.errorMessage} />
-        )}
+        <ErrorNotice message={signOutAction.errorMessage} />
         {!isRecoverable && <Button label={t('accounts.signOut.keepAccount')} onPress={openAccountSafety} />}
         <Button
           variant={isLossless ? 'primary' : 'danger'}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { useEntitlement } from '@/hooks/use-entitlement';
-import { useToast } from '@/hooks/use-toast';
+import { useOpenUrl } from '@/hooks/use-open-url';
 
 const MANAGEMENT_URLS = {
   app_store: 'https://apps.apple.com/account/subscriptions',
@@ -15,7 +14,7 @@ const MANAGEMENT_URLS = {
 /** Links to the store that sold the subscription, which may not be this device's store. */
 export function ManageSubscriptionRow(): ReactElement | null {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const { store } = useEntitlement();
   if (store === null) return null;
   return (
@@ -25,9 +24,7 @@ export function ManageSubscriptionRow(): ReactElement | null {
       title={t('billing.subscription.manage')}
       subtitle={t('billing.subscription.manageHint')}
       trailing={<Icon name="open-in-new" color="textSecondary" />}
-      onPress={() =>
-        Linking.openURL(MANAGEMENT_URLS[store]).catch(() => showToast(t('billing.subscription.manageError')))
-      }
+      onPress={() => openUrl(MANAGEMENT_URLS[store], t('billing.subscription.manageError'))}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { radii, sizes, space } from '@/constants/theme';
-import { formatMonthlyPrice, type Offer, type Plan, PLANS } from '@/domain/offers';
+import { formatMonthlyPrice, type Offer, type SubscriptionPlan, PLANS } from '@/domain/offers';
 
 const MIN_CARD_WIDTH = 130;
 const SKELETON_HEIGHT = 98;
@@ -17,9 +17,9 @@ const SKELETON_HEIGHT = 98;
 interface PlanPickerProps {
   /** Null while loading; empty when the store is unavailable. */
   offers: Offer[] | null;
-  selectedPlan: Plan | undefined;
+  selectedPlan: SubscriptionPlan | undefined;
   disabled: boolean;
-  onSelect: (plan: Plan) => void;
+  onSelect: (plan: SubscriptionPlan) => void;
 }
 
 export function PlanPicker({ offers, selectedPlan, disabled, onSelect }: PlanPickerProps): ReactElement {

@@ -5,10 +5,10 @@ import { communityApi } from '@/api/community.api';
 import type { FeedPost } from '@/api/endpoints.generated';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { RequestSheet } from '@/components/ui/request-sheet';
 import { Sheet } from '@/components/ui/sheet';
 
 import { ReportSheet } from './report-sheet';
-import { RequestSheet } from './request-sheet';
 
 export type PostSheetName = 'options' | 'report' | 'block' | 'delete';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import type { ReportReason } from '@/api/endpoints.generated';
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ListGroup } from '@/components/ui/list-group';
-import { Notice } from '@/components/ui/notice';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useSheetRequest } from '@/hooks/use-sheet-request';
@@ -38,7 +38,7 @@ export function ReportSheet({ sendReport, onClose, ...sheetProps }: ReportSheetP
           ))}
         </ListGroup>
       </View>
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button
         label={t('community.report.confirm')}
         disabled={selectedReason === null}

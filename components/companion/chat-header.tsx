@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
+import { RequestSheet } from '@/components/ui/request-sheet';
 import { SosPill } from '@/components/ui/sos-pill';
 import { TabHeader } from '@/components/ui/tab-header';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCompanionName } from '@/hooks/use-companion-name';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
@@ -23,11 +22,6 @@ export function ChatHeader({ hasMessages, onClear }: ChatHeaderProps): ReactElem
   const name = useCompanionName();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const clearing = useAsyncAction();
-
-  async function clearHistory(): Promise<void> {
-    if (await clearing.run(onClear)) setIsConfirming(false);
-  }
 
   return (
     <>
@@ -56,16 +50,14 @@ export function ChatHeader({ hasMessages, onClear }: ChatHeaderProps): ReactElem
           action={{ label: t('companion.offline.startSos'), onPress: () => navigation.navigate('Sos') }}
         />
       )}
-      <ConfirmSheet
+      <RequestSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('companion.clear.title')}
         message={t('companion.clear.message', { name })}
         confirmLabel={t('companion.clear.confirm')}
-        onConfirm={clearHistory}
+        sendRequest={onClear}
         isDestructive
-        isLoading={clearing.isRunning}
-        error={clearing.errorMessage}
       />
     </>
   );

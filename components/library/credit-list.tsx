@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { sizes } from '@/constants/theme';
-import { useToast } from '@/hooks/use-toast';
+import { useOpenUrl } from '@/hooks/use-open-url';
 
 const CREDITS = [
   { name: 'tanzil', url: 'https://tanzil.net' },
@@ -25,7 +24,7 @@ const CREDITS = [
 
 export function CreditList(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   return (
     <ListGroup title={t('library.about.creditsTitle')} footnote={t('library.about.tanzilNotice')}>
       {CREDITS.map(({ name, url }) => (
@@ -35,7 +34,7 @@ export function CreditList(): ReactElement {
           title={t(`library.about.credits.${name}.title`)}
           subtitle={t(`library.about.credits.${name}.subtitle`)}
           trailing={<Icon name="open-in-new" size={sizes.smallIcon} color="textSecondary" />}
-          onPress={() => Linking.openURL(url).catch(() => showToast(t('library.about.linkError')))}
+          onPress={() => openUrl(url, t('library.about.linkError'))}
         />
       ))}
     </ListGroup>

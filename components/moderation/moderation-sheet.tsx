@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ModerationActionType } from '@/api/endpoints.generated';
-import { RequestSheet, type RequestSheetProps } from '@/components/community/request-sheet';
+import { RequestSheet, type RequestSheetProps } from '@/components/ui/request-sheet';
 
 interface ModerationSheetProps extends Pick<RequestSheetProps, 'isOpen' | 'onClose' | 'sendRequest'> {
   action: ModerationActionType;

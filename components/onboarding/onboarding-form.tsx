@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { ONBOARDING_STEPS } from '@/domain/onboarding';
@@ -32,7 +32,7 @@ export function OnboardingForm(): ReactElement {
       footer={
         <>
           <MissingAnswerHint control={form.control} />
-          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
           <Button
             label={t(form.isFinalStep ? 'accounts.onboarding.submit' : 'common.continue')}
             isLoading={form.isSubmitting}

@@ -5,8 +5,8 @@ import type { EncouragementPreset } from '@/api/endpoints.generated';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
 import { useEncouragementSender } from '@/hooks/use-encouragement-sender';
 import { useToast } from '@/hooks/use-toast';
@@ -47,7 +47,7 @@ export function EncouragementPicker(): ReactElement {
           />
         ))}
       </Row>
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PartnershipResponse } from '@/api/endpoints.generated';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCommunitySettings } from '@/hooks/use-community-settings';
@@ -37,7 +38,7 @@ export function MatchInvitation({ partnership }: { partnership: PartnershipRespo
         </AppText>
       </PartnerHero>
       <SharingSummary />
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       {hasAccess ? (
         <Button
           label={t('partner.invitation.request')}

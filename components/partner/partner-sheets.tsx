@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community.api';
 import { ReportSheet } from '@/components/community/report-sheet';
-import { RequestSheet } from '@/components/community/request-sheet';
+import { RequestSheet } from '@/components/ui/request-sheet';
 import { useMatchRequest } from '@/hooks/use-match-request';
 
 export type PartnerSheetName = 'end' | 'rematch' | 'report' | 'reportFormer';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { communityApi } from '@/api/community.api';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { countRemainingRequestDays } from '@/domain/partnership';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useClockSelector } from '@/hooks/use-clock-selector';
@@ -29,7 +29,7 @@ export function PendingRequest({ expiresAt }: { expiresAt: string }): ReactEleme
       />
       <NotificationsOffNotice />
       <SharingSummary />
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button
         label={t('partner.pending.cancel')}
         variant="secondary"

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { CopyButton } from '@/components/ui/copy-button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Column, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { getErrorMessageKey } from '@/hooks/use-error-message';
@@ -47,7 +47,7 @@ export function RejectedOperationCard({ operation }: { operation: Operation }): 
           <CopyButton label={t('sync.copy')} text={typedText} confirmation={t('sync.copied')} />
         </>
       )}
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Row gap="sm" justify="space-between" wrap>
         <Button
           variant="text"

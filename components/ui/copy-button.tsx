@@ -1,8 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/hooks/use-toast';
+import { useCopyText } from '@/hooks/use-copy-text';
 
 import { Button } from './button';
 
@@ -13,13 +11,15 @@ interface CopyButtonProps {
 }
 
 export function CopyButton({ label, text, confirmation }: CopyButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const showToast = useToast();
+  const copyText = useCopyText();
 
-  async function copyText(): Promise<void> {
-    const isCopied = await setStringAsync(text).catch(() => false);
-    showToast(isCopied ? confirmation : t('errors.unknown'));
-  }
-
-  return <Button variant="secondary" isCompact icon="content-copy" label={label} onPress={copyText} />;
+  return (
+    <Button
+      variant="secondary"
+      isCompact
+      icon="content-copy"
+      label={label}
+      onPress={() => copyText(text, confirmation)}
+    />
+  );
 }

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import type { SheetProps } from '@/components/ui/sheet';
 import { useSheetRequest } from '@/hooks/use-sheet-request';
+
+import { ConfirmSheet } from './confirm-sheet';
+import type { SheetProps } from './sheet';
 
 export interface RequestSheetProps extends SheetProps {
   confirmLabel: string;
-  successMessage: string;
+  successMessage?: string;
   isDestructive?: boolean;
   sendRequest: () => Promise<unknown>;
 }
 
-/** Confirms a server request. It stays open with the error if the request fails. */
+/** Asks for confirmation and then calls `sendRequest`. It stays open with the error if the request fails. */
 export function RequestSheet({
   sendRequest,
   successMessage,

@@ -71,7 +71,6 @@ export const library = {
     topics: 'Topics',
     copy: 'Copy with citation',
     copied: 'Copied',
-    copyError: 'That couldn’t be copied. Please try again.',
     howChecked: 'How sources are checked',
     missingTitle: 'This source isn’t on your phone',
     missingMessage: 'It may have been added recently. Update the app to read it.',

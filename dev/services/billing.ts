@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from '@reduxjs/toolkit';
 
-import type { Offer, Plan } from '@/domain/offers';
+import type { Offer, SubscriptionPlan } from '@/domain/offers';
 import type { Billing, PurchaseResult, StoreTransaction } from '@/services/billing.service';
 
 import { DEFAULT_STORE_ACCOUNT, STORE_ACCOUNT_KEY, type StoreAccount } from './billing-account';
@@ -19,11 +19,11 @@ export class FakeBilling implements Billing {
     ];
   }
 
-  startTrial(plan: Plan): Promise<PurchaseResult> {
+  startTrial(plan: SubscriptionPlan): Promise<PurchaseResult> {
     return this.requestPayment('trial', plan);
   }
 
-  purchase(plan: Plan): Promise<PurchaseResult> {
+  purchase(plan: SubscriptionPlan): Promise<PurchaseResult> {
     return this.requestPayment('active', plan);
   }
 
@@ -72,7 +72,7 @@ export class FakeBilling implements Billing {
     return account;
   }
 
-  private async requestPayment(kind: 'trial' | 'active', plan: Plan): Promise<PurchaseResult> {
+  private async requestPayment(kind: 'trial' | 'active', plan: SubscriptionPlan): Promise<PurchaseResult> {
     const { outcome } = await this.connectToStore();
     if (outcome === 'refuse') throw new Error('FakeBilling outcome is "refuse"');
     if (outcome === 'cancel') return { status: 'cancelled' };

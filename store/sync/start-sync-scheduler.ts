@@ -33,7 +33,7 @@ function listenForSyncTriggers(dispatch: AppDispatch, { startListening }: ThunkE
   return () => removeListener({ cancelActive: true });
 }
 
-/** While offline, a sync pass is the probe. When one gets through, RTK Query refetches what is on screen. */
+/** While offline, a sync pass is the probe. When one succeeds, RTK Query refetches what is on screen. */
 function listenForReachability(dispatch: AppDispatch, { startListening }: ThunkExtra): Unsubscribe {
   return setupListeners(dispatch, (_dispatch, { onOnline }) => {
     const removeListener = startListening({
