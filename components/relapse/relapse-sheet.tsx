@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +12,6 @@ import { RelapseFollowUp } from './relapse-follow-up';
 
 export function RelapseSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
-  // The follow-up hides while its citation is open and returns afterwards.
-  const isFocused = useIsFocused();
   const [followUp, setFollowUp] = useState({ relapseId: '', isOpen: false });
   const { control, submit, isSaving, errorMessage } = useRelapseForm(({ id }) => {
     onClose();
@@ -39,7 +36,7 @@ export function RelapseSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'o
         <WhatCounts />
       </ConfirmSheet>
       <Sheet
-        isOpen={followUp.isOpen && isFocused}
+        isOpen={followUp.isOpen}
         onClose={closeFollowUp}
         title={t('relapse.logged.title')}
         message={t('relapse.logged.message')}
