@@ -41,7 +41,10 @@ export function getAwardKey(award: Pick<MilestoneAward, 'streakId' | 'days'>): s
   return `${award.streakId}:${award.days}`;
 }
 
-/** Returns `awards` followed by those that `streaks` have reached at `now` and that `awards` lacks. */
+/**
+ * Returns `awards` followed by those that `streaks` have reached at `now` and that `awards` lacks.
+ * Omits an award that a corrected relapse has moved after `now`.
+ */
 export function grantDueAwards(
   streaks: readonly Streak[],
   awards: readonly MilestoneAward[],
@@ -54,5 +57,5 @@ export function grantDueAwards(
       (days) => days <= streakDays && !grantedKeys.has(getAwardKey({ streakId: streak.id, days })),
     ).map((days) => createAward(streak, days));
   });
-  return [...awards, ...dueAwards];
+  return [...awards.filter(({ earnedAt }) => Date.parse(earnedAt) <= now.getTime()), ...dueAwards];
 }

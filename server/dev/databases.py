@@ -8,7 +8,7 @@ from uuid import uuid4
 from psycopg import ProgrammingError
 from psycopg.sql import Identifier
 from sqlalchemy import URL, NullPool, create_engine
-from sqlalchemy.exc import ArgumentError, DBAPIError
+from sqlalchemy.exc import DBAPIError
 
 from awwab.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from awwab.core.environment import ConfigurationError
@@ -48,7 +48,7 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
 def _parse_url(database_url: str) -> URL:
     try:
         return parse_database_url(database_url)
-    except (ArgumentError, ProgrammingError):
+    except ProgrammingError:
         raise ConfigurationError(
             "DATABASE_URL is malformed; expected postgresql://user:password@host/name"
         ) from None

@@ -1,22 +1,19 @@
 """The session check that HTTP requests and socket events share."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from flask import current_app, g, request
 from flask_limiter import RouteLimit
-from sqlalchemy import and_, bindparam, select, update
+from sqlalchemy import and_, bindparam, select
 
+from awwab.accounts.activity import is_background_view, record_session_use, record_user_activity
 from awwab.accounts.models import DeviceSession, User
 from awwab.accounts.purged_credentials import is_purged_credential
 from awwab.accounts.session_tokens import InvalidSessionError, SessionClaims, decode_session_token
-from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.core.errors import ForbiddenError, UnauthorizedError
 from awwab.core.public_routes import is_public_view
 from awwab.core.rate_limits import limiter
-
-ACTIVITY_RESOLUTION = timedelta(hours=1)
 
 USER_WITH_SESSION = (
     select(User, DeviceSession.last_used_at)
@@ -41,15 +38,16 @@ def authenticate_request() -> None:
     """Runs before every request, so a route is private unless it has `@allow_without_session`."""
     if request.endpoint is None or request.method == "OPTIONS":
         return
-    if is_public_view(current_app.view_functions[request.endpoint]):
+    view = current_app.view_functions[request.endpoint]
+    if is_public_view(view):
         return
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise InvalidSessionError
-    authenticate_token(authorization.token)
+    authenticate_token(authorization.token, is_background=is_background_view(view))
 
 
-def authenticate_token(token: str) -> SessionClaims:
+def authenticate_token(token: str, *, is_background: bool = False) -> SessionClaims:
     """Makes the user of `token` the current user, or raises UnauthorizedError."""
     claims = decode_session_token(token)
     parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
@@ -62,20 +60,12 @@ def authenticate_token(token: str) -> SessionClaims:
         raise AccountDeletedError
     if last_used_at is None:
         raise InvalidSessionError
-    if get_current_time() - last_used_at >= ACTIVITY_RESOLUTION:
-        _record_activity(user, claims.session_id)
+    record_session_use(claims.session_id, last_used_at)
+    if not is_background:
+        record_user_activity(user)
     g.user = user
     g.session_id = claims.session_id
     return claims
-
-
-def _record_activity(user: User, session_id: UUID) -> None:
-    user.last_active_at = get_current_time()
-    db.session.flush()
-    db.session.execute(
-        update(DeviceSession).filter_by(id=session_id).values(last_used_at=user.last_active_at)
-    )
-    db.session.commit()
 
 
 def get_current_user() -> User:

@@ -1,5 +1,6 @@
 from apiflask import APIBlueprint
 
+from awwab.accounts.activity import exclude_from_activity
 from awwab.accounts.authentication import get_current_session_id, get_current_user
 from awwab.accounts.devices import end_other_sessions, end_session, list_active_sessions
 from awwab.accounts.schemas import DeviceListResponse, SessionTokenResponse
@@ -9,6 +10,7 @@ blueprint = APIBlueprint("sessions", __name__)
 
 
 @blueprint.post("/auth/refresh")
+@exclude_from_activity
 @blueprint.output(SessionTokenResponse)
 def refresh_session() -> SessionTokenResponse:
     return SessionTokenResponse(

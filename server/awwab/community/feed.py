@@ -8,10 +8,9 @@ from awwab.accounts.models import User
 from awwab.community.models import IS_POST_PUBLISHED, Post, Reaction, ReactionKind
 from awwab.community.schemas import FeedPage, FeedPost
 from awwab.community.visibility import FEED_DAY_RADIUS, PUBLIC_ALIAS, build_audience_condition
-from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.core.pagination import PageQuery, decode_cursor, split_page
-from awwab.streaks.current_streak import compute_streak_days, find_streak_start
+from awwab.streaks.current_streak import read_streak_days
 
 FIRST_PAGE_SORT_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
@@ -67,8 +66,7 @@ PAGE_STATEMENT = _build_page_statement()
 
 
 def compute_day_bucket(user: User) -> int:
-    now = get_current_time()
-    return compute_streak_days(find_streak_start(user.id) or now, now)
+    return read_streak_days(user.id)
 
 
 def read_feed_page(viewer: User, page: PageQuery) -> FeedPage:

@@ -2,12 +2,10 @@ from awwab.accounts.enums import Sex
 from awwab.accounts.models import User
 from awwab.companion.history import list_recent_messages
 from awwab.companion.prompt import Conversation, Exchange
-from awwab.core.clock import get_current_time
-from awwab.streaks.current_streak import compute_streak_days, find_streak_start
+from awwab.streaks.current_streak import read_streak_days
 
 
 def load_conversation(user: User, sex: Sex, text: str, is_crisis: bool) -> Conversation:
-    now = get_current_time()
     messages = list_recent_messages(user.id)
     texts_by_id = {message.id: message.text for message in messages}
     exchanges = [
@@ -18,7 +16,7 @@ def load_conversation(user: User, sex: Sex, text: str, is_crisis: bool) -> Conve
     return Conversation(
         sex=sex,
         madhhab=user.madhhab,
-        streak_days=compute_streak_days(find_streak_start(user.id) or now, now),
+        streak_days=read_streak_days(user.id),
         exchanges=exchanges,
         message=text,
         is_crisis=is_crisis,

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, or_, select
 
+from awwab.accounts.locking import lock_user
 from awwab.accounts.models import User
 from awwab.companion.models import ChatMessage
 from awwab.companion.quota import list_pending_message_ids
@@ -11,12 +12,6 @@ from awwab.core.database import db
 from awwab.core.pagination import PageQuery, limit_to_page, split_page
 
 RECENT_MESSAGE_COUNT = 20
-
-
-def lock_chat(user_id: UUID) -> bool:
-    """Serialises the user's chat writes until the transaction ends. Returns False for a deleted account."""
-    statement = select(User.id).filter_by(id=user_id, deleted_at=None).with_for_update(key_share=True)
-    return db.session.scalar(statement) is not None
 
 
 def read_message_page(user_id: UUID, page: PageQuery) -> ChatMessagePage:
@@ -47,7 +42,7 @@ def export_chat_messages(user_id: UUID) -> list[ChatMessageRecord]:
 
 
 def clear_history(user: User) -> None:
-    lock_chat(user.id)
+    lock_user(user)
     delete_messages(user)
     db.session.commit()
 

@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from awwab.accounts.authentication import AccountDeletedError
+from awwab.accounts.locking import lock_user, lock_user_row
 from awwab.accounts.models import User
-from awwab.companion.history import list_recent_messages, lock_chat, read_exchange
+from awwab.companion.history import list_recent_messages, read_exchange
 from awwab.companion.models import ChatMessage, ChatReservation, ChatRole
 from awwab.companion.quota import count_reply, list_pending_message_ids, release_reservation, reserve_reply
 from awwab.companion.replies import Reply
@@ -35,8 +35,7 @@ class Turn:
 
 
 def begin_turn(user: User, request: ChatSend, is_crisis: bool, timeout_seconds: float) -> Turn:
-    if not lock_chat(user.id):
-        raise AccountDeletedError
+    lock_user(user)
     message = _find_retried_message(user.id, request) or ChatMessage(
         user_id=user.id, id=request.id or uuid4(), role=ChatRole.USER, text=request.text, awaits_reply=True
     )
@@ -56,7 +55,7 @@ def begin_turn(user: User, request: ChatSend, is_crisis: bool, timeout_seconds: 
 
 def finish_turn(reservation: ChatReservation, reply: Reply) -> None:
     """Stores nothing if the history or the account was deleted while the model ran."""
-    lock_chat(reservation.user_id)
+    lock_user_row(reservation.user_id)
     message = db.session.get(ChatMessage, (reservation.user_id, reservation.message_id))
     if release_reservation(reservation) and message is not None:
         if reply.raises_crisis:

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Callable, Mapping
 from datetime import datetime
 from enum import StrEnum
@@ -6,7 +7,8 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from psycopg.conninfo import conninfo_to_dict
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, registry
 
 from awwab.core.logs import log_exception
@@ -48,7 +50,17 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 
 def parse_database_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+    """Accepts any libpq connection string, and a URL that names a SQLAlchemy driver."""
+    connection_string = re.sub(r"^postgres(ql)?\+\w+:", "postgresql:", database_url.strip())
+    options = {name: str(value) for name, value in conninfo_to_dict(connection_string).items()}
+    return URL.create(
+        "postgresql+psycopg",
+        username=options.pop("user", None),
+        password=options.pop("password", None),
+        database=options.pop("dbname", None),
+        # psycopg otherwise returns bytes from a cluster that was created with the C locale.
+        query=options | {"client_encoding": "utf8"},
+    )
 
 
 def register_database(app: Flask, settings: Settings) -> None:

@@ -1,4 +1,4 @@
-from typing import Any, NoReturn
+from typing import Any
 
 from flask import Request
 from flask.json.provider import DefaultJSONProvider
@@ -17,5 +17,8 @@ class JsonProvider(DefaultJSONProvider):
 
 
 class JsonRequest(Request):
-    def on_json_loading_failed(self, e: ValueError | None) -> NoReturn:
-        raise UnprocessableError("invalid_json", "The request body is not valid JSON")
+    def on_json_loading_failed(self, e: ValueError | None) -> dict[str, object]:
+        """A request without a body has no fields, which is valid when all of them are optional."""
+        if self.get_data():
+            raise UnprocessableError("invalid_json", "The request body is not valid JSON")
+        return {}

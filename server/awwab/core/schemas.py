@@ -1,7 +1,8 @@
 from typing import Any
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, ValidationInfo, field_validator
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticUseDefault
 
 
 class RequestSchema(BaseModel):
@@ -13,6 +14,16 @@ class RequestSchema(BaseModel):
         allow_inf_nan=False,
         hide_input_in_errors=True,
     )
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def replace_null_with_default(cls, value: object, info: ValidationInfo) -> object:
+        """Skips a default of None: the field's own type then decides whether it can be null."""
+        if value is None and info.field_name:
+            field = cls.model_fields[info.field_name]
+            if not field.is_required() and field.default is not None:
+                raise PydanticUseDefault
+        return value
 
 
 def _require_every_property(schema: dict[str, Any]) -> None:

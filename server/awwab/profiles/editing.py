@@ -1,5 +1,4 @@
 from awwab.accounts.models import User
-from awwab.accounts.onboarding import require_onboarded
 from awwab.contact_details.detection import contains_contact_details
 from awwab.core.clock import get_current_time
 from awwab.core.errors import ConflictError, UnprocessableError
@@ -20,7 +19,6 @@ def _save_fields(user: User, changes: OnboardingRequest | ProfileChangesRequest)
 
 
 def save_profile(user: User, changes: ProfileChangesRequest) -> None:
-    require_onboarded(user)
     if changes.streak_start_at:
         correct_first_start(user, changes.streak_start_at)
     _save_fields(user, changes)

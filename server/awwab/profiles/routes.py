@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from awwab.accounts.authentication import get_current_user, limit_by_user
+from awwab.accounts.authentication import get_current_user, get_onboarded_user, limit_by_user
 from awwab.accounts.schemas import EmailAttachmentRequest, RecoveryCodeResponse
 from awwab.profiles.credentials import replace_recovery_code, save_email
 from awwab.profiles.editing import save_onboarding, save_profile
@@ -22,8 +22,9 @@ def get_profile() -> ProfileResponse:
 @blueprint.input(ProfileChangesRequest, arg_name="body")
 @blueprint.output(ProfileResponse)
 def update_profile(headers: WriteHeaders, body: ProfileChangesRequest) -> ProfileResponse:
+    user = get_onboarded_user()
     commit_write(headers, save_profile, body)
-    return ProfileResponse.model_validate(get_current_user())
+    return ProfileResponse.model_validate(user)
 
 
 @blueprint.put("/me/onboarding")

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.streaks.models import Streak
 
@@ -15,3 +16,8 @@ def compute_streak_days(start_at: datetime, now: datetime) -> int:
 def find_streak_start(user_id: UUID) -> datetime | None:
     """Returns the start of the open streak, which every onboarded user has."""
     return db.session.scalar(select(Streak.start_at).filter_by(user_id=user_id, end_at=None))
+
+
+def read_streak_days(user_id: UUID) -> int:
+    now = get_current_time()
+    return compute_streak_days(find_streak_start(user_id) or now, now)

@@ -1,7 +1,6 @@
 import pytest
 from sqlalchemy import select
 
-from awwab.accounts.signals import account_deleted
 from awwab.billing.bans import banned_subscription_restored, set_subscription_ban
 from awwab.billing.models import Subscription
 from awwab.core.clock import get_current_time
@@ -30,12 +29,6 @@ def banned_user_ids():
 
 def commit_ban(account, is_banned=True):
     set_subscription_ban(account.id, is_banned)
-    db.session.commit()
-
-
-def delete_account(account):
-    account.user.deleted_at = get_current_time()
-    account_deleted.send(account.user)
     db.session.commit()
 
 
@@ -120,7 +113,7 @@ def test_ban_moves_with_the_subscription(purchaser, account, app_store, banned_u
 
 def test_ban_outlives_the_banned_account(purchaser, account, app_store, banned_user_ids):
     commit_ban(purchaser)
-    delete_account(purchaser)
+    purchaser.client.delete("/me")
 
     submit_receipt(account, app_store.sign_receipt(), isRestore=True)
 
@@ -145,7 +138,7 @@ def test_lifted_ban_does_not_move(purchaser, account, app_store, banned_user_ids
 
 
 def test_renewal_does_not_recreate_a_deleted_accounts_subscription(purchaser, app_store, client):
-    delete_account(purchaser)
+    purchaser.client.delete("/me")
 
     post_app_store_notification(client, app_store.sign_notification("DID_RENEW"))
 

@@ -1,5 +1,4 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 
 import pytest
@@ -8,6 +7,7 @@ import time_machine
 from awwab.core.database import db
 from dev.premium import grant_premium
 from tests.support.accounts import sign_in
+from tests.support.concurrency import run_concurrently
 
 
 @pytest.fixture
@@ -57,8 +57,7 @@ def test_expired_subscription_has_the_free_limit(chat, model):
 def test_twenty_parallel_messages_get_exactly_ten_replies(account, open_chat, model):
     chats = [open_chat(account) for _ in range(20)]
 
-    with ThreadPoolExecutor(max_workers=20) as executor:
-        final_events = Counter(executor.map(lambda chat: chat.send_message().final_event, chats))
+    final_events = Counter(run_concurrently(lambda chat: chat.send_message().final_event, chats))
 
     assert final_events == {"chat:done": 10, "chat:limit": 10}
     assert chats[0].get_stored_count() == 10
@@ -75,21 +74,17 @@ def test_pending_message_counts_toward_the_limit_before_it_is_stored(chat, model
     assert observations == [(9, 0)]
 
 
-def test_reservation_of_a_killed_worker_expires(open_chat_at, model):
+@pytest.mark.parametrize(
+    ("read_time", "expected"), [("12:00:20", (9, "pending")), ("12:01:00", (10, "failed"))]
+)
+def test_reservation_of_a_killed_worker_expires(open_chat_at, model, read_time, expected):
     model.output = SystemExit()
     with pytest.raises(SystemExit):
         open_chat_at("2030-01-10T12:00Z", "UTC").send_message()
 
-    pending_chat = open_chat_at("2030-01-10T12:00:20Z", "UTC")
-    assert (pending_chat.get_usage()["remainingCount"], pending_chat.list_history()[0]["status"]) == (
-        9,
-        "pending",
-    )
-    expired_chat = open_chat_at("2030-01-10T12:01Z", "UTC")
-    assert (expired_chat.get_usage()["remainingCount"], expired_chat.list_history()[0]["status"]) == (
-        10,
-        "failed",
-    )
+    chat = open_chat_at(f"2030-01-10T{read_time}Z", "UTC")
+
+    assert (chat.get_usage()["remainingCount"], chat.list_history()[0]["status"]) == expected
 
 
 def test_reply_that_outlives_its_reservation_cannot_exceed_the_limit(chat, open_chat, model):

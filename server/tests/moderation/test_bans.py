@@ -1,11 +1,8 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete
 
-from awwab.accounts.models import User
 from awwab.core.clock import get_current_time
-from awwab.core.database import db
 from tests.support.accounts import create_premium_account
 from tests.support.community import (
     create_post,
@@ -41,8 +38,7 @@ def test_ban_hides_every_post_even_after_the_account_is_purged(account, author, 
     create_post(author)
 
     ban_author()
-    db.session.execute(delete(User).filter_by(id=author.id))
-    db.session.commit()
+    author.client.delete("/me")
 
     assert list_feed_ids(account) == []
 
@@ -114,6 +110,22 @@ def test_banned_user_can_log_a_relapse(author, ban_author):
     put_relapse(author, uuid4(), get_current_time().isoformat())
 
     assert len(pull_changes(author)["streaks"]) == 2
+
+
+def test_banned_user_can_export_their_data(author, ban_author):
+    put_check_in(author, journal="Still here")
+
+    ban_author()
+
+    assert author.client.get("/me/export").json["checkIns"][0]["journal"] == "Still here"
+
+
+def test_banned_user_can_delete_their_account(author, ban_author):
+    ban_author()
+
+    author.client.delete("/me")
+
+    assert author.client.get("/me").json["code"] == "account_deleted"
 
 
 def test_lifting_a_ban_restores_access_and_all_but_the_reported_post(author, ban_author, moderator):
