@@ -20,6 +20,12 @@ it.each([
       <Text aria-hidden>×</Text>
     </Pressable>,
   ],
+  [
+    'a button inside a button',
+    <Pressable key="control" role="button" aria-label="Open" onPress={onPress}>
+      <Pressable role="button" aria-label="Delete" onPress={onPress} />
+    </Pressable>,
+  ],
 ])('rejects %s', (_description, control) => {
   render(control);
 

@@ -8,6 +8,7 @@ import { selectHasCheckInDraft } from '@/store/journal/check-in-draft';
 import { selectUnconfirmedWrites } from '@/store/outbox/outbox.selectors';
 import { selectCheckIns } from '@/store/records/records.selectors';
 import { type TestStoreOptions, waitForQueuedTasks } from '@/testing/create-test-store';
+import { dragSlider } from '@/testing/drag-slider';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { pressButton } from '@/testing/press-button';
 import { buildCheckIn } from '@/testing/record-builders';
@@ -50,7 +51,7 @@ it('saves every answer in five taps', async () => {
   const { saveCheckIn } = await renderCheckIn();
 
   await chooseOption('Good');
-  await fireEventAsync(screen.getAllByLabelText('Strongest urge')[0]!, 'valueChange', 3);
+  await dragSlider(3);
   await toggleChip('Late night');
   await chooseOption('0');
 

@@ -1,7 +1,8 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { BOX_DURATION_SECONDS, type Tool } from '@/domain/exercises';
 import { selectUnconfirmedWrites } from '@/store/outbox/outbox.selectors';
+import { dragSlider } from '@/testing/drag-slider';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { grantPremium } from '@/testing/grant-premium';
 import { pressButton } from '@/testing/press-button';
@@ -59,7 +60,7 @@ it('treats an urge that stays high as a success', async () => {
   await pressButton('Begin');
   await pressButton('Finish now');
 
-  await fireEventAsync(screen.getByLabelText('How strong is it now?'), 'valueChange', 9);
+  await dragSlider(9);
   await pressButton('Continue');
 
   expect(screen.getByText(/you didn’t act on it/)).toBeOnTheScreen();

@@ -10,6 +10,8 @@ import { playHaptic } from '@/services/haptics';
 import { AppText } from './app-text';
 import { Column, Row } from './layout';
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 interface RatingSliderProps {
   label: string;
   /** An integer from 0 to `max`. */
@@ -24,13 +26,23 @@ export function RatingSlider({ label, value, max, onChange }: RatingSliderProps)
   const valueText = t('common.countOfTotal', { value, total: max });
 
   function changeValue(nextValue: number): void {
-    if (nextValue === value) return;
+    if (nextValue === value || nextValue < 0 || nextValue > max) return;
     playHaptic('selection');
     onChange(nextValue);
   }
 
   return (
-    <Column>
+    // On iOS, the slider's wrapper view receives VoiceOver's adjustments and does not forward them.
+    <Column
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        changeValue(value + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+    >
       <Row gap="md" justify="space-between" wrap>
         <AppText variant="heading">{label}</AppText>
         <AppText variant="heading" color="primary">
@@ -38,10 +50,7 @@ export function RatingSlider({ label, value, max, onChange }: RatingSliderProps)
         </AppText>
       </Row>
       <Slider
-        role="slider"
-        aria-label={label}
-        accessibilityLabel={label}
-        aria-valuetext={valueText}
+        importantForAccessibility="no-hide-descendants"
         value={value}
         minimumValue={0}
         maximumValue={max}
