@@ -1,7 +1,7 @@
-import { computeRetryDelayMs, hasTimeoutElapsed } from './app-lock';
+import { computePinDelayMs, hasTimeoutElapsed } from './app-lock';
 
 it('allows four free attempts, then delays for longer up to 30 minutes', () => {
-  const delaySeconds = [4, 5, 6, 7, 8, 9, 100].map((count) => computeRetryDelayMs(count) / 1000);
+  const delaySeconds = [4, 5, 6, 7, 8, 9, 100].map((count) => computePinDelayMs(count) / 1000);
 
   expect(delaySeconds).toEqual([0, 30, 60, 300, 900, 1800, 1800]);
 });

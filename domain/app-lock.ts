@@ -25,7 +25,7 @@ export interface ClockReading {
   monotonicMs: number;
 }
 
-export function computeRetryDelayMs(failedAttemptCount: number): number {
+export function computePinDelayMs(failedAttemptCount: number): number {
   const index = Math.min(failedAttemptCount, RETRY_DELAY_MINUTES.length - 1);
   return (RETRY_DELAY_MINUTES[index] ?? 0) * millisecondsInMinute;
 }

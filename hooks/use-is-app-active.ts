@@ -1,12 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useIsConcealed } from './use-is-concealed';
+import { subscribeToAppState } from '@/services/app-state';
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { useIsConcealed } from './use-is-concealed';
 
 function isAppActive(): boolean {
   return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';

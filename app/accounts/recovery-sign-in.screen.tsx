@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PromptScreen } from '@/components/accounts/prompt-screen';
-import { RECOVERY_CODE_FIELD } from '@/components/accounts/recovery-code-setup';
-import { normalizeRecoveryCode } from '@/domain/sign-in-codes';
+import { RecoveryCodePrompt } from '@/components/accounts/recovery-code-prompt';
 import { useAppDispatch } from '@/hooks/use-store';
 import { signInWithRecoveryCode } from '@/store/session/sign-in';
 
@@ -11,12 +9,9 @@ export function RecoverySignInScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
-    <PromptScreen
+    <RecoveryCodePrompt
       title={t('accounts.recovery.signInTitle')}
       subtitle={t('accounts.recovery.signInSubtitle')}
-      field={{ label: t('accounts.recovery.label'), ...RECOVERY_CODE_FIELD }}
-      parse={(text) => normalizeRecoveryCode(text) || null}
-      invalidMessage={t('accounts.recovery.required')}
       submitLabel={t('accounts.email.signIn')}
       onSubmit={(recoveryCode) => dispatch(signInWithRecoveryCode(recoveryCode))}
     />

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PinVerification } from '@/components/app-lock/pin-verification';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { disableAppLock } from '@/store/app-lock/configure-lock';
 
 export function AppLockRemovalScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const showToast = useToast();
 
@@ -18,7 +18,7 @@ export function AppLockRemovalScreen(): ReactElement {
     try {
       await dispatch(disableAppLock());
       showToast(t('privacy.lock.removal.done'));
-      navigation.goBack();
+      closeScreen();
     } catch {
       showToast(t('common.saveError'));
     }

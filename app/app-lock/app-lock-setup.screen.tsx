@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecoveryCodePrompt } from '@/components/accounts/recovery-code-prompt';
 import { RecoveryCodeSetup } from '@/components/accounts/recovery-code-setup';
 import { PinCreation } from '@/components/app-lock/pin-creation';
-import { RecoveryCodePrompt } from '@/components/app-lock/recovery-code-prompt';
 import { Button } from '@/components/ui/button';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useProfile } from '@/hooks/use-profile';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
@@ -16,7 +16,7 @@ import { checkRecoveryCode } from '@/store/session/recovery-methods';
 
 export function AppLockSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const profile = useProfile();
@@ -27,7 +27,7 @@ export function AppLockSetupScreen(): ReactElement {
     await dispatch(enableAppLock(pin, recoveryCode));
     await dispatch(setDeviceValue(isLockOfferPending, false));
     showToast(t('privacy.lock.setup.enabled'));
-    navigation.goBack();
+    closeScreen();
   }
 
   async function confirmExistingCode(recoveryCode: string): Promise<void> {

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { appLocked } from '@/store/app-lock/app-lock.slice';
 import { readAppLock } from '@/store/app-lock/lock-storage';
+import { exportAccount } from '@/store/privacy/account-data';
 import { createStoreWithLock } from '@/testing/app-lock';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { FakeErrorResponse, type FakeHandlers } from '@/testing/fake-api';
+import { buildSyncChanges } from '@/testing/fake-sync-server';
 import { pressButton } from '@/testing/press-button';
 import { TEST_USER_ID } from '@/testing/record-builders';
 import { renderComponent } from '@/testing/render-component';
@@ -48,6 +51,16 @@ it('shares no file when the export cannot be fetched', async () => {
   await pressButton('Export file');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach Awwab/);
+  expect(services.files.shareJson).not.toHaveBeenCalled();
+});
+
+it('opens no share sheet when the app locks during the download', async () => {
+  const { store, api, services } = await createStoreWithLock();
+  api.on('GET /sync/changes', () => buildSyncChanges());
+  api.on('GET /me/export', () => store.dispatch(appLocked()));
+
+  await expect(store.dispatch(exportAccount())).rejects.toThrow('app lock');
+
   expect(services.files.shareJson).not.toHaveBeenCalled();
 });
 

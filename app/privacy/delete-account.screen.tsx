@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ManageSubscriptionRow } from '@/components/billing/manage-subscription-row';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { PageTitle } from '@/components/ui/page-title';
+import { RequestSheet } from '@/components/ui/request-sheet';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useToast } from '@/hooks/use-toast';
 import { deleteAccount } from '@/store/privacy/account-data';
 
 const CONSEQUENCES = [
@@ -27,13 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const { run, isRunning, errorMessage } = useAsyncAction();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function confirmDeletion(): Promise<void> {
-    if (await run(() => dispatch(deleteAccount()))) showToast(t('privacy.deletion.done'));
-  }
 
   return (
     <Screen
@@ -67,17 +59,15 @@ export function DeleteAccountScreen(): ReactElement {
         />
         <ManageSubscriptionRow />
       </ListGroup>
-      <ConfirmSheet
+      <RequestSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('privacy.deletion.confirmTitle')}
         message={t('privacy.deletion.confirmMessage')}
         confirmLabel={t('privacy.deletion.confirm')}
-        cancelLabel={t('privacy.deletion.keep')}
+        successMessage={t('privacy.deletion.done')}
         isDestructive
-        isLoading={isRunning}
-        error={errorMessage}
-        onConfirm={confirmDeletion}
+        sendRequest={() => dispatch(deleteAccount())}
       />
     </Screen>
   );

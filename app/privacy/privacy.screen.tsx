@@ -37,10 +37,11 @@ export function PrivacyScreen(): ReactElement {
               </AppText>
             </Column>
           </Row>
-          {t(`privacy.policy.${name}.points`, { returnObjects: true }).map((point) => (
-            <AppText key={point} color="textSecondary">
-              {point}
-            </AppText>
+          {t(`privacy.policy.${name}.points`, { returnObjects: true }).map(({ label, text }) => (
+            <Column key={label}>
+              <AppText variant="label">{label}</AppText>
+              <AppText color="textSecondary">{text}</AppText>
+            </Column>
           ))}
         </Card>
       ))}

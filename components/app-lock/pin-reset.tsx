@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecoveryCodePrompt } from '@/components/accounts/recovery-code-prompt';
 import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
 import { useIsAppActive } from '@/hooks/use-is-app-active';
@@ -10,7 +11,6 @@ import { changePin } from '@/store/app-lock/configure-lock';
 import { verifyRecoveryCode } from '@/store/app-lock/verify-user';
 
 import { PinCreation } from './pin-creation';
-import { RecoveryCodePrompt } from './recovery-code-prompt';
 
 export function PinReset({ onBack }: { onBack: () => void }): ReactElement {
   const { t } = useTranslation();

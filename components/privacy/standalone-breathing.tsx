@@ -20,7 +20,7 @@ const DHIKR_SOURCE_ID = 'quran-3-173-dhikr';
 export function StandaloneBreathing({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const stopwatch = useStopwatch();
-  const size = useIsCompactScreen() ? 180 : 290;
+  const size = useIsCompactScreen() ? 210 : 290;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (

@@ -30,7 +30,7 @@ export const appLock = {
     title: 'Enter your recovery code',
     subtitle: 'Use the code you last saved or typed on this phone. Then you can choose a new PIN.',
     mismatch: 'That isn’t the code this phone knows. Check each character.',
-    help: 'Made a newer code on another phone? Reinstall Awwab here and sign in with that code. An email can’t reset the PIN, because someone else might read it.',
+    help: 'Made a newer code on another phone? Reinstall Awwab here and sign in with that code; anything not yet synced is lost. An email can’t reset the PIN, because someone else might read it.',
   },
   biometrics: {
     prompt: 'Unlock Awwab',

@@ -76,7 +76,6 @@ export const privacy = {
     confirmTitle: 'Delete everything?',
     confirmMessage: 'Your streaks, journal and chats can’t be brought back.',
     confirm: 'Delete for good',
-    keep: 'Keep my account',
     done: 'Your account is deleted.',
   },
 } as const;

@@ -14,6 +14,7 @@ import { signInWithDeviceToken, signInWithEmail, signInWithRecoveryCode } from '
 import { startSession } from '../session/start-session';
 import { ENCRYPTION_KEY_NAME } from '../storage/encrypted-storage';
 import { selectIsLocked } from './app-lock.slice';
+import { NO_FAILED_ATTEMPTS, updateAppLock } from './configure-lock';
 import { reduceRetryDelay, unlockWithBiometrics, verifyPin, verifyRecoveryCode } from './verify-user';
 
 const SESSION = { userId: TEST_USER_ID, sessionToken: 'new-token', deviceToken: 'device-token' };
@@ -46,6 +47,18 @@ describe('wrong PINs', () => {
     await enterWrongPins(store, 5);
 
     await store.dispatch(reduceRetryDelay(30_000));
+
+    expect(await store.dispatch(verifyPin(PIN))).toBe(true);
+  });
+
+  it('leave no delay after a reset that coincides with a countdown tick', async () => {
+    const { store } = await createLockedStore();
+    await enterWrongPins(store, 5);
+
+    await Promise.all([
+      store.dispatch(updateAppLock(NO_FAILED_ATTEMPTS)),
+      store.dispatch(reduceRetryDelay(1000)),
+    ]);
 
     expect(await store.dispatch(verifyPin(PIN))).toBe(true);
   });

@@ -1,18 +1,23 @@
 import { i18n } from '@/constants/i18n';
-import { type AppLock, computeRetryDelayMs } from '@/domain/app-lock';
+import { type AppLock, computePinDelayMs } from '@/domain/app-lock';
 import type { BiometricResult } from '@/services/biometrics.service';
 
+import { selectUserId } from '../session/session.selectors';
 import type { AppThunk } from '../store-types';
 import { appLockChanged, appUnlocked, selectAppLock, selectRemainingDelayMs } from './app-lock.slice';
-import { NO_FAILED_ATTEMPTS, updateAppLock } from './configure-lock';
+import { NO_FAILED_ATTEMPTS } from './configure-lock';
+import { writeAppLock } from './lock-storage';
 import { matchesHash } from './secret-hash';
 
 /** Applies in memory first: a failing secure store must neither lift a delay nor refuse the right PIN. */
 function updateAttemptState(changes: Partial<AppLock>): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return (dispatch, getState, { secureStorage, storageQueue }) => {
     const lock = selectAppLock(getState());
     dispatch(appLockChanged(lock && { ...lock, ...changes }));
-    await dispatch(updateAppLock(changes)).catch(() => undefined);
+    return storageQueue(async () => {
+      const userId = selectUserId(getState());
+      if (userId !== null) await writeAppLock(secureStorage, userId, selectAppLock(getState()));
+    }).catch(() => undefined);
   };
 }
 
@@ -23,7 +28,7 @@ export function verifyPin(pin: string): AppThunk<Promise<boolean>> {
     if (lock === null || lock.remainingDelayMs > 0) return false;
     const isCorrect = await matchesHash(pin, lock.pinHash);
     const failedAttemptCount = isCorrect ? 0 : lock.failedAttemptCount + 1;
-    const remainingDelayMs = computeRetryDelayMs(failedAttemptCount);
+    const remainingDelayMs = computePinDelayMs(failedAttemptCount);
     await dispatch(updateAttemptState({ failedAttemptCount, remainingDelayMs }));
     return isCorrect;
   };

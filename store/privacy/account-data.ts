@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { getErrorCode } from '@/api/api-error';
 import type { ImportSummary } from '@/api/endpoints.generated';
 import { privacyApi } from '@/api/privacy.api';
@@ -5,6 +7,7 @@ import { getLocalDate } from '@/domain/local-date';
 import { getDeviceTimeZone } from '@/services/device-calendar';
 import type { PickedFile } from '@/services/files.service';
 
+import { selectIsLocked } from '../app-lock/app-lock.slice';
 import { writeAppLock } from '../app-lock/lock-storage';
 import { callEndpoint } from '../call-endpoint';
 import { ACCOUNT_DELETED_CODE, eraseDeviceData } from '../session/end-session';
@@ -17,9 +20,12 @@ const { endpoints } = privacyApi;
 
 /** Sends the outbox first, so that the file includes the latest writes. */
 export function exportAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { files }) => {
+  return async (dispatch, getState, { files }) => {
     await dispatch(synchronize());
     const accountExport = await dispatch(callEndpoint(endpoints.downloadExport, undefined));
+    if (selectIsLocked(getState()) || AppState.currentState === 'background') {
+      throw new Error('The app was left during the download; the share sheet would open above the app lock');
+    }
     await files.shareJson({
       fileName: `my-data-${getLocalDate(new Date(), getDeviceTimeZone())}.json`,
       json: JSON.stringify(accountExport, null, 2),

@@ -15,12 +15,13 @@ export interface SignInResult {
 
 /** When another user was on this device, their records are erased and their outbox waits for their return. */
 export function startSession({ userId, sessionToken, deviceToken }: SignInResult): AppThunk<Promise<void>> {
-  return (dispatch, getState, { secureStorage, storage, storageQueue, syncQueue }) => {
+  return (dispatch, getState, { reminders, secureStorage, storage, storageQueue, syncQueue }) => {
     async function switchUser(): Promise<void> {
       const previous = getState().session.credentials;
       if (previous !== null && previous.userId !== userId) {
         await storage.remove(getUserPrefix(previous.userId, 'records'));
         await storage.remove(getUserPrefix(previous.userId, 'values'));
+        await reminders.clearAll();
       }
       const credentials = {
         userId,

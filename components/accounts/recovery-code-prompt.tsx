@@ -1,17 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PromptScreen } from '@/components/accounts/prompt-screen';
-import { RECOVERY_CODE_FIELD } from '@/components/accounts/recovery-code-setup';
 import { normalizeRecoveryCode } from '@/domain/sign-in-codes';
+
+import { PromptScreen } from './prompt-screen';
+import { RECOVERY_CODE_FIELD } from './recovery-code-setup';
 
 interface RecoveryCodePromptProps {
   title: string;
   subtitle: string;
+  submitLabel?: string;
   /** Receives the normalised code. A rejection is shown under the field. */
   onSubmit: (recoveryCode: string) => Promise<unknown>;
   onBack?: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function RecoveryCodePrompt(props: RecoveryCodePromptProps): ReactElement {
