@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from awwab.accounts.email_codes import consume_email_code
 from awwab.accounts.hashing import hash_credential
@@ -7,9 +7,11 @@ from awwab.accounts.sign_up import create_user, validate_age
 from awwab.core.database import db
 from awwab.core.errors import UnprocessableError
 
+USER_BY_EMAIL = select(User).filter_by(email_hash=bindparam("email_hash"))
+
 
 def find_user_by_email(email: str) -> User | None:
-    return db.session.scalar(select(User).filter_by(email_hash=hash_credential(email)))
+    return db.session.scalar(USER_BY_EMAIL, {"email_hash": hash_credential(email)})
 
 
 def authenticate_email(email: str, code: str, birth_year: int | None) -> User:

@@ -1,13 +1,22 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from awwab.accounts.authentication import AccountDeletedError
 from awwab.accounts.models import User
 from awwab.core.database import db
 
+LOCKED_USER = (
+    select(User)
+    .filter_by(id=bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def lock_user_row(user_id: UUID) -> User | None:
     """Reloads the user and serialises this transaction with their other writes, a ban and a deletion."""
-    return db.session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    return db.session.scalar(LOCKED_USER, {"user_id": user_id})
 
 
 def lock_user(user: User) -> None:

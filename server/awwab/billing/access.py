@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, exists, select
 
 from awwab.billing.models import Subscription
 from awwab.core.clock import get_current_time
@@ -21,13 +21,16 @@ def build_premium_condition(user_id: SQLColumnExpression[UUID] | UUID) -> Column
     return exists().where(
         Subscription.user_id == user_id,
         ~Subscription.is_replaced,
-        Subscription.expires_at > get_current_time(),
+        Subscription.expires_at > bindparam("now", callable_=get_current_time),
     )
+
+
+IS_PREMIUM = select(build_premium_condition(bindparam("user_id")))
 
 
 def has_feature_access(user_id: UUID, feature: Feature) -> bool:
     """One premium tier includes every `feature`."""
-    return bool(db.session.scalar(select(build_premium_condition(user_id))))
+    return bool(db.session.scalar(IS_PREMIUM, {"user_id": user_id}))
 
 
 def require_feature_access(user_id: UUID, feature: Feature) -> None:

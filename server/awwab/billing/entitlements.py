@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from awwab.billing.models import Subscription
 from awwab.billing.schemas import Entitlement, EntitlementStatus
@@ -10,15 +10,17 @@ from awwab.core.sockets import emit_after_commit
 
 ENTITLEMENT_EVENT = "entitlement:update"
 
+LATEST_SUBSCRIPTION = (
+    select(Subscription)
+    .filter_by(user_id=bindparam("user_id"), is_replaced=False)
+    .order_by(Subscription.expires_at.desc())
+    .limit(1)
+)
+
 
 def read_entitlement(user_id: UUID) -> Entitlement:
     """Derives the entitlement from the user's longest-lasting subscription, so expiry needs no write."""
-    subscription = db.session.scalar(
-        select(Subscription)
-        .filter_by(user_id=user_id, is_replaced=False)
-        .order_by(Subscription.expires_at.desc())
-        .limit(1)
-    )
+    subscription = db.session.scalar(LATEST_SUBSCRIPTION, {"user_id": user_id})
     if subscription is None:
         return Entitlement(status=EntitlementStatus.FREE)
     return Entitlement(

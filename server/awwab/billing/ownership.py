@@ -3,13 +3,15 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from awwab.accounts.models import User
 from awwab.billing.models import Subscription
 from awwab.billing.receipt_verifier import SubscriptionState
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
+
+EXISTING_USER = select(User).filter_by(id=bindparam("user_id"), deleted_at=None)
 
 
 @dataclass(frozen=True)
@@ -35,7 +37,7 @@ def resolve_owner_id(
 
 
 def find_existing_user(user_id: UUID | None) -> User | None:
-    return db.session.scalar(select(User).filter_by(id=user_id, deleted_at=None)) if user_id else None
+    return db.session.scalar(EXISTING_USER, {"user_id": user_id}) if user_id else None
 
 
 def release_subscriptions(user: User) -> None:

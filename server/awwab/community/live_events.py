@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import bindparam, func, select
 
 from awwab.accounts.models import DeviceSession, SocketConnection, User
 from awwab.community.models import Post
@@ -19,6 +19,23 @@ NEW_POST_EVENT = "feed:new"
 REMOVAL_EVENT = "feed:remove"
 SECONDS_PER_DAY = timedelta(days=1).total_seconds()
 
+NOW = bindparam("now", type_=Streak.start_at.type)
+STREAK_DAYS = func.floor(func.extract("epoch", NOW - Streak.start_at) / SECONDS_PER_DAY)
+CONNECTED_VIEWER_IDS = (
+    select(User.id)
+    .distinct()
+    .join(Streak, (Streak.user_id == User.id) & Streak.end_at.is_(None))
+    .join(Post, func.abs(Post.day_bucket - STREAK_DAYS) <= FEED_DAY_RADIUS)
+    .where(
+        Post.id.in_(bindparam("post_ids")),
+        User.id.in_(
+            select(DeviceSession.user_id).join(SocketConnection).where(SocketConnection.expires_at > NOW)
+        ),
+        User.banned_at.is_(None),
+        IS_USER_IN_AUDIENCE,
+    )
+)
+
 
 def emit_new_post(post: Post, author: User) -> None:
     payload = FeedPost(
@@ -32,31 +49,15 @@ def emit_new_post(post: Post, author: User) -> None:
         with_you_count=0,
         own_reaction=None,
     )
-    viewer_ids = set(db.session.scalars(_select_connected_viewers([post.id])))
+    viewer_ids = _list_connected_viewer_ids([post.id])
     emit_after_commit(NEW_POST_EVENT, payload, viewer_ids - {author.id})
     emit_after_commit(NEW_POST_EVENT, payload.model_copy(update={"is_own": True}), [author.id])
 
 
 def emit_post_removal(post_ids: Sequence[UUID]) -> None:
-    viewer_ids = db.session.scalars(_select_connected_viewers(post_ids))
+    viewer_ids = _list_connected_viewer_ids(post_ids)
     emit_after_commit(REMOVAL_EVENT, FeedRemoval(post_ids=list(post_ids)), viewer_ids)
 
 
-def _select_connected_viewers(post_ids: Sequence[UUID]) -> Select[UUID]:
-    now = get_current_time()
-    connected_user_ids = (
-        select(DeviceSession.user_id).join(SocketConnection).where(SocketConnection.expires_at > now)
-    )
-    streak_days = func.floor(func.extract("epoch", now - Streak.start_at) / SECONDS_PER_DAY)
-    return (
-        select(User.id)
-        .distinct()
-        .join(Streak, (Streak.user_id == User.id) & Streak.end_at.is_(None))
-        .join(Post, func.abs(Post.day_bucket - streak_days) <= FEED_DAY_RADIUS)
-        .where(
-            Post.id.in_(post_ids),
-            User.id.in_(connected_user_ids),
-            User.banned_at.is_(None),
-            IS_USER_IN_AUDIENCE,
-        )
-    )
+def _list_connected_viewer_ids(post_ids: Sequence[UUID]) -> set[UUID]:
+    return set(db.session.scalars(CONNECTED_VIEWER_IDS, {"post_ids": post_ids, "now": get_current_time()}))

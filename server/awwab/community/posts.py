@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 
 from awwab.accounts.models import User
 from awwab.community.live_events import emit_post_removal
@@ -9,6 +9,10 @@ from awwab.community.report_models import Report, ReportStatus
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.core.errors import NotFoundError
+
+HAS_OPEN_REPORTS = select(
+    exists().where(Report.post_id == bindparam("post_id"), Report.status == ReportStatus.OPEN)
+)
 
 
 def delete_own_post(author: User, post_id: UUID) -> None:
@@ -29,8 +33,7 @@ def lock_post(post_id: UUID, *conditions: ColumnElement[bool]) -> Post:
 
 
 def has_open_reports(post: Post) -> bool:
-    condition = exists().where(Report.post_id == post.id, Report.status == ReportStatus.OPEN)
-    return db.session.scalars(select(condition)).one()
+    return db.session.scalars(HAS_OPEN_REPORTS, {"post_id": post.id}).one()
 
 
 def erase_deleted_text(post: Post) -> None:

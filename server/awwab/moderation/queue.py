@@ -1,10 +1,11 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Integer, Row, Select, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from awwab.accounts.models import User
@@ -21,28 +22,30 @@ ENCOURAGEMENT_COUNT_PERIOD = timedelta(days=30)
 # A report about a purged user has neither target, and forms a case by itself.
 CASE_KEY = func.coalesce(Report.post_id, Report.reported_user_id, Report.id)
 TARGET_USER_ID = func.coalesce(Post.user_id, Report.reported_user_id)
+# Orders cases by detected self-harm risk, reported self-harm risk, hidden posts, then age.
+CASE_KEY_PAGE = (
+    select(CASE_KEY)
+    .outerjoin(Post, Post.id == Report.post_id)
+    .where(Report.status == ReportStatus.OPEN, TARGET_USER_ID.is_distinct_from(bindparam("moderator_id")))
+    .group_by(CASE_KEY)
+    .order_by(
+        func.max(Report.created_at).filter(Report.is_automatic).desc().nulls_last(),
+        func.bool_or(Report.reason == ReportReason.SELF_HARM).desc(),
+        func.bool_or(Post.hidden.is_(True)).desc(),
+        func.min(Report.created_at),
+        CASE_KEY,
+    )
+    .offset(bindparam("row_offset", type_=Integer))
+    .limit(bindparam("row_limit", type_=Integer))
+)
 
 ReportRow = Row[*tuple[Any, ...]]
 
 
 def read_queue_page(moderator: User, query: QueueQuery) -> ModerationQueuePage:
-    """Orders cases by detected self-harm risk, reported self-harm risk, hidden posts, then age."""
     offset = int(query.cursor)
-    case_keys = db.session.scalars(
-        select(CASE_KEY)
-        .outerjoin(Post, Post.id == Report.post_id)
-        .where(Report.status == ReportStatus.OPEN, TARGET_USER_ID.is_distinct_from(moderator.id))
-        .group_by(CASE_KEY)
-        .order_by(
-            func.max(Report.created_at).filter(Report.is_automatic).desc().nulls_last(),
-            func.bool_or(Report.reason == ReportReason.SELF_HARM).desc(),
-            func.bool_or(Post.hidden.is_(True)).desc(),
-            func.min(Report.created_at),
-            CASE_KEY,
-        )
-        .offset(offset)
-        .limit(query.limit + 1)
-    ).all()
+    parameters = {"moderator_id": moderator.id, "row_offset": offset, "row_limit": query.limit + 1}
+    case_keys = db.session.scalars(CASE_KEY_PAGE, parameters).all()
     page_keys = case_keys[: query.limit]
     rows_by_case = _load_open_reports(page_keys)
     return ModerationQueuePage(
@@ -52,12 +55,21 @@ def read_queue_page(moderator: User, query: QueueQuery) -> ModerationQueuePage:
 
 
 def _load_open_reports(case_keys: Sequence[UUID | None]) -> dict[UUID | None, list[ReportRow]]:
+    parameters = {"case_keys": case_keys, "period_start": get_current_time() - ENCOURAGEMENT_COUNT_PERIOD}
+    rows_by_case: dict[UUID | None, list[ReportRow]] = defaultdict(list)
+    for row in db.session.execute(_build_open_reports_select(), parameters):
+        rows_by_case[row.case_key].append(row)
+    return rows_by_case
+
+
+@cache
+def _build_open_reports_select() -> Select[*tuple[Any, ...]]:
     reporter = aliased(User)
     encouragement_count = select(func.count()).where(
         Encouragement.from_id == Report.reported_user_id,
-        Encouragement.at > get_current_time() - ENCOURAGEMENT_COUNT_PERIOD,
+        Encouragement.at > bindparam("period_start"),
     )
-    rows = db.session.execute(
+    return (
         select(
             Report,
             Post,
@@ -71,13 +83,9 @@ def _load_open_reports(case_keys: Sequence[UUID | None]) -> dict[UUID | None, li
         .outerjoin(Post, Post.id == Report.post_id)
         .outerjoin(User, User.id == TARGET_USER_ID)
         .outerjoin(reporter, (reporter.id == Report.reporter_id) & reporter.deleted_at.is_(None))
-        .where(Report.status == ReportStatus.OPEN, CASE_KEY.in_(case_keys))
+        .where(Report.status == ReportStatus.OPEN, CASE_KEY.in_(bindparam("case_keys")))
         .order_by(Report.created_at)
     )
-    rows_by_case: dict[UUID | None, list[ReportRow]] = defaultdict(list)
-    for row in rows:
-        rows_by_case[row.case_key].append(row)
-    return rows_by_case
 
 
 def _build_case(rows: list[ReportRow]) -> ModerationCase:

@@ -1,13 +1,13 @@
 from datetime import datetime, timedelta
-from uuid import UUID
+from functools import cache
 
-from sqlalchemy import ColumnElement, exists, select, union_all
+from sqlalchemy import ColumnElement, Select, bindparam, exists, select, union_all
 
 from awwab.accounts.models import User
 from awwab.billing.access import build_premium_condition
 from awwab.community.models import Post
 from awwab.community.report_models import Report
-from awwab.community.visibility import build_unblocked_condition
+from awwab.community.visibility import UserId, build_unblocked_condition
 from awwab.core.database import db
 from awwab.partners.models import REQUEST_LIFETIME, Partnership, PartnershipStatus
 from awwab.partners.partnerships import build_membership_condition, build_partner_id_column
@@ -19,30 +19,41 @@ PREFERRED_STREAK_DIFFERENCE = timedelta(days=30)
 
 def find_best_request(user: User, now: datetime) -> Partnership | None:
     streak_start = find_streak_start(user.id) or now
-    has_similar_streak = Streak.start_at.between(
-        streak_start - PREFERRED_STREAK_DIFFERENCE, streak_start + PREFERRED_STREAK_DIFFERENCE
-    )
-    return db.session.scalar(
+    parameters = {
+        "user_id": user.id,
+        "sex": user.sex,
+        "min_created_at": now - REQUEST_LIFETIME,
+        "min_streak_start": streak_start - PREFERRED_STREAK_DIFFERENCE,
+        "max_streak_start": streak_start + PREFERRED_STREAK_DIFFERENCE,
+    }
+    return db.session.scalar(_build_best_request_select(), parameters)
+
+
+@cache
+def _build_best_request_select() -> Select[Partnership]:
+    user_id = bindparam("user_id", type_=User.id.type)
+    has_similar_streak = Streak.start_at.between(bindparam("min_streak_start"), bindparam("max_streak_start"))
+    return (
         select(Partnership)
         .join(User, User.id == Partnership.user_a_id)
         .join(Streak, (Streak.user_id == User.id) & Streak.end_at.is_(None))
         .where(
             Partnership.status == PartnershipStatus.PENDING,
-            Partnership.created_at > now - REQUEST_LIFETIME,
-            User.id != user.id,
-            User.sex == user.sex,
+            Partnership.created_at > bindparam("min_created_at"),
+            User.id != user_id,
+            User.sex == bindparam("sex"),
             User.banned_at.is_(None),
             User.deleted_at.is_(None),
             build_premium_condition(User.id),
-            build_unblocked_condition(user.id, User.id),
-            ~_build_shared_history_condition(user.id),
+            build_unblocked_condition(user_id, User.id),
+            ~_build_shared_history_condition(user_id),
         )
         .order_by(has_similar_streak.desc(), User.last_active_at.desc(), Partnership.created_at)
         .limit(1)
     )
 
 
-def _build_shared_history_condition(user_id: UUID) -> ColumnElement[bool]:
+def _build_shared_history_condition(user_id: UserId) -> ColumnElement[bool]:
     """True for a User who was the partner of `user_id`, reported them or was reported by them."""
     related_users = union_all(
         select(build_partner_id_column(user_id).label("id")).where(build_membership_condition(user_id)),

@@ -22,17 +22,22 @@ def request_match(user: User) -> None:
     require_unbanned(user)
     lock_matching_pool(user)
     partnership = find_open_partnership(user.id)
-    if partnership is None or partnership.is_expired(get_current_time()):
+    if partnership and partnership.is_expired(get_current_time()):
         close_open_partnership(user)
-        _create_request(user)
-    _match_pending_request(user)
+        partnership = None
+    if partnership is None or partnership.status == PartnershipStatus.PENDING:
+        _match_or_store_request(user, has_request=partnership is not None)
+    db.session.commit()
 
 
 def retry_match(user: User) -> None:
     """Two waiting users become compatible when a block is removed or a subscription is renewed."""
     if _has_pending_request(user) and has_feature_access(user.id, Feature.PARTNER_MATCHING):
         lock_matching_pool(user)
-        _match_pending_request(user)
+        # Another user can have matched the request before the lock was acquired.
+        if _has_pending_request(user):
+            _match_or_store_request(user, has_request=True)
+        db.session.commit()
 
 
 def _create_request(user: User) -> None:
@@ -50,13 +55,15 @@ def _has_pending_request(user: User) -> bool:
     )
 
 
-def _match_pending_request(user: User) -> None:
+def _match_or_store_request(user: User, has_request: bool) -> None:
     now = get_current_time()
-    partnership = find_best_request(user, now) if _has_pending_request(user) else None
+    partnership = find_best_request(user, now)
     if partnership is None:
-        db.session.commit()
+        if not has_request:
+            _create_request(user)
         return
-    close_open_partnership(user)
+    if has_request:
+        close_open_partnership(user)
     partnership.user_b_id = user.id
     partnership.status = PartnershipStatus.ACTIVE
     partnership.matched_at = now

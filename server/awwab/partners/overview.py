@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from awwab.accounts.models import User
 from awwab.check_ins.models import CheckIn
@@ -21,6 +21,26 @@ from awwab.streaks.current_streak import find_streak_start
 SHARED_CHECK_IN_COUNT = 14
 LISTED_FORMER_PARTNERSHIP_COUNT = 10
 INACTIVITY_BEFORE_REMATCH = timedelta(days=7)
+
+USER_ID = bindparam("user_id", type_=User.id.type)
+# Named columns keep the journal and the triggers from being loaded or decrypted.
+SHARED_CHECK_INS = (
+    select(CheckIn.local_date, CheckIn.mood, CheckIn.urge, CheckIn.prayers_kept, CheckIn.prayers_excused)
+    .filter_by(user_id=USER_ID)
+    .order_by(CheckIn.local_date.desc())
+    .limit(SHARED_CHECK_IN_COUNT)
+)
+IS_PARTNER_REPORTED = exists().where(
+    Report.reporter_id == USER_ID, Report.reported_user_id == build_partner_id_column(USER_ID)
+)
+FORMER_PARTNERSHIPS = (
+    select(
+        Partnership.id, Partnership.matched_at, Partnership.ended_at, IS_PARTNER_REPORTED.label("is_reported")
+    )
+    .where(build_membership_condition(USER_ID), Partnership.status == PartnershipStatus.ENDED)
+    .order_by(Partnership.ended_at.desc())
+    .limit(LISTED_FORMER_PARTNERSHIP_COUNT)
+)
 
 
 def read_partnership_overview(user: User) -> PartnershipResponse:
@@ -48,13 +68,7 @@ def read_partnership_overview(user: User) -> PartnershipResponse:
 
 
 def _read_progress(partner: User) -> PartnerProgress:
-    # Named columns keep the journal and the triggers from being loaded or decrypted.
-    rows = db.session.execute(
-        select(CheckIn.local_date, CheckIn.mood, CheckIn.urge, CheckIn.prayers_kept, CheckIn.prayers_excused)
-        .filter_by(user_id=partner.id)
-        .order_by(CheckIn.local_date.desc())
-        .limit(SHARED_CHECK_IN_COUNT)
-    )
+    rows = db.session.execute(SHARED_CHECK_INS, {"user_id": partner.id})
     check_ins = [
         PartnerCheckIn(
             local_date=row.local_date,
@@ -70,13 +84,5 @@ def _read_progress(partner: User) -> PartnerProgress:
 
 
 def _list_former_partnerships(user_id: UUID) -> list[FormerPartnership]:
-    is_reported = exists().where(
-        Report.reporter_id == user_id, Report.reported_user_id == build_partner_id_column(user_id)
-    )
-    rows = db.session.execute(
-        select(Partnership.id, Partnership.matched_at, Partnership.ended_at, is_reported.label("is_reported"))
-        .where(build_membership_condition(user_id), Partnership.status == PartnershipStatus.ENDED)
-        .order_by(Partnership.ended_at.desc())
-        .limit(LISTED_FORMER_PARTNERSHIP_COUNT)
-    )
+    rows = db.session.execute(FORMER_PARTNERSHIPS, {"user_id": user_id})
     return [FormerPartnership.model_validate(row) for row in rows]

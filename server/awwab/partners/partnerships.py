@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, delete, select
+from sqlalchemy import ColumnElement, bindparam, case, delete, select
 
 from awwab.accounts.models import User
+from awwab.community.visibility import UserId
 from awwab.core.advisory_locks import acquire_advisory_lock
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
@@ -11,6 +12,13 @@ from awwab.partners.models import OpenPartnership, Partnership, PartnershipStatu
 from awwab.partners.schemas import PartnerUpdate
 
 PARTNER_UPDATE_EVENT = "partner:update"
+
+OPEN_PARTNERSHIP = (
+    select(Partnership)
+    .join(OpenPartnership)
+    .where(OpenPartnership.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 def lock_matching_pool(user: User) -> None:
@@ -21,18 +29,17 @@ def lock_matching_pool(user: User) -> None:
     acquire_advisory_lock(f"matching_pool:{user.sex}")
 
 
-def build_membership_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_membership_condition(user_id: UserId) -> ColumnElement[bool]:
     return (Partnership.user_a_id == user_id) | (Partnership.user_b_id == user_id)
 
 
-def build_partner_id_column(user_id: UUID) -> ColumnElement[UUID]:
+def build_partner_id_column(user_id: UserId) -> ColumnElement[UUID]:
     return case((Partnership.user_a_id == user_id, Partnership.user_b_id), else_=Partnership.user_a_id)
 
 
 def find_open_partnership(user_id: UUID) -> Partnership | None:
     """Returns the active partnership or the pending request, which may have expired."""
-    statement = select(Partnership).join(OpenPartnership).where(OpenPartnership.user_id == user_id)
-    return db.session.scalar(statement.execution_options(populate_existing=True))
+    return db.session.scalar(OPEN_PARTNERSHIP, {"user_id": user_id})
 
 
 def find_active_partnership(user_id: UUID) -> Partnership | None:

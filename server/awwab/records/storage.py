@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Delete, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from awwab.accounts.models import User
@@ -31,6 +31,12 @@ def _build_upsert(model: type[SyncedRecord]) -> Insert:
     )
 
 
+@cache
+def _build_delete(model: type[SyncedRecord]) -> Delete:
+    statement = delete(model).filter_by(user_id=bindparam("user_id"), id=bindparam("record_id"))
+    return statement.execution_options(synchronize_session="fetch")
+
+
 def _build_tombstone_key(user: User, model: type[SyncedRecord], record_id: RecordId) -> dict[str, object]:
     return {"user_id": user.id, "table_name": model.__tablename__, "id": str(record_id)}
 
@@ -42,7 +48,7 @@ def upsert_record(user: User, model: type[SyncedRecord], record_id: RecordId, /,
 
 
 def delete_record(user: User, model: type[SyncedRecord], record_id: RecordId) -> None:
-    db.session.execute(delete(model).filter_by(user_id=user.id, id=record_id))
+    db.session.execute(_build_delete(model), {"user_id": user.id, "record_id": record_id})
     add_tombstone(user, model, record_id)
 
 

@@ -1,11 +1,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.streaks.models import Streak
+
+OPEN_STREAK_START = select(Streak.start_at).filter_by(user_id=bindparam("user_id"), end_at=None)
 
 
 def compute_streak_days(start_at: datetime, now: datetime) -> int:
@@ -15,7 +17,7 @@ def compute_streak_days(start_at: datetime, now: datetime) -> int:
 
 def find_streak_start(user_id: UUID) -> datetime | None:
     """Returns the start of the open streak, which every onboarded user has."""
-    return db.session.scalar(select(Streak.start_at).filter_by(user_id=user_id, end_at=None))
+    return db.session.scalar(OPEN_STREAK_START, {"user_id": user_id})
 
 
 def read_streak_days(user_id: UUID) -> int:

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from awwab.accounts.models import User
 from awwab.core.database import db
@@ -10,9 +10,11 @@ from awwab.records.storage import delete_record
 from awwab.streaks.awards import list_awards, mark_streak_changed
 from awwab.streaks.models import MilestoneAward, Streak
 
+FIRST_STREAK = select(Streak).where(Streak.user_id == bindparam("user_id"), Streak.is_first)
+
 
 def find_first_streak(user: User) -> Streak | None:
-    return db.session.scalar(select(Streak).where(Streak.user_id == user.id, Streak.is_first))
+    return db.session.scalar(FIRST_STREAK, {"user_id": user.id})
 
 
 def start_first_streak(user: User, start_at: datetime) -> Streak:

@@ -22,6 +22,7 @@ from awwab.streaks.first_streak import find_first_streak, start_first_streak
 from awwab.streaks.models import Streak
 from awwab.streaks.schemas import RelapseRequest
 
+STREAK_BY_ID = select(Streak).filter_by(user_id=bindparam("user_id"), id=bindparam("id"))
 # Relapses at the same instant are ordered by id.
 PREVIOUS_STREAK = (
     select(Streak)
@@ -59,7 +60,7 @@ def undo_relapse(user: User, relapse_id: UUID) -> None:
 
 
 def _find_streak_started_by(user: User, relapse_id: UUID) -> Streak | None:
-    streak = db.session.get(Streak, {"user_id": user.id, "id": relapse_id})
+    streak = db.session.scalar(STREAK_BY_ID, {"user_id": user.id, "id": relapse_id})
     if streak and streak.is_first:
         raise NotFoundError(f"{relapse_id} is the id of the first streak, not of a relapse")
     return streak

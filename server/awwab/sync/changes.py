@@ -1,8 +1,7 @@
-from collections.abc import Sequence
 from functools import cache
-from typing import Any, TypeVar
+from typing import Any
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, inspect, select
 
 from awwab.accounts.models import User
 from awwab.bookmarks.models import Bookmark
@@ -17,8 +16,6 @@ from awwab.reminders.models import ReminderSetting
 from awwab.streaks.awards import grant_due_awards, may_have_due_award
 from awwab.streaks.models import MilestoneAward, Streak
 from awwab.sync.schemas import SyncChangesResponse
-
-RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 # A revision changes a few records, so this bounds the size of a page.
 REVISIONS_PER_PAGE = 200
@@ -46,7 +43,7 @@ def pull_changes(user: User, since_revision: int) -> SyncChangesResponse:
             "has_more": last_revision < user.revision,
             "sync_epoch": user.sync_epoch,
             "profile": user if user.profile_revision in revisions else None,
-            "deleted_ids": [tombstone.id for tombstone in _list_records(user, Tombstone, revisions)],
+            "deleted_ids": [tombstone["id"] for tombstone in _list_records(user, Tombstone, revisions)],
             **{name: _list_records(user, model, revisions) for name, model in MODELS_BY_COLLECTION.items()},
         }
     )
@@ -61,14 +58,24 @@ def commit_due_awards(user: User) -> None:
         db.session.commit()
 
 
-def _list_records(user: User, model: type[RecordT], revisions: range) -> Sequence[RecordT]:
+def _list_records(user: User, model: type[SyncedRecord], revisions: range) -> list[dict[str, Any]]:
+    """Returns dictionaries, since loading and reading ORM objects would double the cost of a full page."""
     if not revisions:
         return []
     parameters = {"user_id": user.id, "first": revisions[0], "last": revisions[-1]}
-    return db.session.scalars(_build_range_select(model), parameters).all()
+    result = db.session.connection().execute(_build_range_select(model), parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 @cache
-def _build_range_select(model: type[SyncedRecord]) -> Select[Any]:
+def _build_range_select(model: type[SyncedRecord]) -> Select[*tuple[Any, ...]]:
+    names = [
+        attribute.key for attribute in inspect(model).attrs if attribute.key not in ("user_id", "revision")
+    ]
     is_in_range = model.revision.between(bindparam("first"), bindparam("last"))
-    return select(model).where(model.user_id == bindparam("user_id"), is_in_range).order_by(model.revision)
+    return (
+        select(*(getattr(model, name).label(name) for name in names))
+        .where(model.user_id == bindparam("user_id"), is_in_range)
+        .order_by(model.revision)
+    )
