@@ -20,7 +20,7 @@ interface StateWithSession {
 
 export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { body, headers, ...request },
-  { dispatch, extra, getState, signal, type },
+  { dispatch, extra, getState, signal },
 ) => {
   const { credentials } = (getState() as StateWithSession).session;
   const sessionToken = SIGN_IN_URL.test(request.url) ? null : (credentials?.sessionToken ?? null);
@@ -31,8 +31,8 @@ export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
       ...request,
       data: body,
       headers: { ...(sessionToken !== null && { Authorization: `Bearer ${sessionToken}` }), ...headers },
-      // Resetting the API state aborts every request, and sign-out does so while its revocation is in flight.
-      signal: type === 'query' ? signal : undefined,
+      // Sign-out aborts every request, but a write, such as its own revocation, must still reach the server.
+      signal: (request.method ?? 'GET') === 'GET' ? signal : undefined,
     });
     // The API answers with JSON or nothing. A captive portal's page must not pass for an accepted write.
     const isApiResponse = typeof response.data !== 'string' || response.data === '';
