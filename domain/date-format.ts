@@ -2,7 +2,6 @@ import { createDateTimeFormatter } from './date-time-formatter';
 
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
-  hour: { hour: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayInitial: { weekday: 'narrow' },
   shortDate: { day: 'numeric', month: 'short' },

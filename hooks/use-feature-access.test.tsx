@@ -1,18 +1,15 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { LockedFeature } from '@/components/billing/locked-feature';
+import { Button } from '@/components/ui/button';
 import { grantPremium } from '@/testing/grant-premium';
 import { renderComponent } from '@/testing/render-component';
 
 import { useFeatureAccess } from './use-feature-access';
 
 function GatedFeature() {
-  return useFeatureAccess('allTools').hasAccess ? (
-    <Text>Unlocked</Text>
-  ) : (
-    <LockedFeature feature="allTools" />
-  );
+  const { hasAccess, openPaywall } = useFeatureAccess('allTools');
+  return hasAccess ? <Text>Unlocked</Text> : <Button label="See Premium" onPress={openPaywall} />;
 }
 
 afterEach(() => jest.useRealTimers());

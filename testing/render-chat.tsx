@@ -5,6 +5,7 @@ import { CompanionScreen } from '@/app/companion/companion.screen';
 
 import { type TestStoreOptions, waitForQueuedTasks } from './create-test-store';
 import { renderComponent } from './render-component';
+import { waitForListLoad } from './wait-for-list-load';
 
 export function buildChatMessage(overrides: Partial<ChatMessageRecord> = {}): ChatMessageRecord {
   return {
@@ -49,13 +50,17 @@ export async function renderChat(messages: ChatMessageRecord[] = [], options: Te
     },
   });
   await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitForListLoad();
 
   // A storage write that outlives its test would be unreadable with the next test's key.
-  const runAndPersist = (action: () => void) =>
-    act(async () => {
+  async function runAndPersist(action: () => void) {
+    await act(async () => {
       action();
       await waitForQueuedTasks(result.store);
     });
+    await waitForListLoad();
+  }
+
   const listSentMessages = () =>
     result.socket.emitted.map(({ payload }) => payload as ChatSend & { id: string });
   const pressButton = (name: string) =>

@@ -157,21 +157,23 @@ it('loads the history on retry after an error', async () => {
 });
 
 it('clears the history after confirmation', async () => {
-  await renderChat(CITED_EXCHANGE, { handlers: { 'DELETE /chat/messages': () => null } });
+  const { pressButton } = await renderChat(CITED_EXCHANGE, {
+    handlers: { 'DELETE /chat/messages': () => null },
+  });
 
-  fireEvent.press(getButton('Clear history'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete all messages' }));
+  await pressButton('Clear history');
+  await pressButton('Delete all messages');
 
   await waitFor(() => expect(screen.queryByText('I slipped again')).toBeNull());
 });
 
 it('keeps the history and says so when clearing fails', async () => {
-  await renderChat(CITED_EXCHANGE, {
+  const { pressButton } = await renderChat(CITED_EXCHANGE, {
     handlers: { 'DELETE /chat/messages': () => new FakeErrorResponse(500, 'internal_error') },
   });
 
-  fireEvent.press(getButton('Clear history'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete all messages' }));
+  await pressButton('Clear history');
+  await pressButton('Delete all messages');
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByText('I slipped again', { includeHiddenElements: true })).toBeOnTheScreen();

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { LocalDate } from '@/domain/local-date';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useCheckIn } from '@/hooks/use-synced-records';
@@ -19,6 +20,7 @@ import { discardCheckInDraft } from '@/store/journal/check-in-draft';
 export function JournalEntryScreen({ route }: StaticScreenProps<{ localDate: LocalDate }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const { localDate } = route.params;
   const today = useToday();
@@ -27,7 +29,7 @@ export function JournalEntryScreen({ route }: StaticScreenProps<{ localDate: Loc
 
   function handleDeleted(): void {
     dispatch(discardCheckInDraft(localDate));
-    navigation.goBack();
+    closeScreen();
   }
 
   const deleteButton = checkIn && (

@@ -6,12 +6,13 @@ import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { pressButton } from '@/testing/press-button';
 import { buildCheckIn, buildSosSession, getTimeDaysAgo } from '@/testing/record-builders';
 import { renderComponent } from '@/testing/render-component';
+import { waitForListLoad } from '@/testing/wait-for-list-load';
 
 import { JourneyScreen } from './journey.screen';
 
 const getDateDaysAgo = (dayCount: number) => getTimeDaysAgo(dayCount).slice(0, 10);
 
-function renderJourney(section: 'progress' | 'journal' | 'milestones', overrides: Partition = {}) {
+async function renderJourney(section: 'progress' | 'journal' | 'milestones', overrides: Partition = {}) {
   const records = {
     streaks: buildStreaks([64.5, 23].map(getTimeDaysAgo), 'Up late'),
     checkIns: [
@@ -21,7 +22,9 @@ function renderJourney(section: 'progress' | 'journal' | 'milestones', overrides
     sosSessions: [buildSosSession(), buildSosSession({ outcome: 'abandoned' })],
     ...overrides,
   };
-  return renderComponent(<JourneyScreen route={{ params: { section } }} />, { records });
+  const result = await renderComponent(<JourneyScreen route={{ params: { section } }} />, { records });
+  await waitForListLoad();
+  return result;
 }
 
 const searchJournal = (query: string) =>

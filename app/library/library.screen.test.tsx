@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { TestStoreOptions } from '@/testing/create-test-store';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { renderComponent } from '@/testing/render-component';
+import { waitForListLoad } from '@/testing/wait-for-list-load';
 
 import { LibraryScreen } from './library.screen';
 
@@ -11,8 +12,7 @@ const FIRST_CARD = { name: /^Az-Zumar 39:53/ };
 
 async function renderLibrary(options?: TestStoreOptions) {
   const result = await renderComponent(<LibraryScreen />, options);
-  // FlashList finishes loading in the next frame.
-  await act(() => new Promise(requestAnimationFrame));
+  await waitForListLoad();
   return result;
 }
 

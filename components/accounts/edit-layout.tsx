@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
@@ -46,7 +46,7 @@ export function EditLayout({
     >
       <AppText color="textSecondary">{description}</AppText>
       {children}
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />
     </Screen>
   );

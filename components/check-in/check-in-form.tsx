@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { LocalDate } from '@/domain/local-date';
 import { useCheckInForm } from '@/hooks/use-check-in-form';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useToast } from '@/hooks/use-toast';
 import { playHaptic } from '@/services/haptics';
 
@@ -21,14 +21,14 @@ import { ValidationSummary } from './validation-summary';
 
 export function CheckInForm({ localDate }: { localDate: LocalDate }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const { control, journalLimit, draftOrigin, submit, isSaving, errorMessage } = useCheckInForm(
     localDate,
     () => {
       playHaptic('success');
       showToast(t('journal.checkIn.saved'));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   );
 
@@ -38,7 +38,7 @@ export function CheckInForm({ localDate }: { localDate: LocalDate }): ReactEleme
       footer={
         <>
           <ValidationSummary control={control} />
-          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
           <Button label={t('journal.checkIn.save')} isLoading={isSaving} onPress={submit} />
         </>
       }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { FormTextField } from '@/components/ui/form-text-field';
 import type { SheetProps } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
 import { MAX_TRIGGER_CHARACTERS } from '@/domain/journal/triggers';
-import { countCharacters } from '@/domain/text';
 
 interface CustomTriggerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   onAdd: (text: string) => void;
@@ -21,11 +20,6 @@ export function CustomTriggerSheet({ onAdd, ...sheetProps }: CustomTriggerSheetP
     sheetProps.onClose();
   });
 
-  function validateText(text: string): boolean | string {
-    if (text.trim() === '') return t('journal.customTrigger.missing');
-    return countCharacters(text) <= MAX_TRIGGER_CHARACTERS;
-  }
-
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -34,22 +28,15 @@ export function CustomTriggerSheet({ onAdd, ...sheetProps }: CustomTriggerSheetP
       confirmLabel={t('journal.customTrigger.confirm')}
       onConfirm={submitTrigger}
     >
-      <Controller
+      <FormTextField
         control={control}
         name="text"
-        rules={{ validate: validateText }}
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('journal.customTrigger.label')}
-            placeholder={t('journal.customTrigger.placeholder')}
-            maxCharacters={MAX_TRIGGER_CHARACTERS}
-            returnKeyType="done"
-            value={field.value}
-            error={fieldState.error?.message || null}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => void submitTrigger()}
-          />
-        )}
+        validate={(text) => text.trim() !== '' || t('journal.customTrigger.missing')}
+        label={t('journal.customTrigger.label')}
+        placeholder={t('journal.customTrigger.placeholder')}
+        maxCharacters={MAX_TRIGGER_CHARACTERS}
+        returnKeyType="done"
+        onSubmitEditing={() => void submitTrigger()}
       />
     </ConfirmSheet>
   );

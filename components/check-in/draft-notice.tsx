@@ -1,24 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import type { DraftOrigin } from '@/domain/journal/check-in-draft';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useAppDispatch } from '@/hooks/use-store';
 import { setDeviceValue } from '@/store/device-value';
 import { checkInDraft } from '@/store/journal/check-in-draft';
 
 export function DraftNotice({ origin }: { origin: DraftOrigin }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardDraft(): void {
     setIsConfirming(false);
     void dispatch(setDeviceValue(checkInDraft, null));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/ui/text-field';
-import { countCharacters } from '@/domain/text';
+import { FormTextField } from '@/components/ui/form-text-field';
 import type { CheckInFieldProps } from '@/hooks/use-check-in-form';
 
 export function JournalField({
@@ -11,21 +9,17 @@ export function JournalField({
   maxCharacters,
 }: CheckInFieldProps & { maxCharacters: number }): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController({
-    control,
-    name: 'journal',
-    rules: { validate: (journal) => countCharacters(journal) <= maxCharacters },
-  });
+
   return (
-    <TextField
+    <FormTextField
+      control={control}
+      name="journal"
       label={t('journal.checkIn.journal')}
       isLabelHidden
       placeholder={t('journal.checkIn.journalPlaceholder')}
       hint={t('journal.checkIn.journalHint')}
       multiline
       maxCharacters={maxCharacters}
-      value={field.value}
-      onChangeText={field.onChange}
     />
   );
 }

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TOOL_DHIKR_IDS } from '@/data/featured-sources';
 import type { Tool } from '@/domain/exercises';
-import { useProfile } from '@/hooks/use-profile';
+import { useMadhhab } from '@/hooks/use-madhhab';
 
 import { ExerciseTimer, type ExerciseTimerProps } from './exercise-timer';
 
@@ -29,7 +29,7 @@ export function ExerciseStage({
   children,
 }: ExerciseStageProps): ReactElement {
   const { t } = useTranslation();
-  const madhhab = useProfile()?.madhhab ?? 'sunni';
+  const madhhab = useMadhhab();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { StatTiles } from '@/components/ui/stat-tiles';
 import { formatDuration } from '@/domain/date-format';
 import type { ExerciseResult, Tool } from '@/domain/exercises';
@@ -52,7 +52,7 @@ export function ExerciseSummary({
       <StatTiles
         stats={[...ratingStats, { value: formatDuration(durationSec), label: t('tools.completed.duration') }]}
       />
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
     </ExercisePage>
   );
 }

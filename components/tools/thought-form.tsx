@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { Row } from '@/components/ui/layout';
-import { TextField } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
 import { convertToClause } from '@/domain/exercises';
-import { countCharacters } from '@/domain/text';
 
 import { ExerciseIntroduction } from './exercise-introduction';
 
@@ -17,34 +16,22 @@ export function ThoughtForm({ onSubmit }: { onSubmit: (clause: string) => void }
   const { t } = useTranslation();
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { thought: '' } });
 
-  function validateThought(thought: string): string | boolean {
-    if (countCharacters(thought) > MAX_THOUGHT_CHARACTERS) return false;
-    return convertToClause(thought) !== '' || t('tools.distance.thoughtMissing');
-  }
-
   return (
     <ExerciseIntroduction
       tool="distance"
       onBegin={handleSubmit(({ thought }) => onSubmit(convertToClause(thought)))}
     >
-      <Controller
+      <FormTextField
         control={control}
         name="thought"
-        rules={{ validate: validateThought }}
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('tools.distance.thought')}
-            hint={t('tools.distance.thoughtHint')}
-            error={fieldState.error?.message === '' ? undefined : fieldState.error?.message}
-            maxCharacters={MAX_THOUGHT_CHARACTERS}
-            value={field.value}
-            onChangeText={field.onChange}
-            // Keyboards add corrected words to their suggestions.
-            autoCorrect={false}
-            autoComplete="off"
-            returnKeyType="done"
-          />
-        )}
+        validate={(thought) => convertToClause(thought) !== '' || t('tools.distance.thoughtMissing')}
+        label={t('tools.distance.thought')}
+        hint={t('tools.distance.thoughtHint')}
+        maxCharacters={MAX_THOUGHT_CHARACTERS}
+        // Keyboards add corrected words to their suggestions.
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
       />
       <Row wrap style={{ columnGap: space.sm }}>
         {t('tools.distance.suggestions', { returnObjects: true }).map((suggestion) => (

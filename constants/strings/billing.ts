@@ -131,27 +131,5 @@ export const billing = {
     restored: 'Your subscription is restored.',
     footnote: 'Deleting the app or your account doesn’t cancel a subscription. Only your app store can.',
   },
-  locked: {
-    allTools: {
-      title: 'More ways through an urge',
-      message: 'Premium adds three more exercises. Box breathing and SOS are always free.',
-    },
-    unlimitedChat: {
-      title: 'Talk for as long as you need',
-      message: 'Premium removes the daily limit on companion messages.',
-    },
-    partnerMatching: {
-      title: 'Walk with a partner',
-      message: 'Premium matches you with someone at a similar point in their journey.',
-    },
-    communityPosting: {
-      title: 'Share a few words',
-      message: 'Posting is part of Premium. Reading and reacting are always free.',
-    },
-    certificateExport: {
-      title: 'Keep a copy',
-      message: 'Premium saves your certificates as a PDF or an image.',
-    },
-  },
   terms,
 } as const;
