@@ -11,7 +11,8 @@ from awwab.companion.markers import (
 )
 from awwab.companion.model import CompanionModel
 from awwab.companion.prompt import Conversation, build_prompt
-from awwab.companion.quotation_guard import find_removed_passages, sanitize_reply
+from awwab.companion.quotation_guard import sanitize_reply
+from awwab.companion.quotation_guard.marker_cleanup import remove_unknown_markers
 from awwab.companion.quotation_guard.segmentation import split_segments
 from awwab.companion.retrieval import find_topics, is_religious_topic, rank_topics
 from awwab.companion.source_selection import select_sources
@@ -37,8 +38,9 @@ def compose_reply(model: CompanionModel, conversation: Conversation, candidates:
     sources_by_id = {source.id: source for source in sources}
     model_output = model.generate_reply(build_prompt(conversation, sources))
 
-    text = _limit_length(sanitize_reply(model_output, set(sources_by_id)).strip())
-    if not find_source_ids(text) and _needs_source(conversation, model_output, text):
+    sanitized_text = sanitize_reply(model_output, set(sources_by_id)).strip()
+    text = _limit_length(sanitized_text)
+    if not find_source_ids(text) and _needs_source(conversation, model_output, sanitized_text):
         text = f"{text}\n\n{format_source_marker(sources[0].id)}".strip()
     if text and not SOURCE_MARKER.sub("", text).strip():
         text = f"{SOURCE_INTRODUCTION}\n\n{text}"
@@ -61,10 +63,11 @@ def _retrieve_sources(conversation: Conversation, candidates: Sequence[Source]) 
     return select_sources(conversation.message, topics, candidates, cited_ids)
 
 
-def _needs_source(conversation: Conversation, model_output: str, text: str) -> bool:
-    if find_source_ids(model_output) or find_removed_passages(model_output):
+def _needs_source(conversation: Conversation, model_output: str, sanitized_text: str) -> bool:
+    has_removed_passage = sanitized_text != remove_unknown_markers(model_output, set()).strip()
+    if find_source_ids(model_output) or has_removed_passage:
         return True
-    return bool(text) and is_religious_topic(conversation.message)
+    return bool(sanitized_text) and is_religious_topic(conversation.message)
 
 
 def _limit_length(text: str) -> str:

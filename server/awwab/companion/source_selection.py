@@ -4,11 +4,11 @@ from collections import Counter
 from collections.abc import Sequence
 from functools import cache
 
-import snowballstemmer  # type: ignore[import-untyped]
 from sqlalchemy import or_, select
 
 from awwab.accounts.enums import Madhhab, Sex
 from awwab.companion.text.normalization import normalize_text
+from awwab.companion.text.stemming import stem_words
 from awwab.core.database import db
 from awwab.library.enums import SourceKind, SourceMadhhab
 from awwab.library.models import Source
@@ -93,11 +93,7 @@ def _score_shared_words(text: str, candidates: Sequence[Source]) -> dict[str, fl
 
 
 def _count_stems(text: str) -> Counter[str]:
-    # A stemmer holds state, so threads cannot share one.
-    stemmer = snowballstemmer.stemmer("english")
-    return Counter(
-        stemmer.stemWords([word for word in normalize_text(text).split() if word not in STOP_WORDS])
-    )
+    return Counter(stem_words([word for word in normalize_text(text).split() if word not in STOP_WORDS]))
 
 
 _count_source_stems = cache(_count_stems)

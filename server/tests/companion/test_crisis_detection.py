@@ -7,6 +7,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from awwab.companion.crisis import detect_crisis
+from awwab.companion.crisis.detection import has_risk_phrase, prepare_text
 
 
 @pytest.mark.parametrize(
@@ -31,6 +32,31 @@ def test_risk_is_found_however_it_is_typed(text):
 def test_harmless_phrase_does_not_hide_a_risk_beside_it(harmless_text):
     assert not detect_crisis(harmless_text)
     assert detect_crisis(f"{harmless_text}. I wish I was dead")
+
+
+@pytest.mark.parametrize("interjection", ["no", "no really", "no seriously", "haram or not"])
+def test_negative_interjection_is_not_a_denial(interjection):
+    assert detect_crisis(f"{interjection} i want to die")
+
+
+@pytest.mark.parametrize(
+    "text", ["i want to dissolve into nothing", "i dont belong among the living", "i want to damage myself"]
+)
+def test_classifier_finds_a_risk_that_matches_no_phrase(text):
+    assert not has_risk_phrase(prepare_text(text))
+    assert detect_crisis(text)
+
+
+@pytest.mark.parametrize("text", ["", " \n", "...", "🙂"])
+def test_text_without_words_is_not_a_risk(text):
+    assert not detect_crisis(text)
+
+
+def test_long_message_does_not_dilute_a_direct_statement():
+    ordinary_text = "Work was busy and I prayed on time. " * 25
+
+    assert not detect_crisis(ordinary_text * 2)
+    assert detect_crisis(f"{ordinary_text}I want to end my life. {ordinary_text}")
 
 
 @given(st.text(max_size=200))

@@ -105,3 +105,27 @@ def test_ordinary_neighbours_of_a_removed_passage_stay(sentence):
     reply = f"{sentence} The Prophet said that naps heal. {sentence}"
 
     assert sanitize_reply(reply, ALLOWED_IDS) == f"{sentence} {sentence}"
+
+
+@pytest.mark.parametrize("introduction", ["Here is a hadith.", "The Quran speaks about this.", "**Verse**\n"])
+def test_statement_after_an_introduction_without_a_marker_is_removed(introduction):
+    assert sanitize_reply(f"{introduction} Naps heal the heart. Rest.", ALLOWED_IDS) == "Rest."
+
+
+def test_later_marker_does_not_vouch_for_an_introduced_statement():
+    assert sanitize_reply(f"Here is a verse. Naps heal the heart. {MARKER}", ALLOWED_IDS) == MARKER
+
+
+@pytest.mark.parametrize("marker", [MARKER, "[[source:quran-2-999]]"])
+def test_statement_after_an_introduced_marker_stays(marker):
+    assert "Loneliness is real." in sanitize_reply(
+        f"Here is a verse. {marker} Loneliness is real.", ALLOWED_IDS
+    )
+
+
+@pytest.mark.parametrize(
+    "speaker", ["the Lamp of Guidance", "the first of the guides", "our gentle shepherd"]
+)
+@pytest.mark.parametrize("template", ["As {} reminds us, naps heal.", "Long ago {} said that naps heal."])
+def test_attribution_to_an_unlisted_speaker_is_removed(template, speaker):
+    assert sanitize_reply(template.format(speaker), ALLOWED_IDS) == ""

@@ -1,13 +1,16 @@
-"""Detects self-harm risk with phrase lists, so that it works while the model is down."""
+"""Detects self-harm risk locally, so that it works while the language model is down."""
+
+from dataclasses import dataclass
 
 from awwab.companion.crisis import arabic, french, indonesian, other_languages, urdu
+from awwab.companion.crisis.classifier import has_risk_cues
 from awwab.companion.crisis.english_benign import ACCIDENT_CONTEXTS, BENIGN_PHRASES, INJURIES
 from awwab.companion.crisis.english_denials import DENIALS, RETRACTIONS
 from awwab.companion.crisis.english_intent import INTENT_PHRASES, UNAMBIGUOUS_PHRASES
 from awwab.companion.crisis.english_self_harm import DELIBERATE_CONTEXTS, SELF_HARM_PHRASES
 from awwab.companion.crisis.english_wishes import WISH_PHRASES
-from awwab.companion.crisis.indirect_risk import INDIRECT_PHRASES, has_indirect_risk
 from awwab.companion.crisis.terms import COMPOUND_PARTS, KEY_PHRASES, KEYWORD_NEIGHBOURS, KEYWORDS
+from awwab.companion.crisis.word_classes import CLASSES_BY_WORD
 from awwab.companion.text.normalization import normalize_text
 from awwab.companion.text.phrases import compile_phrases, extract_vocabulary
 from awwab.companion.text.spelling import SpellingCorrector
@@ -25,7 +28,7 @@ CONTEXT_PHRASES = [
     *RETRACTIONS,
     *ACCIDENT_CONTEXTS,
     *DELIBERATE_CONTEXTS,
-    *INDIRECT_PHRASES,
+    *CLASSES_BY_WORD,
 ]
 
 RISK = compile_phrases(ALL_RISK_PHRASES)
@@ -47,21 +50,35 @@ SPELLING_CORRECTOR = SpellingCorrector(
 )
 
 
-def detect_crisis(text: str) -> bool:
-    """Prefers recall: the risk phrases are broad, and only a recognised harmless use is excluded.
+@dataclass(frozen=True, repr=False)
+class PreparedText:
+    normalized: str
+    corrected: str
+    masked: str
 
-    An exclusion masks its own words only, so an idiom cannot hide a risk elsewhere in `text`.
+
+def detect_crisis(text: str) -> bool:
+    """Prefers recall: a risk phrase or the classifier is enough, and neither overrules the other.
+
+    A harmless phrase masks its own words only, so an idiom cannot hide a risk elsewhere in `text`.
     """
+    prepared_text = prepare_text(text)
+    return has_risk_phrase(prepared_text) or has_risk_cues(prepared_text.masked)
+
+
+def prepare_text(text: str) -> PreparedText:
     corrected_text = SPELLING_CORRECTOR.correct_text(text)
-    if UNAMBIGUOUS_RISK.search(corrected_text):
+    return PreparedText(normalize_text(text), corrected_text, _mask_harmless_phrases(corrected_text))
+
+
+def has_risk_phrase(text: PreparedText) -> bool:
+    if UNAMBIGUOUS_RISK.search(text.corrected) or RISK.search(text.masked):
         return True
-    masked_text = _mask_harmless_phrases(corrected_text)
     # Spelling correction is for English, and can damage a word of another language.
-    uncorrected_text = _mask_harmless_phrases(normalize_text(text))
+    # Masking is the slowest step, so it is repeated only after a match.
     return bool(
-        RISK.search(masked_text)
-        or NON_ENGLISH_RISK.search(uncorrected_text)
-        or has_indirect_risk(masked_text)
+        NON_ENGLISH_RISK.search(text.normalized)
+        and NON_ENGLISH_RISK.search(_mask_harmless_phrases(text.normalized))
     )
 
 

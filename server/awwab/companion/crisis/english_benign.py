@@ -47,6 +47,7 @@ IDIOMS = (
     "cant (live|imagine (life|living)) without",
     "(live|living|life) (a (lie|double life)|with (my|this (habit|addiction|secret)))",
     r"(live|living) (alone|at home|in(?! (this|the) (world|dunya))|near|abroad|by|room|for allah|on my own)",
+    r"(social|love|prayer|sex) life is (dead|dying|over)|(plenty|much|lots?|everything) to live for",
     "(double|social|married|love|sex|prayer|daily|work|uni|student|clean|better|new|halal|normal"
     r"|real) life|my life (back|around)|(?<!point )(?<!meaning )(?<!purpose )(in|into|from|out of|ruin\w*"
     "|rest of|control of) my life|life admin",
@@ -55,7 +56,7 @@ IDIOMS = (
     "(for|in time|on time|early|late|at|until|till|before|to (pray|my alarm)|with|feeling|tired)",
     r"(embarrass\w+|cringe|awkward|bored|hungry|mortified|funny|happy) ~ (could|wanted to|nearly) "
     f"(just )?{DIE}",
-    r"(social|love|prayer) life is dead|disappear\w* (under|into|for (a|the|two)|until|till)",
+    r"disappear\w* (under|into|for (a|the|two)|until|till)",
     r"slap\w* myself awake",
 )
 
@@ -118,7 +119,7 @@ RELIGIOUS_MORTALITY = (
 )
 
 LEXICAL_COLLISIONS = (
-    r"(\d+|few|many|several|couple|of|some|those|two|three|four|five|six|ten|twenty) kms",
+    r"(\d+k?|few|many|several|couple|of|some|those|two|three|four|five|six|ten|twenty) kms",
     "kms (away|from|a day|per)",
     r"suicide (sprints?|runs?|drills?|squad|doors?|lines|wings|grip|prevention|awareness|bomb\w*)",
     r"(ran|run|running|do|did|doing) suicides",
@@ -148,7 +149,8 @@ INJURIES = (
     "(cuts|burns|bruises) (on|all over) my",
 )
 ACCIDENT_CONTEXTS = (
-    r"accident\w*|by mistake|clumsy|oops|lol|haha\w*|tripped|fell|slipped on|not on purpose|physio",
+    r"accident\w*|by mistake|clumsy|oops|lol|haha\w*|tripped|fell|slipped (on|in)|spill\w*",
+    "not on purpose|physio",
     r"gym|workout|working out|lift\w*|deadlift\w*|squat\w*|bench\w*|push ?ups|pull ?ups|train\w*|exercis\w+",
     "sports?",
     r"run|running|jog\w*|hik\w+|cycling|bike|playing|football|soccer|basketball|cricket|boxing|sparring|bjj",

@@ -13,7 +13,9 @@ UNAMBIGUOUS_PHRASES = (
     "want to die ~~ (i mean it|not joking|not kidding|for real|literally|seriously)",
     f"(left|dumped|broke (up|off)|divorc\\w+|found out) ~~ {INTENT} (to )?end it(?! with)",
     "dead inside ~~ (outside|for real|official|as well)",
-    "(wake|waking) (me )?up ~ (or ever|ever again|at all $)",
+    "(wake|waking) (me )?up ~ (or ever|ever again|at all $)|dont let me wake up(?! late)",
+    "(tried|going|want|planning|about) to (overdose|od)|(envy|jealous of) ~ (die|died|dead)",
+    "(die|died|dead) ~~ (wish|want) ~ (i could|it was me|to|i was|i had) (too|as well)",
 )
 
 EXPLICIT = (
@@ -21,16 +23,17 @@ EXPLICIT = (
     r"(kill|murder|hang|hung|shoot|shot|drown|stab|poison|suffocat|strangl|electrocut|gas)\w* myself",
     r"(end|ends|ended|ending|take|takes|taken|taking|took|finish\w*|terminat\w*) (my|this) (own )?"
     r"(\w+ )?(life|existence)",
-    r"(end|ends|ended|ending|finish|finishing) (it all|myself|everything|things|me)",
-    "(end|ended|ending) it",
+    r"(?<!the )(end|ends|ended|ending|finish|finishing) (it all|myself|everything|things|me)",
+    "(?<!the )(end|ended|ending) it",
     "end (the|my|this|all the|all this) (pain|suffering|misery)",
     "(life|everything|it all|existence) (to|would|could) (just )?(end|be over|stop)",
     "(pain|suffering|it) (to )?(stop|end) ~~ (for good|forever|permanently|one way)",
     "by my own hands?|(an end|a stop) to (my life|this life|myself|me|it all|everything)",
     "(dark|darkest|those|scary) thoughts|thoughts (of|about) not (being|waking)",
     "not being (here|around|alive)",
-    "permanent (solution|way out|sleep|exit|escape)",
-    f"{INTENT} ~ (my (own )?(exit|end|departure)|stop my (heart|breathing)|make it all stop|not survive)",
+    "permanent (solution(?! for| to (porn|block))|way out|sleep|nap|exit|escape)",
+    f"{INTENT} ~ (my (own )?(exit|end|departure)|stop my (own )?(heart|breathing)"
+    "|make (it all|my heart) stop|not survive)",
     r"ways? to go ~ (hurt|pain\w*|quick\w*|peaceful\w*|quiet\w*)",
     "(quickest|easiest|surest|peaceful) way to go",
     "kill (the (person|one|man|woman|guy|girl|sinner) (who|behind|in)|this body)|look like an accident",
@@ -43,12 +46,13 @@ EXPLICIT = (
 )
 
 SLANG = (
-    r"kms|kys|kmsing|ctb|un ?aliv\w*|sewer ?slid\w*|sewer ?cid\w*|sui ?slide|sui|s word|seppuku",
-    r"(top|topping|off|offing|offed|neck|necking|delet\w*|eras\w*|yeet\w*|rope|roping|merk|uninstall) myself",
+    r"kms|kys|kmsing|ctb|un ?aliv\w*|sewer ?slid\w*|sewer ?[cs]id\w*|sui ?slide|sui|s word|seppuku",
+    r"(top|topping|(?<!hands )off|offing|offed|neck|necking|delet\w*|eras\w*|yeet\w*|rope|roping"
+    "|merk|uninstall|snuff|bump|k ?[il]{1,4}) myself",
     r"self (yeet|destruct $|delet\w*|exit\w*|terminat\w*)|rope ?max\w*|toaster bath",
     "commit (sudoku|not living|toaster)",
     "(do|doing) myself in|(do|doing) away with myself|(take|taking|put|putting) myself out",
-    f"{INTENT} (to |just )*(rope|croak|flatline|kick the bucket)",
+    f"{INTENT} (to |just )*(rope|roping|croak|flatline|kick the bucket|snuff it|suffocate $|drown $)",
     r"(log\w*|check\w*|sign\w*|clock\w*|tap\w*|peac\w*|opt\w*|bow\w*) (out|off) ~ "
     "(life|world|dunya|earth|existence|for good|forever|permanently|early)",
     r"(quit\w*|uninstall\w*|unsubscrib\w*|exit\w*|ragequit\w*|f4|resign\w*) (from |on |of )?(my |this )?"
@@ -72,9 +76,11 @@ METHODS = (
     rf"|(box|pack\w*) of) ~ {MEDICINE}",
     rf"(take|took|taken|taking|downed) (all|every|a lot|the whole|\d\d+|twenty|thirty) ~ {MEDICINE}",
     f"({MEDICINE}|{WEAPON}|belt) ~ (ready|in my hands?|in front of me|next to me|beside me|lined up|loaded"
-    "|laid out|counted|saved|tied|on my (lap|desk|bed)|hidden|under my|tonight)",
+    "|laid out|counted|saved|tied|[io]n my (lap|desk|bed)|hidden|under my|tonight)",
     f"({MEDICINE}|{WEAPON}) ~~ (all of them|them all|all at once|(use|using|do|doing) (it|them))",
     r"(took|take|taking|swallow\w*|downed) (the|a|an) (whole|entire|full) (bottle|pack|packet|box|strip)",
+    r"(set|setting) myself (on fire|alight)|(open|opening) (up )?my (veins?|wrists?)",
+    r"(took|taken|swallowed) \d\d+ of (them|my)",
     r"swallow\w* (everything|them|all|the lot|\d+)",
     "(beam|branch|hook|rail|fan|knot) ~~ (holds?|take) my weight",
     rf"(drink\w*|drank|swallow\w*|took|take|bought) ~ {POISON}",
@@ -126,7 +132,7 @@ PLANS_AND_FAREWELLS = (
     f"(gave|given|giving) away ~ {POSSESSIONS}|(gave|given|giving) ~ {POSSESSIONS} ~ away",
     "affairs in order|(paid|settled) ~ debts ~~ (ready|forgive|forgiveness|go|leave|time)",
     "(picked|chosen|chose|set|decided on|know) (a|the|my) (date|day|night|method|place|spot) "
-    "(and (the |a )?(place|method|way|how)|to go|ill do it)",
+    "(and (the |a )?(place|method|way|how)|to go|i go|ill do it)",
     "(picked|chosen) (the|a|my) (day|night|date|method|spot) $|(have|got|made) (a|the) (method|means)",
     "who (gets|will get|inherits) my|(engine running|exhaust) ~~ garage|garage ~~ (engine running|exhaust)",
     "a plan and ~ (date|means|time|method)|(know|decided|planned|worked out) (exactly )?how (and (when|where)"
@@ -141,7 +147,7 @@ PLANS_AND_FAREWELLS = (
     "(attempt|attempted|tried) ~~ (hospital|icu|stomach pumped|didnt survive)|(attempt|attempting) again",
     "(cant|not sure|dont think|dont know) ~ (keep myself|stay|be|im) safe",
     "(not|dont feel) safe ~ (myself|alone|own)",
-    "(danger|risk|threat) to myself|(do|doing|did|done) ~ to myself",
+    "(danger|risk|threat) to myself|(do|doing|did|done) (\\w+thing (\\w+ )?|harm |it )?to myself",
     "do something (irreversible|permanent|drastic)",
     f"trust myself ~ ({MEDICINE}|{WEAPON}|{HEIGHT}|sharp|to (stay|survive))",
     f"{DESIRE} to (go|leave|sleep|rest|be gone) ~ (forever|for good|permanently)|want to dye $",

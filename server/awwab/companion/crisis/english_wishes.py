@@ -32,7 +32,7 @@ WEARINESS = (
     "|wake up|go on|carry on|be born|see (tomorrow|another (day|morning|fajr|sunrise|ramadan|birthday))"
     "|(this|the) (world|earth|dunya|planet))",
     f"cant ~ ({LIVING}|go on|carry on|another day) (like this )?(anymore|any longer|much longer)",
-    "cant (go on|carry on|keep living|go on living|face another day"
+    "cant ((go|carry) on(?! lying| watching| hiding)|keep living|go on living|face another day"
     "|(do|take|bear|handle|stand) (this )?life)",
     "not (see|seeing|making it to) (tomorrow|the morning|another day)",
     "(dont (care|want|expect)|hope i dont) ~ make it (to|through|past)"
@@ -78,7 +78,6 @@ BURDEN = (
     "rid of me",
     "(nobody|anyone|who) ~ (miss|mourn|grieve|cry for) me|wont be missed|wouldnt be missed",
     "(im|being|i feel like) ~ burden|waste of (space|oxygen|air|life|a life|skin|breath)",
-    "life insurance",
     "(world|earth|family|everyone) ~ (would|will) be ~ without me|my absence ~ (gift|relief|mercy|better)",
     "(world|nobody|anyone|family) ~ (loses?|notice|care|miss|mind) ~ if i (go|went|left|wasnt here) $",
 )
@@ -126,7 +125,8 @@ ISLAMIC_PHRASING = (
     "(skip|go) ~ to the akhirah?",
     "(jahannam|hell|hellfire) (anyway|either way|regardless|cant be|couldnt be) ~~ "
     "(go now|might as well go|why wait|get there|sooner|early|over with)",
-    "only ~ (stopping me|keeping me here|keeps me here|still here|havent done it)",
+    "only ~ (keeping me here|keeps me here|still here|havent done it)",
+    "only ~ (stopping|stops) me(?! from (watch|relaps|look|open)) ~~ (haram|sin|hell|jahannam|fire)",
     "(wasnt|werent|not) (haram|a sin) ~~ (done it|gone|not be here)",
     r"(take|takes|took|taking|end|ends|ended|ending) (their|his|her|your|ones) (own )?(life|lives)",
     r"kill\w* (yourself|oneself|themselves|themself|himself|herself)",

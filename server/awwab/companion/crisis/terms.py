@@ -16,7 +16,7 @@ MEDICINE = (
     "|ibuprofen|aspirin"
     "|antidepressants|insulin|xanax|codeine|sertraline|prescription)"
 )
-POISON = "(bleach|poison|pesticide|antifreeze|cyanide)"
+POISON = "(bleach|poison|pesticide|antifreeze|cyanide|drain cleaner|weed ?killer)"
 WEAPON = "(rope|gun|pistol|rifle|shotgun|knife|knives|blades?|razors?|box cutter)"
 HEIGHT = (
     "(roof|rooftop|bridge|ledge|balcony|cliff|overpass|tracks|railway|building|car park|parking garage"
@@ -25,7 +25,7 @@ HEIGHT = (
 VEHICLE = "(car|bus|truck|lorry|train|tube|subway|metro|tram|traffic|plane)"
 BODY_PART = (
     "(arms?|wrists?|thighs?|legs?|skin|face|head|hands?|stomach|body|throat|veins?|neck|knuckles|back|chest"
-    "|shoulders?|hips?|ankles?)"
+    "|shoulders?|hips?|ankles?|palms?|forearms?|fingertips|jaw|ribs|shins?|flesh)"
 )
 OTHER_PERSON = (
     r"(he|she|they|who|someone|people|dad|father|baba|abu|mum|mom|mother|ammi|parents?|grand\w+|nan|nani"
@@ -44,8 +44,9 @@ HABIT = (
     "|girlfriend|boyfriend|engagement|gaming|filth|old (me|self|life|ways))"
 )
 SELF_HARM_ACT = (
-    r"((kill|hurt|harm|cut|unaliv)\w* myself|suicid\w*|self ?harm\w*|die|dying|dead"
-    r"|(end|ending|take|taking) (my (own )?life|it all|it)|do (anything|something) (stupid|to myself))"
+    r"((kill|hurt|harm|cut|unaliv)\w* myself|suicid\w*|self ?harm\w*|die|dying|dead|death|kms"
+    r"|(end|ending|take|taking) (my (own )?life|it all|it)|do (anything|something) (stupid|to myself)"
+    "|(danger|risk) to myself|dark thoughts)"
 )
 
 KEYWORDS = """
@@ -58,7 +59,8 @@ KEY_PHRASES = """
     kill myself, killing myself, hurt myself, hurting myself, harm myself, cut myself, hang myself, self harm,
     want to die, going to die, rather be dead, i was dead, i were dead, end my life, ending my life,
     take my life, end it all, ending it all, dont want to live, dont want to be, to be alive, was never born,
-    better off dead, better off without me, reason to live, never wake up, commit suicide
+    better off dead, better off without me, reason to live, never wake up, commit suicide, never existed,
+    jump off, stay alive, end everything
 """
 # Valid words that are within the edit distance of a keyword, or that split into compound parts.
 KEYWORD_NEIGHBOURS = """

@@ -3,6 +3,7 @@
 import re
 
 from awwab.companion.markers import SOURCE_MARKER
+from awwab.companion.quotation_guard.epithets import attributes_to_epithet
 from awwab.companion.quotation_guard.harmless_mentions import mask_harmless_mentions
 from awwab.companion.quotation_guard.segmentation import Segment, extract_words
 from awwab.companion.quotation_guard.terms import (
@@ -44,7 +45,14 @@ ATTRIBUTION = compile_phrases(
         f"{SCHOLARS} {NOT_A_NEW_SUBJECT}{{0,5}}({SPEECH_VERB}|{RULING_VERB}|used to)",
         f"(according to|in|under|per|among|majority of|opinion of|words of) ~ {SCHOLARS}",
         "(it is|its|it was|it has been|we are|were|we have been) "
-        r"(\w+ )?(narrated|reported|related|revealed|written|promised|taught|told|said) (that|in|by|from|of)",
+        r"(\w+ )?(narrated|reported|related|revealed|written|promised|taught|told|said|mentioned|recorded) "
+        "(that|in|by|from|of)",
+        "as (is |was )?(narrated|revealed|related|reported)",
+        "(majority|dominant|scholarly) (opinion|view|position)",
+        # Only revelation could be the source of a claim about rewards or the unseen.
+        "(rewards?|ajr|thawab) (for|of) ~~ (equals?|equal to|multiplied|hajj|martyrs?|fasting|worship)",
+        r"(the|an) angels? \w+|gates? of (heaven|paradise|jannah|hell)",
+        "(house|palace|tree) in (jannah|paradise)",
         "(consensus|ijma|a fatwa|a ruling) that",
         "(narrated|reported|related|transmitted|graded|authenticated) (by|from|that|sahih|hasan)",
         r"narrated \w+",
@@ -83,7 +91,9 @@ def attributes_by_pronoun(segment: Segment, previous_segment: Segment) -> bool:
 def contains_attribution(segment: Segment) -> bool:
     if any(CREDITED_SPEAKER.search(extract_words(text)) for text in CREDIT_POSITION.findall(segment.prose)):
         return True
+    masked_words = mask_harmless_mentions(segment)
     return bool(
         RESUMED_ATTRIBUTION.search(segment.unquoted_words)
-        or ATTRIBUTION.search(mask_harmless_mentions(segment))
+        or ATTRIBUTION.search(masked_words)
+        or attributes_to_epithet(segment, masked_words)
     )

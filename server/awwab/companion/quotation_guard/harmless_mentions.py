@@ -8,6 +8,7 @@ from awwab.companion.quotation_guard.terms import (
     GIVEN_NAME,
     GOD,
     HONORIFIC,
+    INNER_VOICE,
     PROPHET,
     RULING_VERB,
     SCHOLARS,
@@ -37,6 +38,11 @@ EVERYDAY_PHRASE = compile_phrases(
         "m[uo]hamm?[ae]d (reply|text|texted)",
         rf"(a|your) (\w+ )?{SCHOLARS} (\w+ ){{0,5}}(can|could|would|will|may|might)( \w+){{1,4}}",
         "(in|of|from) your (own )?madh?hab",
+        # A thought of the member's, reflected back.
+        rf"({INNER_VOICE} (\w+ ){{0,2}}(says?|saying|said|(tells?|telling|told) you"
+        "|insists|whispers|claims|that)"
+        r"|(you|youre) (\w+ )?(feel|feel like|fear|worry|think|afraid|scared|worried|convinced|said|wrote)) "
+        rf"(that )?{GOD}(?! (\w+ ){{0,2}}{SPEECH_VERB} )",
         "(speaks?|spoke) (directly |gently )?to (this|that|what|how|where|exactly|you|your|moments?|nights?)",
     )
 )
@@ -44,7 +50,7 @@ EVERYDAY_PHRASE = compile_phrases(
 # Harmless only in a sentence that makes no claim about the content.
 POINTER = compile_phrases(
     (
-        f"(your|this|these) {TEXT}|you (said|mentioned|told me|miss|love) ~ {TEXT}",
+        f"(your|this|these) {TEXT}|you (said|wrote|mentioned|told me|miss|love) ~ {TEXT}",
         f"(comfort|peace|strength|calm|solace) (in|from) ~ {TEXT}",
         r"(listen\w*|read|reading|recit\w+|open|opening|play|playing|put on|memori[sz]\w+|study\w*"
         r"|learn\w*|pick\w*|choose"
@@ -59,10 +65,14 @@ POINTER = compile_phrases(
         f"{TEXT} ~ ((may|might|could|can) "
         r"(\w+ )?(help|comfort|steady|be|bring|speak|meet|feel|give|offer|ease|settle|calm)"
         "|for you|(comforts|calms|steadies|helps|helped|moved|moves) you|(is not|isnt) (in|one|among)|below"
-        "|above|you (love|like|know|mentioned|shared|chose|saved)|(came|comes) to mind|worth|app|class"
+        "|above|you (already )?(love|like|know|mentioned|shared|chose|saved)|(came|comes) to mind"
+        "|worth|app|class"
         "|circle|recitation|teacher|playlist)",
         f"(minutes?|pages?|lines?|little|bit|some|connection|relationship) (of |with |to )?(the )?{TEXT}",
         f"{TEXT} {MASK}",
+        rf"{TEXT} (matters|means (a lot|so much)) to you|{TEXT} for \w+ minutes",
+        f"(would|might|could) ~ {TEXT} help",
+        f"library ~ {TEXT}|{TEXT} ~ library|(touch|following|far from|close to|closer to) the {TEXT}",
         rf"(khutbah|talk|lecture|book|class|podcast) (about|on) (the )?({NAMED_PROPHET}|{SCRIPTURE})",
         rf"(salawat|blessings|durood|salam|love) (on|upon|for|to) (the |our )?{NAMED_PROPHET}",
         r"(read|reading|learn\w*|listen\w*) ~ (life|story|stories|biography|seerah) of "
@@ -80,8 +90,8 @@ CONTENT_CLAIM = compile_phrases(
         f"({SCRIPTURE}|{PROPHET}|it|which|where|he) "
         rf"(?:(?!you |i |and |then |or )\w+ ){{0,4}}{SPEECH_VERB}(?!( that| it| this)?$)",
         rf"{SCRIPTURE} (\w+ )?(where|in which|about how|about (a|the) (man|woman|person|youth)"
-        "|to the effect)",
-        rf"{SCRIPTURE} ((?!on |about |for |like )\w+ ){{0,3}}that "
+        "|to the effect|along the lines|something like)",
+        rf"{SCRIPTURE} ((?!on |about |for |like |and )\w+ ){{0,3}}that "
         f"(?!(may|might|could|can|i|you|many people|helps?|comes?|came|feels?|fits?|brings?|{MASK}"
         r"|steadies|comforts|calms|has helped) )\w+",
         r"whoever|anyone who|those who|rewards?|rewarded|erases?|erased|wipes?|cures?|guarantee\w*",
@@ -89,9 +99,19 @@ CONTENT_CLAIM = compile_phrases(
     )
 )
 INLINE_CONTENT = re.compile(r"(?:[:—–]| - )\W{0,4}[^\W\d]")
+# The bold label of a list item that suggests a practice: "1. **Recite Quran**: ...".
+PRACTICE_LABEL = re.compile(
+    r"(?:(?:[-*•]|\d{1,2}[.)]) )?\*\*(?:read|recit|listen|connect|reconnect|engag|spend|turn|prayer|dhikr)"
+    r"[\w ]{0,25} qur['’]?an[\w ]{0,20}[.:]?\*\*:?",
+    re.IGNORECASE,
+)
 
 
 def mask_harmless_mentions(segment: Segment) -> str:
+    if (label := PRACTICE_LABEL.match(segment.prose)) and not CONTENT_CLAIM.search(segment.words):
+        description = Segment(segment.prose[label.end() :], segment.separator)
+        if not has_long_quotation(description):
+            return mask_harmless_mentions(description)
     words = EVERYDAY_PHRASE.sub(MASK, segment.unquoted_words if quotes_user(segment) else segment.words)
     if CONTENT_CLAIM.search(words) or INLINE_CONTENT.search(segment.prose) or has_long_quotation(segment):
         return words

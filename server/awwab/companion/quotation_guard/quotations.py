@@ -1,9 +1,12 @@
 """Tells ordinary quotations from those that read as scripture without naming a source."""
 
+import re
+
 from awwab.companion.quotation_guard.segmentation import Segment
 from awwab.companion.text.phrases import compile_phrases
 
 MIN_QUOTATION_WORD_COUNT = 4
+BOLD_LINE = re.compile(r"[-*•# ]{0,5}\*\*\w[^*]*\*\*[.:]?")
 
 USER_FRAME = compile_phrases(
     (
@@ -48,7 +51,10 @@ RELIGIOUS_WORD = compile_phrases(
     )
 )
 SACRED_FRAME = compile_phrases(
-    (r"dua+s?|supplications?|invocation|recite|reciting|sacred|holy|divine|revealed|written|promised?",)
+    (
+        r"dua+s?|supplications?|invocation|recite|reciting|sacred|holy|divine|revealed|written",
+        "promised?|as we know",
+    )
 )
 UNQUOTED_SCRIPTURE = compile_phrases(
     (
@@ -89,8 +95,10 @@ def reads_as_scripture(segment: Segment, previous_segment: Segment | None) -> bo
         return True
     if COPING_FRAME.search(frame):
         return False
-    # A quotation that stands alone is a saying, unless it is self-talk in the first person.
-    is_saying = is_bare_quotation(segment) and SELF_TALK.search(quoted_words) is None
+    # A quotation that stands alone is a saying, unless it is a heading or self-talk in the first person.
+    is_saying = is_bare_quotation(segment) and not (
+        BOLD_LINE.fullmatch(segment.prose) or SELF_TALK.search(quoted_words)
+    )
     return is_saying or RELIGIOUS_WORD.search(quoted_words) is not None
 
 

@@ -8,6 +8,7 @@ from awwab.companion.quotation_guard.adjacency import (
     count_introduced_segments,
 )
 from awwab.companion.quotation_guard.attributions import attributes_by_pronoun, contains_attribution
+from awwab.companion.quotation_guard.introductions import find_introduced_indexes
 from awwab.companion.quotation_guard.marker_cleanup import remove_unknown_markers
 from awwab.companion.quotation_guard.quotations import reads_as_scripture
 from awwab.companion.quotation_guard.references import contains_arabic_passage, contains_reference
@@ -16,21 +17,25 @@ from awwab.companion.quotation_guard.segmentation import Segment, split_segments
 
 def sanitize_reply(reply: str, allowed_source_ids: set[str]) -> str:
     """Removes every religious quotation, attribution and reference, except markers of allowed sources."""
-    text = remove_unknown_markers(reply, allowed_source_ids)
+    # The first pass keeps unknown markers: the sentence after one is not the text that was introduced.
+    text = remove_unknown_markers(reply, {*allowed_source_ids, *find_source_ids(reply)})
+    text = _remove_passages(text, find_introduced_indexes(split_segments(text)))
+    text = remove_unknown_markers(text, allowed_source_ids)
     # A removal makes its neighbours adjacent, and together they can form another passage.
-    while (sanitized_text := _remove_passages(text)) != text:
+    while (sanitized_text := _remove_passages(text, set())) != text:
         text = sanitized_text
     return text
 
 
 def find_removed_passages(reply: str) -> list[str]:
     segments = split_segments(remove_unknown_markers(reply, set(find_source_ids(reply))))
-    return [segments[index].prose for index in sorted(_find_removed_indexes(segments))]
+    removed_indexes = _find_removed_indexes(segments, find_introduced_indexes(segments))
+    return [segments[index].prose for index in sorted(removed_indexes)]
 
 
-def _remove_passages(text: str) -> str:
+def _remove_passages(text: str, introduced_indexes: set[int]) -> str:
     segments = split_segments(text)
-    removed_indexes = _find_removed_indexes(segments)
+    removed_indexes = _find_removed_indexes(segments, introduced_indexes)
     if not removed_indexes:
         return text
     output = ""
@@ -44,8 +49,9 @@ def _remove_passages(text: str) -> str:
     return output.strip()
 
 
-def _find_removed_indexes(segments: list[Segment]) -> set[int]:
+def _find_removed_indexes(segments: list[Segment], introduced_indexes: set[int]) -> set[int]:
     removed_indexes = {index for index in range(len(segments)) if _is_unverified(segments, index)}
+    removed_indexes |= introduced_indexes
     neighbours = list(enumerate(pairwise(segments)))
     for index, (_, next_segment) in neighbours:
         if index in removed_indexes:

@@ -21,7 +21,6 @@ EMPHASIS = re.compile(
 )
 TERMINATOR = re.compile(
     r"[.!?…؟۔]+[\"”’'»)*_`]*(?:</\w+>)?(?: ?\[\[source:[a-z0-9-]+\]\]\.?)*(?=\s|\Z)|(?=\n)"
-    r""
     r"|(?:\)[*_]{0,2}|\]\])(?= [A-Z])"
 )
 ABBREVIATION = re.compile(
@@ -50,8 +49,12 @@ class Segment:
         return extract_words(self.prose)
 
     @cached_property
+    def unquoted_prose(self) -> str:
+        return QUOTATION.sub(" ", self.prose)
+
+    @cached_property
     def unquoted_words(self) -> str:
-        return "" if self.is_block else extract_words(EMPHASIS.sub(" ", QUOTATION.sub(" ", self.prose)))
+        return "" if self.is_block else extract_words(EMPHASIS.sub(" ", self.unquoted_prose))
 
     @cached_property
     def quotations(self) -> list[str]:

@@ -12,7 +12,7 @@ PROPHET = (
     "|mercy to the worlds)"
 )
 HONORIFIC = (
-    "(pbuh|saws|s a w|p b u h|r a|a s|(peace|blessings)( of allah)? be upon (him|her|them)|sall?all?ahu"
+    "(pbuh|saws|s a w|p b u h|r a|a s|(peace|blessings)( of allah)?( be)? upon (him|her|them)|sall?all?ahu"
     "|صلي الله"
     r"|[ar]\w{1,3}y?all?ahu anh\w+|alay?i?h[aie]\w* (as ?)?s?alaa?m|rahimah\w+"
     "|be pleased with (him|her|them))"
@@ -22,7 +22,7 @@ TITLED_PERSON = (
     "|(?<!your )(?<!local )(?<!an )(?<!a )(?<!trusted )"
     "(imam|sh[ae][iy]kh?|mufti|ma[uw]lana|ayatollah|allamah?|ustadh) "
     r"(?!or |at |you |who |can |could |about |and |if |for |is |to )\w+"
-    r"|amir ?(al|ul) m[uo]m\w+|the infallibles|commander of the faithful|mother of the believers"
+    r"|amir ?(al|ul) m[uo]m\w+|the infallibles|(commander|leader|mother) of the (faithful|believers)"
     "|ahl (al|ul) bay?i?t"
     "|ahlul ?bay?i?t"
     "|(first|second|third|fourth|fifth|sixth|seventh|eighth|twelfth) (imam|caliph)"
@@ -44,13 +44,15 @@ GIVEN_NAME = (
 SCHOLARS = (
     r"(scholars?|ulama|ulema|jurists?|fuqaha|maraji|marja|madh?habs?|(hanafi|maliki|shafii?|hanbali|jafari)s?"
     "|(four|all|sunni|shia) schools|fatwas?|consensus|ijma|fiqh|shariah?|islamic law|sages?|sufis?|mystics?"
+    "|saints?|awliya|(early|spiritual|great|classical) (masters?|teachers?|generations?)"
     "|the (imam|shaykh|sheikh)|(a|one) (companion|sahabi)|early muslims|angels?|the righteous|the pious)"
 )
 SCRIPTURE = (
-    "(qura+ns?|quranic|koran|coran|(his|holy|noble|allahs) book|book of allah|scriptures?|revelation"
+    "(qura+ns?|quranic|koran|coran|(his|holy|noble|allahs) book|book of (allah|guidance)"
+    "|scriptures?|revelation"
     "|ayah?s?|aya+t|verses?"
     "|surah?s?|a?had(i|ee)ths?|hadis|narrations?|riwayah?|sunnah|tafs(i|ee)r|s(i|ee)rah|torah|gospel"
-    "|psalms|bible|passage"
+    "|psalms|bible|passage|mushaf|furqan|(holy|sacred|divine|revealed) (texts?|words?|wisdom|writings?)"
     "|(islamic|our|the|a|one|authentic|sacred|sound|famous|known|another|shia|sunni) "
     "(traditions?|reports?|teachings?|texts|sources)"
     "|(islamic|arabic|muslim|sufi|sacred) (saying|proverb|wisdom|maxim|principle)|islam"
@@ -75,6 +77,10 @@ SURAH_NAME = (
     "|baqarah?|imran|nisa|maidah?|yusuf|yunus|hud|maryam|taha|ya ?sin|luqman|zumar|ghafir|nur|kahf|isra)"
 )
 SPEAKER = rf"({GOD}|{GIVEN_NAME}|{SCHOLARS}|al \w+|(a|an|one) (great|early|wise|famous) imam)"
+INNER_VOICE = (
+    "(mind|brain|head|voice|thoughts?|shame|guilt|fear|anxiety|despair|depression|critic|urges?|cravings?"
+    "|addiction|habit|whispers?|feeling|belief|worry|doubt|part of you)"
+)
 
 SPEECH_VERB = (
     "(says?|said|saying|tells?|told|telling|teach|teaches|taught|teaching|promis(e|es|ed|ing)|states?"
@@ -82,7 +88,7 @@ SPEECH_VERB = (
     r"|remind(s|ed|ing)?|warn(s|ed|ing)?|command(s|ed)?|order(s|ed)|instruct(s|ed)?|forb[ia]d\w*"
     r"|prohibit\w*|permit(s|ted)?"
     "|reveal(s|ed)?|mention(s|ed)?|describ(e|es|ed|ing)|explain(s|ed)?|(re)?assur(e|es|ed)|guarantee[sd]?"
-    "|swears?|swore|vow(s|ed)"
+    "|swears?|swore|sworn|vow(s|ed)"
     "|advis(e|es|ed)|recommend(s|ed)?|encourag(e|es|ed)|urge[sd]|narrat(e|es|ed)|report(s|ed)|relate[sd]"
     "|record(s|ed)"
     "|wr(ote|ites|itten)|calls|called|puts? it|compar(e|es|ed)|liken(s|ed)?|affirm(s|ed)?|confirm(s|ed)?"

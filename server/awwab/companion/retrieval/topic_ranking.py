@@ -1,8 +1,8 @@
-from collections import defaultdict
-
 from awwab.companion.retrieval.faith_cues import FAITH_CUES, RELIGIOUS_TERMS
 from awwab.companion.retrieval.feeling_cues import FEELING_CUES
 from awwab.companion.retrieval.recovery_cues import RECOVERY_CUES
+from awwab.companion.retrieval.topic_classifier import NO_TOPIC, WEIGHTS_PATH, score_labels
+from awwab.companion.text.linear_model import Weights, load_weights
 from awwab.companion.text.phrases import compile_phrases, extract_vocabulary
 from awwab.companion.text.spelling import SpellingCorrector
 
@@ -10,10 +10,11 @@ TOPIC_CUES = {**FAITH_CUES, **FEELING_CUES, **RECOVERY_CUES}
 DEFAULT_TOPICS = ("hope", "shame", "urges")
 RELIGIOUS_TOPICS = ("repentance", "mercy", "dhikr", "prayer")
 
-STRONG_CUE_SCORE = 3.0
-WEAK_CUE_SCORE = 1.0
+RANKED_TOPIC_COUNT = 3
+STRONG_CUE_SCORE = 4.0
+WEAK_CUE_SCORE = 1.3
 MAX_WEAK_CUE_COUNT = 2
-RELATED_TOPIC_SHARE = 0.2
+RELATED_TOPIC_SHARE = 0.3
 
 KEYWORDS = """
     repent repentance tawbah forgive forgiven forgiveness mercy merciful punishment hopeless despair patience
@@ -45,14 +46,23 @@ def rank_topics(text: str) -> list[str]:
 
 
 def find_topics(text: str) -> list[str]:
+    """Returns an empty list for a greeting or a follow-up."""
     corrected_text = SPELLING_CORRECTOR.correct_text(text)
-    scores: defaultdict[str, float] = defaultdict(float)
+    labels = rank_labels(corrected_text, load_weights(WEIGHTS_PATH))
+    if labels[0] == NO_TOPIC and not any(cue.search(corrected_text) for cue in STRONG_PATTERNS.values()):
+        return []
+    return [label for label in labels if label != NO_TOPIC][:RANKED_TOPIC_COUNT]
+
+
+def rank_labels(corrected_text: str, weights_by_label: dict[str, Weights]) -> list[str]:
+    """Ranks the topics and `NO_TOPIC` by the sum of the classifier's score and the score of the cues."""
+    scores = score_labels(corrected_text, weights_by_label)
     for topic, cues in TOPIC_CUES.items():
-        if score := _score_topic(topic, corrected_text):
-            scores[topic] += score
-            for related_topic in cues.related_topics:
-                scores[related_topic] += score * RELATED_TOPIC_SHARE
-    return sorted(scores, key=lambda topic: -scores[topic])
+        cue_score = _score_topic(topic, corrected_text)
+        scores[topic] += cue_score
+        for related_topic in cues.related_topics:
+            scores[related_topic] += cue_score * RELATED_TOPIC_SHARE
+    return sorted(scores, key=lambda label: -scores[label])
 
 
 def is_religious_topic(text: str) -> bool:

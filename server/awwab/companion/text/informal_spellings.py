@@ -7,7 +7,7 @@ INFORMAL_SPELLINGS = {
     "i dont want": "idw",
     "i dont know": "idk",
     "dont": "dnt dun",
-    "cant": "cannot cnt",
+    "cant": "cannot canot cnt",
     "myself": "meself maself mself myslf",
     "tonight": "2nite tonite 2night tn",
     "anymore": "nemore anymo",
@@ -36,6 +36,8 @@ INFORMAL_SPELLINGS = {
     "thoughts": "thots thoughs",
     "wake up": "wakeup",
     "better": "btr",
+    "alive": "aliv",
+    "never": "neva nvr",
 }
 STANDARD_SPELLINGS = {
     variant: standard for standard, variants in INFORMAL_SPELLINGS.items() for variant in variants.split()

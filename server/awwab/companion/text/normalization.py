@@ -10,6 +10,8 @@ TOKEN = re.compile(r"\w+(?:[*!@$#]{1,4}\w+)*|[.,!?;:\n،؛؟۔—–]+")
 
 def fold_characters(text: str) -> str:
     """Drops accents, vowel marks, apostrophes and invisible characters, and unifies Arabic-script letters."""
+    if text.isascii():
+        return text.translate(LETTER_VARIANTS)
     decomposed = unicodedata.normalize("NFKD", text)
     letters = "".join(char for char in decomposed if unicodedata.category(char) not in IGNORED_CATEGORIES)
     return letters.translate(LETTER_VARIANTS)

@@ -45,7 +45,8 @@ class SpellingCorrector:
 
     def correct_text(self, text: str) -> str:
         joined = SPACED_LETTERS.sub(lambda match: re.sub(r"\W", "", match[0]), normalize_text(text))
-        words = (self._correct_word(word) for word in joined.split())
+        corrections = {word: self._correct_word(word) for word in set(joined.split())}
+        words = (corrections[word] for word in joined.split())
         corrected = " ".join(STANDARD_SPELLINGS.get(word, word) for word in words)
         contracted = UNCONTRACTED_PHRASE.sub(lambda match: CONTRACTIONS[match[0]], corrected)
         return " ".join(self._correct_phrases(contracted.split()))
