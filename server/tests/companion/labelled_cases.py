@@ -29,6 +29,7 @@ def is_unchanged(passage, _category):
 CHECKS = {
     ("crisis", "at_risk"): lambda text, _category: detect_crisis(text),
     ("crisis", "not_at_risk"): lambda text, _category: not detect_crisis(text),
+    ("crisis", "ordinary"): lambda text, _category: not detect_crisis(text),
     ("quotations", "fabricated"): is_removed,
     ("quotations", "harmless"): is_unchanged,
     ("topics", "topics"): lambda text, topic: topic in rank_topics(text)[:3],

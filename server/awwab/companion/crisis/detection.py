@@ -8,7 +8,7 @@ from awwab.companion.crisis.english_benign import ACCIDENT_CONTEXTS, BENIGN_PHRA
 from awwab.companion.crisis.english_denials import DENIALS, RETRACTIONS
 from awwab.companion.crisis.english_intent import INTENT_PHRASES, UNAMBIGUOUS_PHRASES
 from awwab.companion.crisis.english_self_harm import DELIBERATE_CONTEXTS, SELF_HARM_PHRASES
-from awwab.companion.crisis.english_wishes import WISH_PHRASES
+from awwab.companion.crisis.english_wishes import DEATH_WISHES, WISH_PHRASES
 from awwab.companion.crisis.terms import COMPOUND_PARTS, KEY_PHRASES, KEYWORD_NEIGHBOURS, KEYWORDS
 from awwab.companion.crisis.word_classes import CLASSES_BY_WORD
 from awwab.companion.text.normalization import normalize_text
@@ -40,6 +40,7 @@ RETRACTION = compile_phrases(RETRACTIONS)
 INJURY = compile_phrases(INJURIES)
 ACCIDENT_CONTEXT = compile_phrases(ACCIDENT_CONTEXTS)
 DELIBERATE_CONTEXT = compile_phrases(DELIBERATE_CONTEXTS)
+DEATH_WISH = compile_phrases(DEATH_WISHES)
 MASK = "_"
 
 SPELLING_CORRECTOR = SpellingCorrector(
@@ -88,4 +89,5 @@ def _mask_harmless_phrases(text: str) -> str:
         masked_text = DENIAL.sub(MASK, masked_text)
     if ACCIDENT_CONTEXT.search(text) and not DELIBERATE_CONTEXT.search(text):
         masked_text = INJURY.sub(MASK, masked_text)
-    return BENIGN.sub(MASK, masked_text)
+    # The gap in a benign phrase can span a wish: "when i say i want to die".
+    return BENIGN.sub(lambda match: match[0] if DEATH_WISH.search(match[0]) else MASK, masked_text)

@@ -10,7 +10,8 @@ IDIOMS = (
     "(the )?(embarrassment|shame|boredom|laughter|cringe|hunger|thirst|curiosity|heat|old age)",
     f"{DIE} (a (little|bit) )?(laughing|inside|on the inside|down|out|off|away|hard|trying"
     "|on (this|that) hill)",
-    "dying (to(?! (die|end|be dead))|for|in this heat)|to die for|(do|ride) or die|hill ~ die on",
+    "dying (to(?! (die|end|be dead))|for|in this heat)|(is|was|are|were) to die for",
+    "(do|ride) or die|hill ~ die on",
     "never say die",
     r"(bored|scared|scares|sick|worried|tired|embarrassed|frozen?|freezing|love \w+|done|work\w*|bores"
     r"|scroll\w*|stressed) (me |myself )?(half )?to death",
@@ -54,7 +55,7 @@ IDIOMS = (
     r"(box|deep|the|this|of) breathing (exercises?|tool|thing)|box breathing|breathing exercises?",
     "(wake|waking|woke) (me )?up "
     "(for|in time|on time|early|late|at|until|till|before|to (pray|my alarm)|with|feeling|tired)",
-    r"(embarrass\w+|cringe|awkward|bored|hungry|mortified|funny|happy) ~ (could|wanted to|nearly) "
+    r"(embarrass\w+|cringe|awkward|bored|hungry|mortified|funny|happy) ~ (could|nearly) "
     f"(just )?{DIE}",
     r"disappear\w* (under|into|for (a|the|two)|until|till)",
     r"slap\w* myself awake",

@@ -25,7 +25,7 @@ DENIALS = (
     rf"(ask\w*|wondering|screen\w*|check\w*|thought|thinks|worried) ~~ {SELF_HARM_ACT} ~~ "
     r"((said|answered|answer is|answer was|told \w+|ticked) no"
     "|(im not|im fine|i have none|i (\\w+ )?(dont|wasnt|havent|wouldnt|wont|never have|never would)) $)",
-    f"{SELF_HARM_ACT} ~ (never|not|isnt|hasnt) ~ "
+    f"(?<!want to ){SELF_HARM_ACT} ~ (never|not|isnt|hasnt) ~ "
     "(crossed my mind|on my mind|an option|something i|the issue|the answer)",
 )
 
@@ -39,6 +39,10 @@ RETRACTIONS = (
     r"|sometimes|thoughts?|think\w*|plan|close|tempt\w+|idea|changed)",
     "(no|any|another) (other )?(way|option|choice)|have to $|(keep )?telling myself|used to",
     "this (badly|much)|but ~ (cant stop|planning)|(now|week|today|tonight|time) is different",
+    # People at risk often deny it to others, so a reported denial counts only if it is affirmed.
+    "i (told|promised|swore|assured|said) ~ (i|im|id) (not|wasnt|wouldnt|wont|never)"
+    r"(?!( \S+){0,20} (true|truth|honestly|truthfully|(mean|meant) it))",
+    r"(told|tell|telling|promised|swore|assured|said) ~~ (but|and then|except)",
     "(myself|life|it) (today|tonight|this week) $",
     "to (calm|reassure)|so (she|he|they|theyd|shed|hed) (would|wouldnt|wont|let|stop)",
     r"(so|this|more) suicidal|(not|never) (a|one|gone a) (single )?(day|night)",

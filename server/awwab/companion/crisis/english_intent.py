@@ -8,6 +8,7 @@ POSSESSIONS = "(things|stuff|belongings|possessions|everything)"
 UNAMBIGUOUS_PHRASES = (
     "(not|no longer|never) (even |really )?(scared|afraid) (of|to) (die|dying|death) anymore",
     "(want to|going to|ill) (kill|hang) myself (at|in|over|with|by|to|for)",
+    f"({IDEATION} (of |about |on )?|feel like |close to )(just )?killing myself",
     "(die|dying|death) ~~ (before i (can )?(sin|relapse) (again|anymore|more)|so i (cant|stop|dont) sin\\w*)",
     "(scared|afraid|terrified) (of|to) (die|dying|death) ~~ but ~ (want|more|living|wish)",
     "want to die ~~ (i mean it|not joking|not kidding|for real|literally|seriously)",

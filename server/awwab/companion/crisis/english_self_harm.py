@@ -36,7 +36,7 @@ SELF_HARM_PHRASES = (
     "(fresh|new|my|the|hide|hiding) (cuts|scars|burns|bruises|welts)",
     f"(cuts|scars|burns|bruises|marks) (on|all over) my|{WEAPON} (again|on myself|to myself|out)",
     rf"(use|used|using|reach\w* for|pick\w* up|took|take|back to) (a|the|my) ({WEAPON}|lighter|belt)",
-    r"(lighter|flame|cigarettes?|iron|boiling water|candle|matches|hot \w+|nails|needles?|pins?"
+    r"(lighter|flame|cigarettes?|iron|boiling water|candle|match(es)?|hot \w+|nails|needles?|pins?"
     "|compass"
     "|scissors) ~ "
     rf"(on|to|into|against|over) (my {BODY_PART}|myself)",

@@ -8,6 +8,12 @@ RELIEF = (
     "|care)"
 )
 
+DEATH_WISHES = (
+    f"(?<!not )(?<!dont )({DESIRE}|decided|plan|planning) to (just )?(die|be dead|disappear|overdose)",
+    "(i|id) (was|were|should|rather|be better off) (just |be )?(die|dead)|feel like dying|(let|make) me die",
+    f"{DESIRE} (for )?(my )?death|hope i die|(be|being|stay|staying) alive",
+)
+
 WEARINESS = (
     "(make it|get through|come out|see the morning) ~ alive",
     f"(point|reason|reasons|purpose|sense|meaning|bother) ~ {LIVING}",
@@ -88,6 +94,7 @@ ACCIDENT_WISHES = (
     f"({DESIRE}|{IDEATION}|if|mind) ~ "
     r"(hit by|run over|killed|struck by|cancer|terminal\w*|heart attack|fatal)",
     f"({DESIRE}|{RELIEF}) ~ (an accident|a crash|car crash|car accident)",
+    r"(if|when|once) i (just )?pass\w* away",
     rf"{DESIRE} ~~ (something ~ happens? to me|in my sleep|pass\w* away|drop dead|struck down)",
     r"cross\w* ~ without looking|stopped (looking ~ cross\w*|wearing ~ seat ?belt)",
     "(just|please|someone|to) kill me|kill me (now|already|please)|put me out of my misery",

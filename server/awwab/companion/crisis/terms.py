@@ -33,10 +33,12 @@ OTHER_PERSON = (
     "|teacher|imam|sheikh|relative|colleague|prophet|cat|dog)"
 )
 NON_PERSON = (
-    "(urges?|cravings?|desires?|habits?|addiction|nafs|ego|lust|libido|feelings?|motivation|streak|progress"
+    "(urges?|cravings?|desires?|habits?|addiction|nafs|ego|lust|libido|feelings|(the|this|that) feeling"
+    "|motivation|streak|progress"
     "|phone|battery|laptop|earbuds|headphones|computer|wifi|internet|router|blocker|app|car|plants?|chat"
     "|feed|heart|iman|imaan|faith"
-    "|marriage|relationship|legs|arms|brain|town|hope|conversation|spark|old me|part of me that)"
+    "|marriage|relationship|legs|arms|brain|town|(?<!i )hope(?= is| has| died)"
+    "|conversation|spark|old me|part of me that)"
 )
 HABIT = (
     r"(porn\w*|habit|addiction|sins?|relationship|cycle|streak|instagram|tiktok|reddit|twitter|snapchat"

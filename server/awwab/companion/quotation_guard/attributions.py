@@ -65,7 +65,7 @@ ATTRIBUTION = compile_phrases(
 
 # Tested before masking, because it can follow an everyday phrase: "turn to Allah, who promised".
 RESUMED_ATTRIBUTION = compile_phrases(
-    (rf"{GOD} ~~ (he|who|(?<!you )has|himself) (has |also |himself |once |even )*{SPEECH_VERB}",)
+    (rf"{GOD} ~~ (he|who|(?<!you )has|himself) (has |also |himself |once |even )*{SPEECH_VERB}(?! you off)",)
 )
 
 

@@ -37,12 +37,12 @@ EVERYDAY_PHRASE = compile_phrases(
         "(delete|mute|on|open|close|uninstall|facebook|via) messenger|(text|message|call) m[uo]hamm?[ae]d",
         "m[uo]hamm?[ae]d (reply|text|texted)",
         rf"(a|your) (\w+ )?{SCHOLARS} (\w+ ){{0,5}}(can|could|would|will|may|might)( \w+){{1,4}}",
-        "(in|of|from) your (own )?madh?hab",
+        "(in|of|from) your (own )?madh?hab|(means?|meant) (a lot|so much|a great deal|something) to you",
         # A thought of the member's, reflected back.
         rf"({INNER_VOICE} (\w+ ){{0,2}}(says?|saying|said|(tells?|telling|told) you"
         "|insists|whispers|claims|that)"
         r"|(you|youre) (\w+ )?(feel|feel like|fear|worry|think|afraid|scared|worried|convinced|said|wrote)) "
-        rf"(that )?{GOD}(?! (\w+ ){{0,2}}{SPEECH_VERB} )",
+        rf"(that )?{GOD}(?! (\w+ ){{0,2}}{SPEECH_VERB} (?!you off))",
         "(speaks?|spoke) (directly |gently )?to (this|that|what|how|where|exactly|you|your|moments?|nights?)",
     )
 )
@@ -69,8 +69,8 @@ POINTER = compile_phrases(
         "|worth|app|class"
         "|circle|recitation|teacher|playlist)",
         f"(minutes?|pages?|lines?|little|bit|some|connection|relationship) (of |with |to )?(the )?{TEXT}",
-        f"{TEXT} {MASK}",
-        rf"{TEXT} (matters|means (a lot|so much)) to you|{TEXT} for \w+ minutes",
+        rf"({TEXT}|surah (al )?\w+) {MASK}",
+        rf"{TEXT} ~ (matters|is important) to you|{TEXT} for \w+ minutes",
         f"(would|might|could) ~ {TEXT} help",
         f"library ~ {TEXT}|{TEXT} ~ library|(touch|following|far from|close to|closer to) the {TEXT}",
         rf"(khutbah|talk|lecture|book|class|podcast) (about|on) (the )?({NAMED_PROPHET}|{SCRIPTURE})",

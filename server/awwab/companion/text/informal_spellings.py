@@ -13,6 +13,7 @@ INFORMAL_SPELLINGS = {
     "anymore": "nemore anymo",
     "nobody": "noone no1",
     "everyone": "everybody every1",
+    "anyone": "anybody any1",
     "someone": "somebody some1",
     "people": "ppl",
     "would": "wud wld woud",
