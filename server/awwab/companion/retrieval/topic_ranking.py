@@ -31,6 +31,8 @@ KEYWORD_NEIGHBOURS = """
 
 STRONG_PATTERNS = {topic: compile_phrases(cues.strong_phrases) for topic, cues in TOPIC_CUES.items()}
 WEAK_PATTERNS = {topic: compile_phrases(cues.weak_phrases) for topic, cues in TOPIC_CUES.items()}
+# The words of "what does the Quran say about ..." would otherwise outweigh its subject.
+SOURCE_REQUEST = compile_phrases(("what (does|did|do) ~ (say|teach) (about|on)(?! (it|this|that)( \\.|$))",))
 RELIGIOUS_TERM = compile_phrases(RELIGIOUS_TERMS)
 ALL_PHRASES = [
     phrase for cues in TOPIC_CUES.values() for phrase in (*cues.strong_phrases, *cues.weak_phrases)
@@ -47,7 +49,7 @@ def rank_topics(text: str) -> list[str]:
 
 def find_topics(text: str) -> list[str]:
     """Returns an empty list for a greeting or a follow-up."""
-    corrected_text = SPELLING_CORRECTOR.correct_text(text)
+    corrected_text = SOURCE_REQUEST.sub("", SPELLING_CORRECTOR.correct_text(text))
     labels = rank_labels(corrected_text, load_weights(WEIGHTS_PATH))
     if labels[0] == NO_TOPIC and not any(cue.search(corrected_text) for cue in STRONG_PATTERNS.values()):
         return []
