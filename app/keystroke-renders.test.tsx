@@ -1,6 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { programme } from '@/constants/strings/programme';
 import { buildStreaks } from '@/testing/build-streaks';
 import { waitForQueuedTasks } from '@/testing/create-test-store';
 import { pressButton } from '@/testing/press-button';
@@ -47,7 +46,7 @@ it.each<FormCase>([
     route: 'EditPlan',
     params: { planId: records.plans[0]!.id },
     field: 'The situation',
-    fieldButtons: [...Object.values(programme.plans.triggers), programme.plans.custom],
+    fieldButtons: ['Choose a situation instead'],
   },
   { route: 'TrustedPerson', field: 'Name' },
   { route: 'ComposePost', field: 'Your post' },

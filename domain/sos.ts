@@ -1,6 +1,4 @@
 export const SOS_STEPS = ['breathe', 'ground', 'remember', 'redirect', 'reconnect'] as const;
 
-export type SosStep = (typeof SOS_STEPS)[number];
-
 /** The suggested time on each step. Nothing advances when it ends. */
 export const SOS_STEP_SECONDS = 20;

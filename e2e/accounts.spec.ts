@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { SyncChanges } from '@/store/records/record-types';
-
 import {
   attachEmailThroughApi,
   createEmailAddress,
@@ -10,14 +8,14 @@ import {
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { completeSos } from './support/sos';
-import { createUser, type Session } from './support/users';
+import { createUser, fetchRecords, type Session } from './support/users';
 
 async function expectStreakDays(page: Page, dayCount: number) {
   await expect(page.getByRole('img', { name: `Current streak: ${dayCount} days` })).toBeVisible();
 }
 
 async function countSosSessionsOnServer(user: Session) {
-  return (await user.callApi<SyncChanges>('GET /sync/changes')).sosSessions.length;
+  return (await fetchRecords(user)).sosSessions.length;
 }
 
 function listRecordsOnDevice(page: Page) {

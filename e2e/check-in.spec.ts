@@ -7,8 +7,8 @@ import {
   fetchCheckIns,
   fillCheckIn,
   getDateDaysAgo,
+  getInstantDaysAgo,
   getJournalField,
-  getTimeOnDate,
   saveCheckIn,
 } from './support/journal';
 import { createUser } from './support/users';
@@ -43,7 +43,7 @@ test('discarding a draft keeps the saved check-in', async ({ page, device }) => 
 test('a check-in written offline at 23:50 is accepted the next morning', async ({ page, device }) => {
   const user = await createUser({ streakDays: 20 });
   const localDate = getDateDaysAgo(2);
-  await device.setClock(getTimeOnDate(localDate, '23:50'));
+  await device.setClock(getInstantDaysAgo(2, '23:50'));
   await device.openApp({ user });
   await device.setAirplaneMode(true);
   await fillCheckIn(page, 'Late, but done');
@@ -58,7 +58,7 @@ test('a check-in written offline at 23:50 is accepted the next morning', async (
 
 test('a check-in that is open at midnight is saved under the new date', async ({ page, device }) => {
   const user = await createUser({ streakDays: 20 });
-  await device.setClock(getTimeOnDate(getDateDaysAgo(2), '23:55'));
+  await device.setClock(getInstantDaysAgo(2, '23:55'));
   await device.openApp({ user });
   await fillCheckIn(page, 'Still writing');
 

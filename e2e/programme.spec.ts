@@ -1,14 +1,11 @@
-import type { SyncChangesResponse } from '@/api/endpoints.generated';
 import type { FakeQuickActions } from '@/dev/services/quick-actions';
 
 import { pressButton } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { getInstantDaysAgo, uploadPatternHistory } from './support/programme';
+import { getInstantDaysAgo } from './support/journal';
+import { uploadPatternHistory } from './support/programme';
 import { completeSos, openSosStep } from './support/sos';
-import { createUser, type Session } from './support/users';
-
-const fetchRecords = (user: Session) =>
-  user.callApi<SyncChangesResponse>('GET /sync/changes?sinceRevision=0');
+import { createUser, fetchRecords } from './support/users';
 
 test('five late-night SOS sessions lead to a pattern, a plan, and that plan in an offline SOS', async ({
   page,

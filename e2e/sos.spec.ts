@@ -1,9 +1,9 @@
 import { expect, test } from './support/fixtures';
 import { completeSos, openSosStep } from './support/sos';
-import { createUser, type Session } from './support/users';
+import { createUser, fetchRecords, type Session } from './support/users';
 
 async function listSosSessions(user: Session) {
-  return (await user.callApi<{ sosSessions: object[] }>('GET /sync/changes?sinceRevision=0')).sosSessions;
+  return (await fetchRecords(user)).sosSessions;
 }
 
 test('SOS runs all five steps in airplane mode and syncs its session once online', async ({

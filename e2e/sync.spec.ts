@@ -4,11 +4,11 @@ import { subHours } from 'date-fns/subHours';
 import fc from 'fast-check';
 
 import type { Write } from '@/store/outbox/operation';
-import type { Partition, SyncChanges } from '@/store/records/record-types';
+import type { Partition } from '@/store/records/record-types';
 
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { createUser } from './support/users';
+import { createUser, fetchRecords } from './support/users';
 
 const SEED = 1725;
 const STEP_COUNT = 60;
@@ -95,7 +95,7 @@ test('two devices and the server converge under seeded writes, dropped responses
     await phone.page.evaluate(() => devApp.synchronize());
   }
 
-  const changes = await user.callApi<SyncChanges>('GET /sync/changes');
+  const changes = await fetchRecords(user);
   const relapseStreaks = changes.streaks.filter(({ startAt }) => new Date(startAt) > user.streakStartAt);
   expect(relapseStreaks.map(({ id }) => id).sort()).toEqual(relapseIdsByDevice.flat().sort());
   expect(changes.checkIns.flatMap(({ journal }) => journal?.split('\n\n')).sort()).toEqual(journals.sort());

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createUser } from './support/users';
+import { createUser, fetchRecords } from './support/users';
 
 test('an exercise completed in airplane mode syncs once online', async ({ page, device }) => {
   const user = await createUser({ entitlement: 'active' });
@@ -14,9 +14,7 @@ test('an exercise completed in airplane mode syncs once online', async ({ page, 
   await page.getByRole('button', { name: 'Finish now' }).click();
   await device.setAirplaneMode(false);
 
-  await expect
-    .poll(() => user.callApi('GET /sync/changes?sinceRevision=0'))
-    .toMatchObject({ toolSessions: [{ tool: 'distance' }] });
+  await expect.poll(() => fetchRecords(user)).toMatchObject({ toolSessions: [{ tool: 'distance' }] });
 });
 
 test('starting a trial from a locked exercise returns to it unlocked', async ({ page, device }) => {

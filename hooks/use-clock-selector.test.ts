@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+
+import { emitAppState } from '@/testing/emit-app-state';
 
 import { useClockSelector } from './use-clock-selector';
 
@@ -29,11 +30,11 @@ it('updates at the start of the minute in which the value changes', () => {
   expect(result.current).toBe(13);
 });
 
-it('updates on return to the foreground, before any timer runs', () => {
+it('updates on return to the foreground, before any timer runs', async () => {
   const { result } = renderHour();
   jest.setSystemTime(new Date('2027-01-08T18:00:10Z'));
 
-  act(() => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active'));
+  await emitAppState('active');
 
   expect(result.current).toBe(18);
 });

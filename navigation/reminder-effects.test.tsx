@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { FakeReminders } from '@/dev/services/reminders';
 import { getLocalTime } from '@/domain/local-date';
 import { enqueueWrite } from '@/store/outbox/enqueue-write';
+import { emitAppState } from '@/testing/emit-app-state';
 import { renderApp } from '@/testing/render-app';
 import { renderComponent } from '@/testing/render-component';
 import { setDeviceCalendar } from '@/testing/set-device-calendar';
@@ -31,10 +31,9 @@ it('reschedules when the location changes', async () => {
 });
 
 it('reschedules on return to the foreground in another time zone', async () => {
-  const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const { findTrigger } = await renderEffects();
   setDeviceCalendar({ timeZone: 'Asia/Riyadh' });
-  act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await emitAppState('active');
 
   await waitFor(() => expect(getLocalTime(findTrigger('checkIn-2027-01-15'), 'Asia/Riyadh')).toBe('21:00'));
 });

@@ -2,9 +2,9 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeletionSheet } from '@/components/journal/deletion-sheet';
 import { EntryDetails } from '@/components/journal/entry-details';
 import { Button } from '@/components/ui/button';
+import { DeletionSheet } from '@/components/ui/deletion-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CopyButton } from '@/components/ui/copy-button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
@@ -54,7 +55,7 @@ export function RecoveryCodeSetup({ message, onConfirmed }: RecoveryCodeSetupPro
           />
         }
       >
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
         {hasRecoveryCode && <Notice tone="accent" message={t('accounts.recovery.replaceWarning')} />}
         <EmptyState icon="key-outline" title={t('accounts.recovery.introTitle')} message={message} />
       </Screen>

@@ -6,12 +6,12 @@ import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { TAWBAH_DUA_IDS } from '@/data/featured-sources';
 import type { LessonFeature } from '@/domain/programme/lesson';
-import { useProfile } from '@/hooks/use-profile';
+import { useMadhhab } from '@/hooks/use-madhhab';
 
 export function FeatureRow({ feature }: { feature: LessonFeature }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sourceId = TAWBAH_DUA_IDS[useProfile()?.madhhab ?? 'sunni'];
+  const sourceId = TAWBAH_DUA_IDS[useMadhhab()];
   const rowPropsByFeature: Record<LessonFeature, { icon: IconName; onPress: () => void }> = {
     why: { icon: 'compass-outline', onPress: () => navigation.navigate('EditWhy') },
     checkIn: { icon: 'pencil-outline', onPress: () => navigation.navigate('CheckIn') },

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Screen } from '@/components/ui/screen';
 import { StepButtons } from '@/components/ui/step-buttons';
 import { StepHeader } from '@/components/ui/step-header';
@@ -55,7 +55,7 @@ export function LessonReader({ entry }: { entry: LessonPathEntry }): ReactElemen
       }
       footer={
         <>
-          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
           <StepButtons
             secondary={stepIndex > 0 ? { label: t('common.back'), onPress: showPreviousStep } : undefined}
             primary={

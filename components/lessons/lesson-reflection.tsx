@@ -6,11 +6,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import type { Lesson } from '@/domain/programme/lesson';
-import { useProfile } from '@/hooks/use-profile';
+import { useMadhhab } from '@/hooks/use-madhhab';
 
 export function LessonReflection({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
-  const madhhab = useProfile()?.madhhab ?? 'sunni';
+  const madhhab = useMadhhab();
   return (
     <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
       <SourceQuote sourceId={lesson.sourceIds[madhhab]} />

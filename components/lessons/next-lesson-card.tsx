@@ -31,7 +31,7 @@ export function NextLessonCard(): ReactElement {
     <Column>
       <SectionHeader
         title={t('programme.lessons.title')}
-        action={{ label: t('programme.lessons.seeAll'), onPress: openPath }}
+        action={{ label: t('common.seeAll'), onPress: openPath }}
       />
       <Touchable
         label={`${overline}, ${title}`}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
@@ -10,7 +11,6 @@ import { sizes, space } from '@/constants/theme';
 import type { SourceFilters } from '@/domain/library/source-filters';
 import { SOURCE_TOPICS } from '@/domain/source';
 
-import { ChoiceChips } from './choice-chips';
 import { type FilterControlProps, FilterSheet } from './filter-sheet';
 
 export function FilterBar(props: FilterControlProps): ReactElement {

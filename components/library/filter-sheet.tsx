@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { Column } from '@/components/ui/layout';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import type { SourceFilters } from '@/domain/library/source-filters';
 import { SOURCE_KINDS } from '@/domain/source';
-
-import { ChoiceChips } from './choice-chips';
 
 const MADHHAB_FILTERS = ['sunni', 'shia', 'both'] as const;
 

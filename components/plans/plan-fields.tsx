@@ -3,8 +3,8 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Question } from '@/components/check-in/question';
-import { ChoiceChips } from '@/components/library/choice-chips';
 import { Button } from '@/components/ui/button';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { TextField } from '@/components/ui/text-field';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DeletionSheet } from '@/components/journal/deletion-sheet';
 import { Card } from '@/components/ui/card';
+import { DeletionSheet } from '@/components/ui/deletion-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Column } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { findPlanByTrigger, type PlanText } from '@/domain/programme/plans';
 import { usePlans } from '@/hooks/use-synced-records';
 import { useWrite } from '@/hooks/use-write';
@@ -30,7 +30,7 @@ export function PlanSuggestion({ title, suggestion }: { title: string; suggestio
         </AppText>
         <PlanSummary plan={savedPlan ?? suggestion} />
       </Column>
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       {savedPlan ? (
         <Button
           label={t('programme.plans.editTitle')}

@@ -17,7 +17,7 @@ export function PastStreaksPreview(): ReactElement | null {
   if (pastStreaks.length === 0) return null;
 
   const action = {
-    label: t('journey.pastStreaks.seeAll'),
+    label: t('common.seeAll'),
     onPress: (): void => navigation.navigate('PastStreaks'),
   };
   return (

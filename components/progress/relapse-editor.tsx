@@ -3,9 +3,9 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditLayout } from '@/components/accounts/edit-layout';
-import { DeletionSheet } from '@/components/journal/deletion-sheet';
 import { RelapseFields } from '@/components/relapse/relapse-fields';
 import { Button } from '@/components/ui/button';
+import { DeletionSheet } from '@/components/ui/deletion-sheet';
 import type { Relapse } from '@/domain/streak-history';
 import { useRelapseForm } from '@/hooks/use-relapse-form';
 

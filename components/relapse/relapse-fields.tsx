@@ -3,9 +3,8 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/ui/date-field';
-import { TextField } from '@/components/ui/text-field';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { isRelapseTimeValid } from '@/domain/streak-history';
-import { countCharacters } from '@/domain/text';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 import type { RelapseFormValues } from '@/hooks/use-relapse-form';
@@ -45,31 +44,20 @@ function TimeField({ control }: RelapseFieldProps): ReactElement {
   );
 }
 
-function NoteField({ control }: RelapseFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { field } = useController({
-    control,
-    name: 'note',
-    rules: { validate: (note) => countCharacters(note) <= MAX_NOTE_CHARACTERS },
-  });
-  return (
-    <TextField
-      label={t('relapse.note')}
-      isLabelHidden
-      placeholder={t('relapse.note')}
-      multiline
-      maxCharacters={MAX_NOTE_CHARACTERS}
-      value={field.value}
-      onChangeText={field.onChange}
-    />
-  );
-}
-
 export function RelapseFields({ control }: RelapseFieldProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <TimeField control={control} />
-      <NoteField control={control} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('relapse.note')}
+        isLabelHidden
+        placeholder={t('relapse.note')}
+        multiline
+        maxCharacters={MAX_NOTE_CHARACTERS}
+      />
     </>
   );
 }

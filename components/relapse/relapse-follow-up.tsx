@@ -7,11 +7,11 @@ import { SourceQuote } from '@/components/library/source-quote';
 import { CompanionRow } from '@/components/sos/companion-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { TAWBAH_DUA_IDS } from '@/data/featured-sources';
-import { useProfile } from '@/hooks/use-profile';
+import { useMadhhab } from '@/hooks/use-madhhab';
 import { useToast } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 
@@ -24,7 +24,7 @@ export function RelapseFollowUp({ relapseId, onClose }: RelapseFollowUpProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const madhhab = useProfile()?.madhhab ?? 'sunni';
+  const madhhab = useMadhhab();
   const { write, isWriting, errorMessage } = useWrite();
 
   async function undoRelapse(): Promise<void> {
@@ -53,7 +53,7 @@ export function RelapseFollowUp({ relapseId, onClose }: RelapseFollowUpProps): R
         />
         <CompanionRow onOpen={onClose} />
       </ListGroup>
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button label={t('common.done')} onPress={onClose} />
       <Button
         label={t('relapse.logged.undo')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CrisisHelpLink } from '@/components/crisis/crisis-help-link';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DiscardGuard } from '@/components/ui/discard-guard';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { StepButtons } from '@/components/ui/step-buttons';
@@ -55,7 +55,7 @@ export function ReviewStep({
       }
       footer={
         <>
-          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
           <StepButtons
             secondary={onSkip && { label: t('common.skip'), onPress: requestSkip }}
             primary={{ label: t(`relapse.review.${name}.submit`), onPress: onSubmit, isLoading: isSaving }}

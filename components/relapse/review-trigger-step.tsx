@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips } from '@/components/library/choice-chips';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { listSuggestedTriggers } from '@/domain/journal/triggers';
 import type { Relapse } from '@/domain/streak-history';

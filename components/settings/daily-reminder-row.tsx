@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { NotificationPermissionNotice } from '@/components/prayer/notification-permission-notice';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { getInstantAt, getLocalTime, type LocalTime } from '@/domain/local-date';
@@ -77,7 +77,7 @@ export function DailyReminderRow({
             <NotificationPermissionNotice />
           </>
         )}
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
         <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
       </Sheet>
     </>

@@ -5,13 +5,13 @@ import { Column } from '@/components/ui/layout';
 import { SOS_BREATHING_DHIKR_IDS } from '@/data/featured-sources';
 import { CALMING_BREATH } from '@/domain/breathing';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
-import { useProfile } from '@/hooks/use-profile';
+import { useMadhhab } from '@/hooks/use-madhhab';
 import { useStopwatch } from '@/hooks/use-stopwatch';
 
 import { BreathingGuide } from './breathing-guide';
 
 export function BreatheStep({ isPaused }: { isPaused: boolean }): ReactElement {
-  const madhhab = useProfile()?.madhhab ?? 'sunni';
+  const madhhab = useMadhhab();
   const size = useIsCompactScreen() ? 220 : 290;
   const stopwatch = useStopwatch(isPaused);
   return (

@@ -6,17 +6,16 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { radii, space } from '@/constants/theme';
 import { SOS_REMEMBER_AYAH_IDS } from '@/data/featured-sources';
-import { getLocalDate, getWeekday } from '@/domain/local-date';
-import { useNow } from '@/hooks/use-now';
+import { getWeekday } from '@/domain/local-date';
 import { useProfile } from '@/hooks/use-profile';
-import { useTimeZone } from '@/hooks/use-time-zone';
+import { useToday } from '@/hooks/use-today';
 
 const LONG_WHY_LENGTH = 140;
 
 export function RememberStep(): ReactElement {
   const { t } = useTranslation();
   const whyText = useProfile()?.whyText ?? '';
-  const weekday = getWeekday(getLocalDate(useNow(), useTimeZone()));
+  const weekday = getWeekday(useToday());
   const hasWhy = whyText !== '';
   return (
     <>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { TrustedPersonRow } from '@/components/plans/trusted-person-row';
 import { ListRow } from '@/components/ui/list-row';
 import { useDeviceValue } from '@/hooks/use-device-value';
 import { useDialNumber } from '@/hooks/use-dial-number';
+import { useOpenUrl } from '@/hooks/use-open-url';
 import { useProfile } from '@/hooks/use-profile';
-import { useToast } from '@/hooks/use-toast';
 import { trustedPerson } from '@/store/programme/trusted-person';
 
 const SMS_BODY_SEPARATOR = Platform.OS === 'ios' ? '&' : '?';
@@ -15,7 +15,7 @@ const SMS_BODY_SEPARATOR = Platform.OS === 'ios' ? '&' : '?';
 /** Renders nothing without a session. */
 export function TrustedPersonOptions(): ReactElement | null {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const dialNumber = useDialNumber();
   const [person] = useDeviceValue(trustedPerson);
   if (useProfile() === null) return null;
@@ -25,11 +25,10 @@ export function TrustedPersonOptions(): ReactElement | null {
 
   async function composeText(): Promise<void> {
     const body = encodeURIComponent(t('programme.trustedPerson.textBody'));
-    try {
-      await Linking.openURL(`sms:${phoneNumber}${SMS_BODY_SEPARATOR}body=${body}`);
-    } catch {
-      showToast(t('programme.trustedPerson.cannotText', { phoneNumber }));
-    }
+    await openUrl(
+      `sms:${phoneNumber}${SMS_BODY_SEPARATOR}body=${body}`,
+      t('programme.trustedPerson.cannotText', { phoneNumber }),
+    );
   }
 
   return (

@@ -45,7 +45,7 @@ export function ToolShortcuts(): ReactElement {
     <Column>
       <SectionHeader
         title={t('tools.title')}
-        action={{ label: t('tools.seeAll'), onPress: () => navigation.navigate('Tools') }}
+        action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Tools') }}
       />
       <Row gap="sm" align="stretch">
         {TOOLS.map((tool) => (

@@ -20,7 +20,6 @@ export const journey = {
   },
   pastStreaks: {
     title: 'Past streaks',
-    seeAll: 'See all',
     period: '{{start}} to {{end}}',
     hint: 'Opens this reset to correct or remove it',
     empty: { title: 'No past streaks', message: 'You’re on your first one. Keep going.' },

@@ -2,7 +2,6 @@ export const programme = {
   quickAction: 'Take a moment',
   lessons: {
     title: 'Your path',
-    seeAll: 'See all',
     heading: 'One idea at a time',
     description: 'About two minutes each. One a day is plenty, and you can read them in any order.',
     disclaimer: 'Based on ACT and CBT. These lessons are not medical advice or religious rulings.',

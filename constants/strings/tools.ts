@@ -1,6 +1,5 @@
 export const tools = {
   title: 'Urge tools',
-  seeAll: 'See all',
   heading: 'Ride it out',
   subtitle: 'Each exercise is paired with a dhikr.',
   minutes: '{{minutes}} min',

@@ -4,19 +4,19 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
-import type { CheckInRequest, SyncChangesResponse } from '@/api/endpoints.generated';
+import type { CheckInRequest } from '@/api/endpoints.generated';
 import { addLocalDays, getInstantAt, getLocalDate } from '@/domain/local-date';
 
-import type { Session } from './users';
+import { fetchRecords, type Session } from './users';
 
-const TIME_ZONE = 'Europe/London';
+export const TIME_ZONE = 'Europe/London';
 
 export function getDateDaysAgo(dayCount: number) {
   return addLocalDays(getLocalDate(new Date(), TIME_ZONE), -dayCount);
 }
 
-export function getTimeOnDate(localDate: string, localTime: string) {
-  return getInstantAt(localDate, localTime, TIME_ZONE);
+export function getInstantDaysAgo(dayCount: number, localTime: string) {
+  return getInstantAt(getDateDaysAgo(dayCount), localTime, TIME_ZONE);
 }
 
 export function createCheckIn(user: Session, ageDays: number, answers: Partial<CheckInRequest> = {}) {
@@ -27,7 +27,7 @@ export function createCheckIn(user: Session, ageDays: number, answers: Partial<C
     mood: 3,
     urge: 4,
     prayersKept: 5,
-    updatedAt: getTimeOnDate(localDate, '00:00'),
+    updatedAt: getInstantDaysAgo(ageDays, '00:00'),
     ...answers,
   });
 }
@@ -37,7 +37,7 @@ export function createRelapse(user: Session, ageDays: number, note: string | nul
 }
 
 export async function fetchCheckIns(user: Session) {
-  return (await user.callApi<SyncChangesResponse>('GET /sync/changes?sinceRevision=0')).checkIns;
+  return (await fetchRecords(user)).checkIns;
 }
 
 export const getJournalField = (page: Page) => page.getByRole('textbox', { name: 'Journal' });

@@ -1,30 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { addLocalDays, getInstantAt, getLocalDate } from '@/domain/local-date';
-
+import { createCheckIn, getInstantDaysAgo, TIME_ZONE } from './journal';
 import type { Session } from './users';
-
-const TIME_ZONE = 'Europe/London';
-
-const getDateDaysAgo = (daysAgo: number) => addLocalDays(getLocalDate(new Date(), TIME_ZONE), -daysAgo);
-
-export function getInstantDaysAgo(daysAgo: number, localTime: string): Date {
-  return getInstantAt(getDateDaysAgo(daysAgo), localTime, TIME_ZONE);
-}
 
 /** Uploads `dayCount` days of history in which all four kinds of pattern are significant. */
 export async function uploadPatternHistory(user: Session, dayCount: number): Promise<void> {
   for (let daysAgo = dayCount; daysAgo > 0; daysAgo -= 1) {
-    await user.callApi(`PUT /check-ins/${getDateDaysAgo(daysAgo)}`, {
-      id: randomUUID(),
-      tz: TIME_ZONE,
+    await createCheckIn(user, daysAgo, {
       mood: 5 - (daysAgo % 4),
       urge: Math.min(5, 1 + Math.floor(daysAgo / 6)) + (daysAgo % 2),
       triggers: ['tiredness', 'scrolling', 'stress', 'boredom'].filter(
         (_, index) => daysAgo % (2 * index + 1) === 0,
       ),
-      prayersKept: 5,
-      updatedAt: getInstantDaysAgo(daysAgo, '12:00'),
     });
     if (daysAgo % 7 > 1) continue;
     await user.callApi(`PUT /sos-sessions/${randomUUID()}`, {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { subHours } from 'date-fns/subHours';
 
+import type { SyncChanges } from '@/store/records/record-types';
 import type { SignInResult } from '@/store/session/start-session';
 
 import { type ApiRoute, callApi } from './call-api';
@@ -53,6 +54,10 @@ export async function createUser(options: UserOptions = {}): Promise<TestUser> {
 /** Signs in to a demo account of the dev server, such as `moderator`. */
 export function createTestLoginSession(key: string): Promise<Session> {
   return createSession(`POST /dev/test-logins/${key}`);
+}
+
+export function fetchRecords(user: Session): Promise<SyncChanges> {
+  return user.callApi('GET /sync/changes?sinceRevision=0');
 }
 
 async function createSession(signInRoute: ApiRoute, credentials?: object): Promise<Session> {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import type { SheetProps } from '@/components/ui/sheet';
 import { useToast } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 import type { Write } from '@/store/outbox/operation';
+
+import { ConfirmSheet } from './confirm-sheet';
+import type { SheetProps } from './sheet';
 
 interface DeletionSheetProps extends SheetProps {
   deletion: Write;

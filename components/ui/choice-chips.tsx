@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/layout';
 import { space } from '@/constants/theme';
+
+import { Chip } from './chip';
+import { Row } from './layout';
 
 interface ChoiceChipsProps<Value> {
   label: string;
