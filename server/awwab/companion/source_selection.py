@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from functools import cache
 
 from sqlalchemy import or_, select
+from sqlalchemy.orm import load_only
 
 from awwab.accounts.enums import Madhhab, Sex
 from awwab.companion.text.normalization import normalize_text
@@ -49,7 +50,11 @@ def list_eligible_sources(madhhab: Madhhab, sex: Sex) -> Sequence[Source]:
         or_(Source.audience.is_(None), Source.audience == sex),
         Source.is_cautionary.is_(False),
     )
-    return db.session.scalars(statement.order_by(Source.id)).all()
+    # The result is used after its session closes, so reading any other column raises an error.
+    columns = load_only(
+        Source.kind, Source.number, Source.ref, Source.title, Source.topics, Source.translation
+    )
+    return db.session.scalars(statement.options(columns).order_by(Source.id)).all()
 
 
 def select_sources(
