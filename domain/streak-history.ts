@@ -76,6 +76,11 @@ export function applyRelapse(history: StreakHistory, relapse: Relapse): StreakHi
   };
 }
 
+export function previewRelapse(streaks: Streak[], occurredAt: Date): Streak[] {
+  const relapse = { id: 'preview', occurredAt: occurredAt.toISOString(), note: null };
+  return applyRelapse({ streaks, awards: [] }, relapse).streaks;
+}
+
 /** Merges the streak that `relapseId` started into the streak before it. */
 export function applyRelapseDeletion(history: StreakHistory, relapseId: string): StreakHistory {
   const [firstStreak] = history.streaks;

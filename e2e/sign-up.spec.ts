@@ -1,3 +1,6 @@
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { subHours } from 'date-fns/subHours';
+
 import {
   answerAboutStep,
   chooseCity,
@@ -8,6 +11,7 @@ import {
   submitBirthYear,
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { completeSos } from './support/sos';
 
 test('a 16-year-old cannot sign up', async ({ page, device }) => {
   await device.openApp();
@@ -17,6 +21,39 @@ test('a 16-year-old cannot sign up', async ({ page, device }) => {
 
   await expect(page.getByRole('heading', { name: 'Awwab is for ages 18 and over' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Continue/ })).toHaveCount(0);
+});
+
+test('SOS runs in airplane mode on a fresh install', async ({ page, device }) => {
+  await device.openApp();
+  await device.setAirplaneMode(true);
+
+  await completeSos(page);
+
+  await expect(page.getByRole('button', { name: 'Begin' })).toBeVisible();
+});
+
+test('the terms open before an account exists', async ({ page, device }) => {
+  await device.openApp();
+  await pressButton(page, 'Begin');
+  await submitBirthYear(page, 30);
+
+  await page.getByRole('link', { name: 'Terms' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Terms of use' })).toBeVisible();
+});
+
+test('a new streak counts from the device’s clock when that is behind', async ({ page, device }) => {
+  await device.setClock(subHours(new Date(), 5));
+  await device.openApp();
+  await signUpAnonymously(page);
+  await answerAboutStep(page);
+  await chooseCity(page);
+  for (const name of ['Continue', /^Your why/, 'Begin my journey', 'No thanks'])
+    await pressButton(page, name);
+
+  await device.advanceClock(hoursToMilliseconds(2.5));
+
+  await expect(page.getByRole('img', { name: 'Current streak: 0 days, 2 hours' })).toBeVisible();
 });
 
 test('a new member signs up anonymously and reaches a streak that survives a restart', async ({

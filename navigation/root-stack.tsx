@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { TermsScreen } from '@/app/billing/terms.screen';
 import { PrivacyScreen } from '@/app/privacy/privacy.screen';
 import { SettingsScreen } from '@/app/settings/settings.screen';
 import { SosScreen } from '@/app/sos/sos.screen';
@@ -54,6 +55,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Sos: { screen: SosScreen, options: modalOptions },
         Privacy: PrivacyScreen,
+        Terms: TermsScreen,
         ...companionRoutes,
         ...libraryRoutes,
       },

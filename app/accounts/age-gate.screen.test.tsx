@@ -36,3 +36,9 @@ it('blocks someone born 18 years ago whose birthday is still ahead', async () =>
   expect(await screen.findByText('Awwab is for ages 18 and over')).toBeOnTheScreen();
   expect(onNavigate).not.toHaveBeenCalled();
 });
+
+it('offers crisis help to a blocked minor', async () => {
+  await submitYear(String(CURRENT_YEAR - 16));
+
+  expect(await screen.findByRole('link', { name: 'In crisis? Get help' })).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SosHeader } from '@/components/ui/sos-header';
+import { SosPill } from '@/components/ui/sos-pill';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectDeviceToken, selectIsSessionExpired } from '@/store/session/session.selectors';
@@ -24,7 +25,7 @@ export function SignInScreen(): ReactElement {
   const deviceToken = useAppSelector(selectDeviceToken);
   const { run, isRunning, errorMessage } = useAsyncAction();
   const variant = isSessionExpired ? 'expired' : 'returning';
-  const header = isSessionExpired ? <SosHeader /> : <ScreenHeader />;
+  const header = isSessionExpired ? <SosHeader /> : <ScreenHeader trailing={<SosPill />} />;
 
   return (
     <Screen

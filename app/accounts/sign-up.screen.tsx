@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInOption } from '@/components/accounts/sign-in-option';
+import { LegalLinks } from '@/components/billing/legal-links';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { SosPill } from '@/components/ui/sos-pill';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectDeviceToken } from '@/store/session/session.selectors';
@@ -22,7 +24,7 @@ export function SignUpScreen({ route }: StaticScreenProps<{ birthYear: number }>
   const replacesAccount = useAppSelector(selectDeviceToken) !== null;
   const { run, isRunning, errorMessage } = useAsyncAction();
   return (
-    <Screen gap="xl" header={<ScreenHeader />}>
+    <Screen gap="xl" header={<ScreenHeader trailing={<SosPill />} />} footer={<LegalLinks />}>
       <PageTitle title={t('accounts.signIn.newTitle')} subtitle={t('accounts.signIn.newSubtitle')} />
       <Column gap="md">
         {replacesAccount && <Notice tone="accent" message={t('accounts.signIn.replaceWarning')} />}

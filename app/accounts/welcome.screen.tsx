@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { SosHeader } from '@/components/ui/sos-header';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 
 const BENEFITS = [
@@ -24,6 +25,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen
       background="starryNight"
+      header={<SosHeader />}
       footer={
         <>
           <Button label={t('accounts.welcome.begin')} onPress={() => navigation.navigate('AgeGate')} />
@@ -37,7 +39,7 @@ export function WelcomeScreen(): ReactElement {
     >
       <Column gap={isCompact ? 'lg' : 'xxl'} justify="center" style={styles.content}>
         <Column gap={isCompact ? 'xs' : 'sm'} align="center">
-          <BrandMark size={isCompact ? 72 : 112} />
+          <BrandMark size={isCompact ? 56 : 112} />
           <AppText role="heading" variant="headline">
             {t('common.appName')}
           </AppText>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { RecoveryOfferCard } from '@/components/accounts/recovery-offer-card';
 import { LockOfferCard } from '@/components/app-lock/lock-offer-card';
 import { CheckInRow } from '@/components/check-in/check-in-row';
 import { HomeHero } from '@/components/home/home-hero';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
       <OfflineBanner />
       <SyncNotice />
       <LockOfferCard />
+      <RecoveryOfferCard />
       <CelebrationCard />
       <ListGroup>
         <CheckInRow />

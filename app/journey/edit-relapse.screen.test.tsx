@@ -25,7 +25,7 @@ it('corrects the time and the note without adding a streak', async () => {
   const endAt = getTimeDaysAgo(8);
 
   await pressButton(/^When/);
-  await fireEventAsync.changeText(screen.getByLabelText('When'), endAt);
+  await fireEventAsync.changeText(screen.getByLabelText('When did it happen?'), endAt);
   await fireEventAsync.changeText(screen.getByDisplayValue('Up late'), 'Alone');
   await pressButton('Save');
 

@@ -45,6 +45,11 @@ it('totals progress across streaks', async () => {
   }
 });
 
+it('omits the recent total when none of its days is clean', async () => {
+  await renderJourney('progress', { streaks: buildStreaks([2.5, 1.25, 1, 0.75, 0].map(getTimeDaysAgo)) });
+  expect(screen.queryByText(/^0 of the last/)).not.toBeOnTheScreen();
+});
+
 it('gives the chart a text alternative', async () => {
   await renderJourney('progress');
   expect(screen.getByRole('img', { name: /2 of the last 14 days. Average mood 3.5 of 5/ })).toBeOnTheScreen();

@@ -40,6 +40,26 @@ it('does not offer Hide for a reported partner', async () => {
   expect(screen.queryByRole('button', { name: 'Hide' })).not.toBeOnTheScreen();
 });
 
+it('does not mention a post when a partner report is dismissed', async () => {
+  await renderQueue([buildModerationCase({ targetType: 'user', post: null, sentEncouragementCount: 4 })]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  expect(await screen.findByText(/The partnership stays ended/)).toBeOnTheScreen();
+});
+
+it('does not offer Ban for a member who is already banned', async () => {
+  await renderQueue([buildModerationCase({ isBanned: true })]);
+
+  expect(screen.queryByRole('button', { name: 'Ban' })).not.toBeOnTheScreen();
+});
+
+it('advises against banning a member at risk of self-harm', async () => {
+  await renderQueue([buildModerationCase({ isCrisis: true })]);
+
+  expect(screen.getByText(/a ban would cut them off/)).toBeOnTheScreen();
+});
+
 it('removes a case after it is resolved', async () => {
   const cases = [buildModerationCase()];
   const { api } = await renderQueue(cases);

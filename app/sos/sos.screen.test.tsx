@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { addLocalDays, getLocalDate } from '@/domain/local-date';
+import { getDeviceTimeZone } from '@/services/device-calendar';
 import { setDeviceValue } from '@/store/device-value';
 import { selectUnconfirmedWrites } from '@/store/outbox/outbox.selectors';
 import { trustedPerson } from '@/store/programme/trusted-person';
@@ -8,7 +10,7 @@ import { selectSosSessions } from '@/store/records/records.selectors';
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
 import { grantPremium } from '@/testing/grant-premium';
 import { pressButton } from '@/testing/press-button';
-import { buildPlan } from '@/testing/record-builders';
+import { buildCheckIn, buildPlan } from '@/testing/record-builders';
 import { renderComponent } from '@/testing/render-component';
 import { skipSeconds } from '@/testing/skip-seconds';
 
@@ -61,6 +63,27 @@ it('lists the user’s plans before the default actions', async () => {
   await pressButton('Next', 3);
   expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(/^Make tea, If/);
 });
+
+it.each([
+  { answers: [true], expectedAction: /^Sit up for dhikr/ },
+  { answers: [false, true], expectedAction: /^Sit up for dhikr/ },
+  { answers: [true, false], expectedAction: /^Pray two/ },
+])(
+  'offers $expectedAction when prayersExcused since yesterday is $answers',
+  async ({ answers, expectedAction }) => {
+    const today = getLocalDate(new Date(), getDeviceTimeZone());
+    const checkIns = answers.map((prayersExcused, index) =>
+      buildCheckIn(addLocalDays(today, index - 1), { prayersExcused }),
+    );
+    await renderComponent(<SosScreen />, { profile: { sex: 'woman' }, records: { checkIns } });
+
+    await pressButton('Next', 3);
+
+    expect(screen.getByRole('radio', { name: /^(Pray two|Sit up for dhikr)/ })).toHaveAccessibleName(
+      expectedAction,
+    );
+  },
+);
 
 it.each([
   [/^Call Amina/, /^tel:\+447700900123$/],

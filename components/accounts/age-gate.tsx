@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CrisisHelpLink } from '@/components/crisis/crisis-help-link';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -47,6 +48,7 @@ export function AgeGate({ subtitle, onAdultConfirmed }: AgeGateProps): ReactElem
             title={t('accounts.ageGate.blockedTitle')}
             message={t('accounts.ageGate.blockedMessage')}
           />
+          <CrisisHelpLink />
         </Screen>
       ) : (
         <PromptScreen

@@ -19,6 +19,12 @@ interface CaseCardProps {
   onResolve: (action: Resolution) => void;
 }
 
+/** A null `alias` means that the account is deleted. */
+function listResolutions({ post, alias, isBanned }: ModerationCase): Resolution[] {
+  const resolutions: Resolution[] = post ? ['dismiss', 'hide'] : ['dismiss'];
+  return isBanned || alias === null ? resolutions : [...resolutions, 'ban'];
+}
+
 function CaseFlag({ icon, color, label }: { icon: IconName; color: ColorName; label: string }): ReactElement {
   return (
     <Row gap="sm">
@@ -53,7 +59,6 @@ export function CaseCard({ moderationCase, onResolve }: CaseCardProps): ReactEle
   const { t } = useTranslation();
   const formatRelativeTime = useRelativeTime();
   const { alias, post, reports, isCrisis, isBanned, sentEncouragementCount } = moderationCase;
-  const actions: Resolution[] = post ? ['dismiss', 'hide', 'ban'] : ['dismiss', 'ban'];
 
   return (
     <Card role="article" isHighlighted={isCrisis}>
@@ -81,8 +86,17 @@ export function CaseCard({ moderationCase, onResolve }: CaseCardProps): ReactEle
           <ReportLine key={report.id} report={report} />
         ))}
       </Card>
+      {isCrisis && (
+        <AppText variant="caption" color="textSecondary">
+          {t(
+            reports.some(({ isAutomatic }) => isAutomatic)
+              ? 'moderation.case.detectedCrisisAdvice'
+              : 'moderation.case.reportedCrisisAdvice',
+          )}
+        </AppText>
+      )}
       <Row wrap gap="sm">
-        {actions.map((action) => (
+        {listResolutions(moderationCase).map((action) => (
           <Button
             key={action}
             label={t(`moderation.actions.${action}.label`)}

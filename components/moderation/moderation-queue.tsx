@@ -40,6 +40,7 @@ export function ModerationQueue(): ReactElement {
           {...sheetProps}
           action={selection.action}
           alias={selection.alias}
+          targetType={selection.targetType}
           sendRequest={() =>
             resolveReport({
               reportId: selection.id,

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { Column, Row } from '@/components/ui/layout';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
+import { SosPill } from '@/components/ui/sos-pill';
 import { ONBOARDING_STEPS } from '@/domain/onboarding';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useOnboardingForm } from '@/hooks/use-onboarding-form';
@@ -28,7 +30,14 @@ export function OnboardingForm(): ReactElement {
   return (
     <Screen
       gap="md"
-      hero={<PageTitle title={t('accounts.onboarding.title')} subtitle={t('accounts.onboarding.subtitle')} />}
+      hero={
+        <Row gap="sm" align="flex-start">
+          <Column flex={1}>
+            <PageTitle title={t('accounts.onboarding.title')} subtitle={t('accounts.onboarding.subtitle')} />
+          </Column>
+          <SosPill />
+        </Row>
+      }
       footer={
         <>
           <MissingAnswerHint control={form.control} />

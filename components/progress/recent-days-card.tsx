@@ -13,7 +13,7 @@ const MIN_DAY_COUNT = 2;
 export function RecentDaysCard(): ReactElement | null {
   const { t } = useTranslation();
   const { cleanDayCount, dayCount } = countRecentCleanDays(useTrackedPeriod());
-  if (dayCount < MIN_DAY_COUNT) return null;
+  if (dayCount < MIN_DAY_COUNT || cleanDayCount === 0) return null;
 
   const title = t('journey.recent.title', { cleanDayCount, dayCount });
   return (

@@ -11,10 +11,10 @@ import { renderComponent } from '@/testing/render-component';
 
 import { RelapseSheet } from './relapse-sheet';
 
-async function renderSheet(madhhab: Madhhab = 'sunni') {
+async function renderSheet(madhhab: Madhhab = 'sunni', streakDays = 41) {
   const { store } = await renderComponent(<RelapseSheet isOpen onClose={jest.fn()} />, {
     profile: { madhhab },
-    records: { streaks: [buildStreak({ startAt: getTimeDaysAgo(41) })] },
+    records: { streaks: [buildStreak({ startAt: getTimeDaysAgo(streakDays) })] },
   });
   await screen.findByRole('heading', { name: 'Begin again?' });
   return { getStreaks: () => selectStreaks(store.getState()) };
@@ -25,7 +25,7 @@ const confirmRelapse = () => fireEventAsync.press(screen.getByRole('button', { n
 
 async function chooseTime(time: string) {
   await fireEventAsync.press(screen.getByRole('button', { name: /^When/ }));
-  await fireEventAsync.changeText(screen.getByLabelText('When'), time);
+  await fireEventAsync.changeText(screen.getByLabelText('When did it happen?'), time);
 }
 
 it('gives every control a role and a label', async () => {
@@ -36,6 +36,21 @@ it('gives every control a role and a label', async () => {
 it.each(['41 clean days', '41 best streak', '3 certificates'])('shows that %s stay', async (label) => {
   await renderSheet();
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+it('counts the best streak only up to a backdated time', async () => {
+  await renderSheet();
+
+  await chooseTime(getTimeDaysAgo(0.5));
+
+  expect(screen.getByLabelText('40 best streak')).toBeOnTheScreen();
+});
+
+it('shows no zero totals during the first day', async () => {
+  await renderSheet('sunni', 0.5);
+
+  expect(screen.getByText(/^The first day is often the hardest/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('0 clean days')).not.toBeOnTheScreen();
 });
 
 it('starts the new streak at a backdated time', async () => {

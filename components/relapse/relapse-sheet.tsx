@@ -1,10 +1,14 @@
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { WhatCounts } from '@/components/accounts/what-counts';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { computeTotalCleanDays } from '@/domain/streaks';
+import { useClockSelector } from '@/hooks/use-clock-selector';
 import { useRelapseForm } from '@/hooks/use-relapse-form';
+import { useStreaks } from '@/hooks/use-streaks';
 
 import { KeptProgress } from './kept-progress';
 import { RelapseFields } from './relapse-fields';
@@ -17,6 +21,9 @@ export function RelapseSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'o
     onClose();
     setFollowUp({ relapseId: id, isOpen: true });
   });
+  const occurredAt = useWatch({ control, name: 'occurredAt' });
+  const streaks = useStreaks();
+  const hasCleanDay = useClockSelector((now) => computeTotalCleanDays(streaks, now) > 0);
   const closeFollowUp = (): void => setFollowUp({ ...followUp, isOpen: false });
 
   return (
@@ -25,13 +32,13 @@ export function RelapseSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'o
         isOpen={isOpen}
         onClose={onClose}
         title={t('relapse.title')}
-        message={t('relapse.message')}
+        message={t(hasCleanDay ? 'relapse.message' : 'relapse.firstDayMessage')}
         confirmLabel={t('relapse.confirm')}
         onConfirm={submit}
         isLoading={isSaving || followUp.isOpen}
         error={errorMessage}
       >
-        <KeptProgress />
+        {hasCleanDay && <KeptProgress relapseAt={occurredAt} />}
         <RelapseFields control={control} />
         <WhatCounts />
       </ConfirmSheet>

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { RadioRow } from '@/components/ui/radio-row';
+import { useIsExcusedFromPrayer } from '@/hooks/use-is-excused-from-prayer';
 import { usePlans } from '@/hooks/use-synced-records';
 
 const ACTIONS = [
   { name: 'wudu', icon: 'water-outline' },
   { name: 'leaveRoom', icon: 'door-open' },
   { name: 'pray', icon: 'mosque-outline' },
+  { name: 'dhikr', icon: 'dots-circle' },
   { name: 'walk', icon: 'walk' },
   { name: 'phoneAway', icon: 'cellphone-off' },
 ] as const;
@@ -27,6 +29,8 @@ interface RedirectStepProps {
 export function RedirectStep({ choice, onChoose }: RedirectStepProps): ReactElement {
   const { t } = useTranslation();
   const plans = usePlans();
+  const isExcused = useIsExcusedFromPrayer();
+  const actions = ACTIONS.filter(({ name }) => name !== (isExcused ? 'pray' : 'dhikr'));
   const hasPlans = plans.length > 0;
   return (
     <>
@@ -46,7 +50,7 @@ export function RedirectStep({ choice, onChoose }: RedirectStepProps): ReactElem
         </ListGroup>
       )}
       <ListGroup title={hasPlans ? t('sos.redirect.otherActions') : undefined}>
-        {ACTIONS.map(({ name, icon }) => {
+        {actions.map(({ name, icon }) => {
           const action = t(`sos.redirect.actions.${name}.title`);
           return (
             <RadioRow

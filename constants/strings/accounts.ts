@@ -30,7 +30,7 @@ export const accounts = {
     anonymous: { title: 'Continue anonymously', subtitle: 'You can add an email later' },
     device: { title: 'Continue on this phone', subtitle: 'Return to the account you were using' },
     email: { title: 'Continue with email', subtitle: 'A link or a code, no password' },
-    recovery: { title: 'Use a recovery code', subtitle: 'The code you saved from Settings' },
+    recovery: { title: 'Use a recovery code', subtitle: 'The code you saved earlier' },
     replaceWarning:
       'A different account replaces the journey on this phone. Without its email or recovery code, you could never open that journey again.',
     startNew: 'Start a new journey',
@@ -39,7 +39,7 @@ export const accounts = {
     title: 'What’s your email?',
     subtitle: 'Our message is plain, and never names the app.',
     label: 'Email',
-    hint: 'We keep only a fingerprint of your address.',
+    hint: 'We don’t keep a readable copy of your address.',
     invalid: 'Enter an email address, like name@example.com.',
     send: 'Send code',
     codeTitle: 'Check your email',
@@ -109,10 +109,10 @@ export const accounts = {
   },
   alias: {
     label: 'Alias',
-    hint: 'Any script. Please don’t use your real name.',
+    hint: 'Any language. Please don’t use your real name.',
     invalid: 'Use {{min}} to {{max}} characters.',
     suggest: 'Suggest another alias',
-    description: 'Shown on your certificates, to your partner and beside your posts.',
+    description: 'Shown on your certificates and beside your posts. A partner never sees it.',
   },
   sex: {
     label: 'I am a',
@@ -155,6 +155,11 @@ export const accounts = {
     emailSubtitle: 'Sign in anywhere with a link or a code',
     replaceCode: 'Replace your recovery code',
     codeSubtitle: 'Best if others can read your email',
+    offer: {
+      title: 'What if you lost this phone?',
+      message: 'A recovery code or an email brings your journey back.',
+      accept: 'Keep it safe',
+    },
   },
   devices: {
     title: 'Signed-in devices',

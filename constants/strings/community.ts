@@ -33,7 +33,7 @@ export const community = {
   },
   empty: {
     title: 'It’s quiet around your day',
-    message: 'Nobody near your day has posted yet. Your words may be what the next person needs.',
+    message: 'Nobody near your day has posted yet. New posts appear here as they arrive.',
     partner: 'Walk with one person',
     partnerHint: 'A private accountability partner',
     library: 'Read something steadying',

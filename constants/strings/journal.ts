@@ -20,14 +20,14 @@ export const journal = {
     prayersMissing: 'Choose a number. You can change it until midnight.',
     excused: 'Excused today',
     excusedHint:
-      'Today stays out of your prayer average, and prayer reminders pause. A partner is never told.',
+      'Today stays out of your prayer average, and prayer reminders pause until tomorrow. A partner sees only a blank.',
     journal: 'Journal',
     journalPlaceholder: 'Anything you want to remember?',
     journalHint: 'Your journal is never shown to other members.',
     invalid: {
-      mood: 'Choose a mood to save.',
-      prayers: 'Choose the prayers you kept to save.',
-      journal: 'Shorten your journal text to save.',
+      mood: 'Choose a mood first.',
+      prayers: 'Choose a number of prayers first.',
+      journal: 'Shorten your journal text first.',
     },
     save: 'Save check-in',
     saved: 'Check-in saved',

@@ -1,3 +1,5 @@
+const CRISIS_ADVICE = 'Distress breaks no rule, and a ban would cut them off from support.';
+
 export const moderation = {
   title: 'Moderation',
   summary: 'Reports, bans and history',
@@ -14,6 +16,8 @@ export const moderation = {
     encouragements_other:
       'Sent {{count}} preset messages in the last 30 days. Partners can’t write their own.',
     crisis: 'Possible risk of self-harm',
+    detectedCrisisAdvice: `They were shown crisis guidance when they posted. ${CRISIS_ADVICE}`,
+    reportedCrisisAdvice: `Members are anonymous, so you can’t contact them. ${CRISIS_ADVICE}`,
     hidden: 'Hidden until reviewed',
     deleted: 'Deleted by its author',
     banned: 'Already banned',
@@ -28,6 +32,7 @@ export const moderation = {
       label: 'Dismiss',
       title: 'Dismiss these reports?',
       message: 'A hidden post returns to the feed. Only three new reporters can hide it again.',
+      message_user: 'The member keeps their access. The partnership stays ended.',
       confirm: 'Dismiss reports',
       done: 'Reports dismissed',
     },

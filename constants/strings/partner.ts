@@ -81,7 +81,7 @@ export const partner = {
     action: 'End partnership',
     title: 'End this partnership?',
     message: 'You’ll both stop seeing each other’s progress, and you won’t be matched again.',
-    confirm: 'End it',
+    confirm: 'Yes, end partnership',
     done: 'Partnership ended',
   },
   report: {

@@ -33,6 +33,7 @@ export const sos = {
       wudu: { title: 'Make wudu', subtitle: 'Cool water, slowly' },
       leaveRoom: { title: 'Leave the room', subtitle: 'Stand up and turn on a light' },
       pray: { title: 'Pray two rak’ahs', subtitle: 'Short is fine' },
+      dhikr: { title: 'Sit up for dhikr', subtitle: 'Count on your fingers, slowly' },
       walk: { title: 'Take a walk', subtitle: 'Five minutes, indoors or out' },
       phoneAway: { title: 'Put the phone away', subtitle: 'Out of reach, in another room' },
     },

@@ -20,7 +20,9 @@ export function completeOnboarding(answers: OnboardingAnswers): AppThunk<Promise
     const { prayerSetup, whyText, ...profileFields } = answers;
     const prayerFields = toPrayerProfileFields(prayerSetup, answers.madhhab);
     if (prayerFields === null) throw new Error('answers.prayerSetup has no location');
-    const onboardingRequest = { ...profileFields, ...prayerFields, whyText: whyText || null };
+    // With the server's default, a device whose clock is behind would have no valid relapse time.
+    const streakStartAt = answers.streakStartAt ?? new Date().toISOString();
+    const onboardingRequest = { ...profileFields, ...prayerFields, streakStartAt, whyText: whyText || null };
     await dispatch(callEndpoint(generatedApi.endpoints.completeOnboarding, { onboardingRequest }));
     await dispatch(setDeviceValue(isLockOfferPending, true));
     await dispatch(synchronize());
