@@ -74,6 +74,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  tab: { flex: 1, minHeight: sizes.button, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: {
+    flex: 1,
+    minHeight: sizes.button,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: space.sm,
+  },
   compactLabel: { fontSize: 10 },
 }));

@@ -48,7 +48,7 @@ it('clears a query that found nothing', async () => {
   await renderLibrary();
 
   typeQuery('pizza');
-  fireEvent.press(await screen.findByRole('button', { name: 'Start again' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Reset search' }));
 
   expect(await screen.findByRole('button', FIRST_CARD)).toBeOnTheScreen();
   expect(screen.queryByDisplayValue('pizza')).toBeNull();

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { StandaloneBreathing } from '@/components/privacy/standalone-breathing';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { brandColors } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -45,19 +44,16 @@ export function CrashScreen({ error, onRetry, onOpenSos }: CrashScreenProps): Re
         </>
       }
     >
-      <Column justify="center" style={styles.content}>
-        <EmptyState
-          icon="weather-cloudy"
-          title={t('privacy.crash.title')}
-          message={t('privacy.crash.message')}
-          action={{ label: t('common.retry'), onPress: onRetry }}
-        />
-      </Column>
+      <EmptyState
+        icon="weather-cloudy"
+        title={t('privacy.crash.title')}
+        message={t('privacy.crash.message')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   sosButton: { backgroundColor: brandColors.sos },
 });

@@ -18,7 +18,7 @@ import { deleteAccount } from '@/store/privacy/account-data';
 const CONSEQUENCES = [
   { name: 'records', icon: 'eraser' },
   { name: 'devices', icon: 'cellphone-off' },
-  { name: 'posts', icon: 'incognito' },
+  { name: 'posts', icon: 'account-off-outline' },
 ] as const;
 
 export function DeleteAccountScreen(): ReactElement {

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 const ICONS = {
-  anonymous: 'incognito',
+  anonymous: 'shield-account-outline',
   device: 'cellphone-key',
   email: 'email-outline',
   recovery: 'key-outline',

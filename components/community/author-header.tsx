@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { radii, sizes, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 const AVATAR_TONES: readonly Tone[] = ['success', 'accent', 'primary'];
@@ -39,10 +40,11 @@ function AliasAvatar({ alias }: { alias: string | null }): ReactElement {
 
 export function AuthorHeader({ alias, isOwn = false, details, trailing }: AuthorHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = alias ?? t('community.formerMember');
   return (
     <Row gap="md">
-      <AliasAvatar alias={alias} />
+      {!isLargeText && <AliasAvatar alias={alias} />}
       <Column flex={1} align="flex-start">
         <AppText variant="heading" style={styles.alias}>
           {isOwn ? t('community.post.ownAlias', { alias: name }) : name}

@@ -20,7 +20,7 @@ export function EmptyFeed({ onOpenPartner }: { onOpenPartner: () => void }): Rea
       />
       <ListGroup>
         <ListRow
-          icon="account-heart-outline"
+          icon="handshake-outline"
           tone="success"
           title={t('community.empty.partner')}
           subtitle={t('community.empty.partnerHint')}

@@ -71,5 +71,5 @@ function PlaceholderContent({ history }: { history: ChatHistory }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.gutter },
+  content: { flexGrow: 1, paddingHorizontal: space.gutter },
 });

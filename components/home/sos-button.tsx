@@ -24,7 +24,9 @@ export function SosButton(): ReactElement {
         <Icon name="lifebuoy" size={34} />
         <Column flex={1}>
           <AppText variant="subtitle">{t('common.sos')}</AppText>
-          <AppText variant="caption">{t('home.sosSubtitle')}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+            {t('home.sosSubtitle')}
+          </AppText>
         </Column>
         <Icon name="arrow-right" />
       </ThemeNameContext>
@@ -37,7 +39,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
     borderRadius: radii.feature,
     backgroundColor: brandColors.sos,
     boxShadow: shadows.sos,

@@ -30,7 +30,7 @@ export function StreakRing({ startAt }: { startAt: Date }): ReactElement {
       align="center"
     >
       <CircularProgress
-        size={isCompact ? 148 : 184}
+        size={isCompact ? 148 : 176}
         width={isCompact ? 9 : 11}
         rotation={0}
         lineCap="round"

@@ -17,6 +17,7 @@ const CREDITS = [
   { name: 'geoNames', url: 'https://www.geonames.org' },
   { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
   { name: 'adhan', url: 'https://github.com/batoulapps/adhan-js' },
+  { name: 'scowl', url: 'https://github.com/en-wl/wordlist' },
   { name: 'amiri', url: 'https://github.com/aliftype/amiri' },
   { name: 'jakarta', url: 'https://github.com/tokotype/PlusJakartaSans' },
   { name: 'icons', url: 'https://pictogrammers.com/library/mdi/' },

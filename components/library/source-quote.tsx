@@ -8,6 +8,8 @@ import { getSource } from '@/data/source-catalogue';
 import { CitationChip, type CitationChipProps } from './citation-chip';
 import { SourceArabic } from './source-arabic';
 
+const LONG_ARABIC_LENGTH = 140;
+
 interface SourceQuoteProps extends CitationChipProps {
   /** Shows only the translation and the citation, on a tinted card. */
   isCompact?: boolean;
@@ -28,7 +30,11 @@ export function SourceQuote({ isCompact = false, ...chipProps }: SourceQuoteProp
   }
   return (
     <Column gap="sm">
-      <SourceArabic source={source} isCentered />
+      <SourceArabic
+        source={source}
+        fontSize={source.arabic.length > LONG_ARABIC_LENGTH ? 21 : 24}
+        isCentered
+      />
       {source.transliteration !== null && (
         <AppText variant="label" isCentered>
           {source.transliteration}

@@ -38,7 +38,9 @@ export function CelebrationCard(): ReactElement | null {
         </Animated.View>
         <Column flex={1}>
           <AppText variant="heading">{title}</AppText>
-          <AppText variant="caption">{message}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.6}>
+            {message}
+          </AppText>
         </Column>
       </Touchable>
       <IconButton

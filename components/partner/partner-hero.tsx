@@ -13,7 +13,7 @@ export function PartnerHero({ children }: { children: ReactNode }): ReactElement
     <GradientSurface hasPattern style={styles.card}>
       <Row gap="md">
         <Column flex={1}>{children}</Column>
-        {!isCompact && <IconTile icon="account-heart-outline" size={sizes.button} />}
+        {!isCompact && <IconTile icon="handshake-outline" size={sizes.button} />}
       </Row>
     </GradientSurface>
   );

@@ -23,7 +23,7 @@ export function PendingRequest({ expiresAt }: { expiresAt: string }): ReactEleme
   return (
     <>
       <EmptyState
-        icon="account-heart-outline"
+        icon="handshake-outline"
         title={t(`partner.pending.title.${sex}`)}
         message={t('partner.pending.message', { count: remainingDays })}
       />

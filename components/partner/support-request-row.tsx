@@ -25,7 +25,7 @@ export function SupportRequestRow(): ReactElement | null {
 
   return (
     <ListRow
-      icon={isSent ? 'check' : 'account-heart-outline'}
+      icon={isSent ? 'check' : 'handshake-outline'}
       tone={isSent ? 'success' : 'primary'}
       title={t(isSent ? 'partner.support.sent' : 'partner.support.request')}
       subtitle={getSubtitle()}

@@ -42,7 +42,10 @@ function CityPicker({ onSelect }: CityPickerProps): ReactElement {
           </ListGroup>
         </>
       ) : (
-        <CityResults query={query} onSelect={onSelect} />
+        // Without the wrapper, the empty state would grow downwards, behind the keyboard.
+        <Column>
+          <CityResults query={query} onSelect={onSelect} />
+        </Column>
       )}
     </Column>
   );

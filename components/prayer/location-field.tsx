@@ -42,7 +42,12 @@ export function LocationField({ city, onChange, error }: LocationFieldProps): Re
           style={styles.cityButton}
         >
           <Icon name="map-marker-outline" color="primary" />
-          <AppText variant="lead" color={city && !isLocating ? 'text' : 'textSecondary'} style={styles.city}>
+          <AppText
+            variant="lead"
+            color={city && !isLocating ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={1.4}
+            style={styles.city}
+          >
             {label}
           </AppText>
         </Touchable>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
+import { space } from '@/constants/theme';
 import type { PrayerLocation } from '@/domain/prayer-location';
 import { getDefaultCalcMethod } from '@/domain/prayer-methods';
 import { type PrayerSetup, resolveCalcMethod } from '@/domain/prayer-setup';
@@ -40,8 +41,8 @@ export function PrayerSetupFields({ value, onChange, madhhab, error }: PrayerSet
       <LocationField city={location?.city} onChange={changeLocation} error={error} />
       {location && (
         <>
-          <Row gap="sm">
-            <Column flex={1}>
+          <Row justify="space-between" wrap>
+            <Column style={{ maxWidth: '100%' }}>
               <AppText variant="heading">{t(`prayer.methods.${calcMethod}.name`)}</AppText>
               <AppText variant="caption" color="textSecondary">
                 {t(`prayer.asr.${asrMethod}`)}
@@ -49,6 +50,8 @@ export function PrayerSetupFields({ value, onChange, madhhab, error }: PrayerSet
             </Column>
             <Button
               variant="text"
+              isCompact
+              style={{ marginHorizontal: -space.sm }}
               label={t('common.change')}
               aria-label={t('prayer.method.change')}
               onPress={() => setIsMethodSheetOpen(true)}

@@ -35,14 +35,14 @@ export function TimeZonePrompt(): ReactElement {
               <AppText>{t('prayer.travel.message', { city })}</AppText>
             </Column>
           </Row>
-          <Row gap="sm" wrap>
-            <Button isCompact label={t('prayer.travel.update')} onPress={() => setIsPickerOpen(true)} />
+          <Row gap="sm" justify="flex-end" wrap>
             <Button
               isCompact
               variant="text"
               label={t('prayer.travel.keep')}
               onPress={() => dispatch(confirmLocation())}
             />
+            <Button isCompact label={t('prayer.travel.update')} onPress={() => setIsPickerOpen(true)} />
           </Row>
         </Card>
       )}

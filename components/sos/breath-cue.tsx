@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
 import { type BreathPattern, computeBreathState } from '@/domain/breathing';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 import { type Stopwatch, useElapsedSeconds } from '@/hooks/use-stopwatch';
 import { ThemeNameContext } from '@/hooks/use-theme';
 import { playHaptic } from '@/services/haptics';
@@ -19,6 +20,7 @@ interface BreathCueProps {
 export function BreathCue({ pattern, stopwatch }: BreathCueProps): ReactElement {
   const { t } = useTranslation();
   const { action, phaseIndex, remainingSeconds } = computeBreathState(pattern, useElapsedSeconds(stopwatch));
+  const isCompact = useIsCompactScreen();
   const instruction = t(`sos.breath.${action}`);
 
   useAnnouncement(instruction);
@@ -27,10 +29,15 @@ export function BreathCue({ pattern, stopwatch }: BreathCueProps): ReactElement 
   return (
     <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
       <ThemeNameContext value="light">
-        <AppText variant="heading" color="primary" maxFontSizeMultiplier={1.15}>
+        <AppText variant={isCompact ? 'smallLabel' : 'heading'} color="primary" maxFontSizeMultiplier={1.1}>
           {instruction}
         </AppText>
-        <AppText aria-hidden variant="headline" color="primary">
+        <AppText
+          aria-hidden
+          variant={isCompact ? 'title' : 'headline'}
+          color="primary"
+          allowFontScaling={false}
+        >
           {remainingSeconds}
         </AppText>
       </ThemeNameContext>

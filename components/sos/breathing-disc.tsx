@@ -8,11 +8,11 @@ import { type Stopwatch, useAnimationClock } from '@/hooks/use-stopwatch';
 
 /** Radii as fractions of half the canvas, when contracted and when expanded. */
 const HALOS = [
-  { minRadius: 0.72, maxRadius: 1, opacity: 0.07 },
-  { minRadius: 0.63, maxRadius: 0.86, opacity: 0.12 },
-  { minRadius: 0.55, maxRadius: 0.73, opacity: 0.22 },
+  { minRadius: 0.75, maxRadius: 1, opacity: 0.07 },
+  { minRadius: 0.67, maxRadius: 0.87, opacity: 0.12 },
+  { minRadius: 0.59, maxRadius: 0.75, opacity: 0.22 },
 ];
-const CORE = { minRadius: 0.47, maxRadius: 0.6, opacity: 1 };
+const CORE = { minRadius: 0.51, maxRadius: 0.64, opacity: 1 };
 
 interface DiscLayerProps {
   layer: typeof CORE;

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { space } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 import { playHaptic } from '@/services/haptics';
 
 const SENSES = [
@@ -16,9 +17,10 @@ const SENSES = [
 
 function SenseCard({ name, icon }: (typeof SENSES)[number]): ReactElement {
   const { t } = useTranslation();
+  const paddingVertical = useIsCompactScreen() ? 0 : space.md;
   const [isChecked, setIsChecked] = useState(false);
   return (
-    <Card isHighlighted={isChecked} style={{ paddingHorizontal: 0, paddingVertical: space.md }}>
+    <Card isHighlighted={isChecked} style={{ paddingHorizontal: 0, paddingVertical }}>
       <ListRow
         role="checkbox"
         aria-checked={isChecked}

@@ -65,10 +65,10 @@ export function SosOutcome({ chosenAction, onAnswer, onRestart }: SosOutcomeProp
   return (
     <Screen background="night" contentKey={view} header={<ScreenHeader isModal />} footer={footer}>
       {view === 'question' ? (
-        <Column gap="md" justify="center" style={{ flexGrow: 1 }}>
+        <>
           <EmptyState icon="waves" title={title} message={message} />
           <NextActionNotice action={chosenAction} />
-        </Column>
+        </>
       ) : (
         <>
           <PageTitle title={title} subtitle={message} isCentered />

@@ -12,10 +12,10 @@ import { BoxOutline } from './box-outline';
 import { ExerciseIntroduction, type PlayerProps } from './exercise-introduction';
 import { ExerciseStage } from './exercise-stage';
 
-const OUTLINE_MARGIN = 48;
+const OUTLINE_MARGIN = 44;
 
 function BoxStage({ onComplete }: PlayerProps): ReactElement {
-  const size = useIsCompactScreen() ? 250 : 300;
+  const size = useIsCompactScreen() ? 234 : 300;
   const clock = useExerciseClock();
   const clockMs = useAnimationClock(clock.stopwatch);
   const onEnd = (): void => onComplete({ durationSec: clock.getDurationSec() });

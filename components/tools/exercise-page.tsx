@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
-import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
@@ -18,10 +17,8 @@ interface ExercisePageProps {
 export function ExercisePage({ footer, children, ...summary }: ExercisePageProps): ReactElement {
   return (
     <Screen background="starryNight" header={<ScreenHeader isModal />} footer={footer}>
-      <Column gap="lg" justify="center" style={{ flexGrow: 0.7 }}>
-        <EmptyState {...summary} />
-        {children}
-      </Column>
+      <EmptyState {...summary} />
+      {children}
     </Screen>
   );
 }

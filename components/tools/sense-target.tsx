@@ -31,7 +31,7 @@ interface SenseTargetProps {
 export function SenseTarget({ step, stopwatch, onPress }: SenseTargetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const size = useIsCompactScreen() ? 170 : 240;
+  const size = useIsCompactScreen() ? 160 : 240;
   const progressText = t('common.countOfTotal', { value: step.foundCount, total: step.itemCount });
   return (
     <Column gap="sm" align="center">

@@ -43,7 +43,7 @@ export function ToolCard({ tool }: { tool: Tool }): ReactElement {
         </Column>
         <Row gap="xs">
           <Icon name="clock-outline" size={14} />
-          <AppText variant="caption" style={styles.target}>
+          <AppText variant="caption" maxFontSizeMultiplier={1.5} style={styles.target}>
             {duration}
           </AppText>
           <Icon name={isLocked ? 'crown' : 'play-circle'} color={isLocked ? 'accent' : 'text'} size={24} />

@@ -55,6 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: space.xs,
   },
   pill: {
     flexDirection: 'row',

@@ -64,6 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
+    paddingHorizontal: 2,
     paddingVertical: space.sm,
     borderRadius: radii.tile,
     borderWidth: 1,

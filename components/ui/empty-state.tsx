@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -21,13 +22,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
-  const starSize = useIsCompactScreen() ? 88 : 128;
+  const isLargeText = useIsLargeText();
+  const starSize = useIsCompactScreen() || isLargeText ? 72 : 128;
   return (
-    <Column gap="md" align="center" style={styles.container}>
+    <Column gap="md" align="center" justify="flex-end" style={styles.container}>
       <Star size={starSize} fill={colors.primarySoft}>
         <Icon name={icon} size={starSize * 0.36} color="primary" />
       </Star>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant="subtitle" isCentered>
           {title}
         </AppText>
@@ -41,6 +43,8 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: space.lg, paddingHorizontal: space.sm },
+  // About a third of any free height goes above the content, which centres it optically.
+  container: { flexGrow: 0.35, paddingVertical: space.lg, paddingHorizontal: space.sm },
+  text: { maxWidth: 310 },
   action: { marginTop: space.xs, paddingHorizontal: space.xl },
 });

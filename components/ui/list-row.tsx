@@ -2,6 +2,8 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { sizes, space, type Tone } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -10,6 +12,9 @@ import { IconTile } from './icon-tile';
 import { Column } from './layout';
 import { ListGroupContext } from './list-group';
 import { Touchable, type TouchableProps } from './touchable';
+
+const REGULAR_METRICS = { iconSize: sizes.touchTarget, gap: space.md };
+const COMPACT_METRICS = { iconSize: 36, gap: space.sm };
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
@@ -32,10 +37,14 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isInGroup = useContext(ListGroupContext);
+  const { iconSize, gap } = useIsCompactScreen() ? COMPACT_METRICS : REGULAR_METRICS;
+  // Large text needs the icon's width, or words break in the middle.
+  const hasIcon = !useIsLargeText() && icon !== undefined;
+  const rowStyle = [styles.row, { gap }];
   const content = (
     <>
-      {isInGroup && <View style={[styles.divider, icon && styles.dividerAfterIcon]} />}
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {isInGroup && <View style={[styles.divider, hasIcon && { start: space.lg + iconSize + gap }]} />}
+      {hasIcon && <IconTile icon={icon} tone={tone} size={iconSize} />}
       <Column flex={1}>
         <AppText variant="heading">{title}</AppText>
         {subtitle !== undefined && (
@@ -48,12 +57,12 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
       onPress={() => void onPress()}
-      style={styles.row}
+      style={rowStyle}
       {...touchableProps}
     >
       {content}
@@ -66,7 +75,6 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
@@ -78,5 +86,4 @@ const useStyles = createStyles(({ colors }) => ({
     height: 1,
     backgroundColor: colors.border,
   },
-  dividerAfterIcon: { start: space.lg + sizes.touchTarget + space.md },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -30,10 +31,11 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'primary', icon, action }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isError = tone === 'danger';
   return (
     <Card tone={tone} style={styles.card}>
-      <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
+      {!isLargeText && <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />}
       <Column flex={1}>
         {title !== undefined && <AppText variant="heading">{title}</AppText>}
         <AppText role={isError ? 'alert' : undefined}>{message}</AppText>

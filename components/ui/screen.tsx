@@ -1,10 +1,16 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { brandColors, radii, space, type SpaceName } from '@/constants/theme';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow';
 
+import { EdgeDivider } from './edge-divider';
 import { GradientSurface } from './gradient-surface';
 import { Column } from './layout';
 import { ScreenFooter } from './screen-footer';
@@ -12,7 +18,7 @@ import { type ScreenBackground, ScreenFrame } from './screen-frame';
 
 const OVERSCROLL_HEIGHT = 600;
 
-interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
+interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   /** Pinned above the content. */
   header?: ReactNode;
   /** Drawn on the hero gradient in place of `header`; scrolls with the content. */
@@ -23,6 +29,7 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   gap?: SpaceName;
   /** A change resets the scroll offset, for example between the steps of a flow. */
   contentKey?: string | number;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -34,27 +41,37 @@ export function Screen({
   background,
   gap = 'lg',
   contentKey,
+  scrollViewRef,
   refreshControl,
+  onScroll,
   children,
 }: ScreenProps): ReactElement {
   const insets = useScreenInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isScrolled, hasOverflow, scrollViewProps } = useScrollOverflow(contentKey);
   const hasHero = Boolean(hero);
   const hasFooter = Boolean(footer);
   const paddingTop = insets.top + space.sm;
 
   return (
     <ScreenFrame background={background} hasHero={hasHero}>
-      {!hasHero && <View style={[styles.header, { paddingTop }]}>{header}</View>}
+      {!hasHero && (
+        <View style={[styles.header, { paddingTop }]}>
+          {header}
+          {isScrolled && <EdgeDivider edge="bottom" />}
+        </View>
+      )}
       <KeyboardAwareScrollView
         key={contentKey}
+        ref={scrollViewRef}
         bottomOffset={(hasFooter ? footerHeight : 0) + space.xl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        onScroll={
-          hasHero ? (event): void => setIsScrolled(event.nativeEvent.contentOffset.y > space.sm) : undefined
-        }
+        {...scrollViewProps}
+        onScroll={(event) => {
+          scrollViewProps.onScroll?.(event);
+          onScroll?.(event);
+        }}
         contentContainerStyle={styles.scrollContent}
       >
         {hasHero && (
@@ -76,10 +93,13 @@ export function Screen({
           {children}
         </Column>
       </KeyboardAwareScrollView>
-      {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
+      {hasHero && isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>
+          <ScreenFooter onHeightChange={setFooterHeight}>
+            {hasOverflow && <EdgeDivider edge="top" />}
+            {footer}
+          </ScreenFooter>
         </KeyboardStickyView>
       )}
     </ScreenFrame>

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { AppText } from './app-text';
 import { Card } from './card';
@@ -12,10 +14,18 @@ interface StatTilesProps {
 }
 
 export function StatTiles({ stats }: StatTilesProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isStacked = useIsCompactScreen() && isLargeText;
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wrap={isStacked}>
       {stats.map(({ value, label }) => (
-        <Card key={label} accessible role="group" aria-label={`${value} ${label}`} style={styles.tile}>
+        <Card
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${value} ${label}`}
+          style={isStacked ? styles.stackedTile : styles.tile}
+        >
           <AppText variant="title" color="primary" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
@@ -30,4 +40,5 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: 0, alignItems: 'center', paddingVertical: space.md, paddingHorizontal: space.xs },
+  stackedTile: { width: '100%', flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
 });

@@ -12,7 +12,7 @@ interface StepButtonsProps {
 /** The footer of a step in a flow. */
 export function StepButtons({ primary, secondary }: StepButtonsProps): ReactElement {
   return (
-    <Row gap="md" align="stretch">
+    <Row gap="md" align="stretch" wrap>
       {secondary && <Button {...secondary} variant="secondary" style={{ flexGrow: 1 }} />}
       <Button {...primary} style={{ flexGrow: 4, flexShrink: 1 }} />
     </Row>

@@ -93,7 +93,7 @@ export function TextField({
             {caption}
           </AppText>
           {isCounterVisible && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
               {t('common.countOfTotal', { value: characterCount, total: maxCharacters })}
             </AppText>
           )}

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, sizes, space } from '@/constants/theme';
@@ -10,6 +11,8 @@ import { ToastContext } from '@/hooks/use-toast';
 import { AppText } from './app-text';
 
 const TOAST_DURATION_MS = 4000;
+/** Exceeds the height of the tab bar and of a pinned button. */
+const BOTTOM_OFFSET = sizes.button + space.xl;
 
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
@@ -28,31 +31,35 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Animated.View
-          entering={FadeInUp}
-          exiting={FadeOut}
-          style={[styles.toast, { top: insets.top + sizes.button + space.md }]}
-        >
-          <AppText role="status" variant="label" color="background" isCentered>
-            {toast.message}
-          </AppText>
-        </Animated.View>
-      )}
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      >
+        {toast && (
+          <Animated.View entering={FadeInDown} exiting={FadeOut} style={styles.toast}>
+            <AppText role="status" variant="label" color="background" isCentered>
+              {toast.message}
+            </AppText>
+          </Animated.View>
+        )}
+      </KeyboardStickyView>
     </ToastContext>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  toast: {
+  container: {
     position: 'absolute',
     start: space.gutter,
     end: space.gutter,
-    paddingHorizontal: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: space.gutter,
     paddingVertical: space.md,
     borderRadius: radii.card,
     backgroundColor: colors.text,
     boxShadow: shadows.raised,
-    pointerEvents: 'none',
   },
 }));

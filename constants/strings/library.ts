@@ -56,7 +56,7 @@ export const library = {
     query: {
       title: 'No sources found',
       message: 'Try a word such as “mercy” or “tawbah”, or a reference such as 39:53.',
-      action: 'Start again',
+      action: 'Reset search',
     },
   },
   source: {
@@ -111,6 +111,7 @@ export const library = {
         subtitle: 'Time zone boundaries, Open Database License',
       },
       adhan: { title: 'Adhan by Batoul Apps', subtitle: 'Prayer time calculation, MIT License' },
+      scowl: { title: 'SCOWL by Kevin Atkinson', subtitle: 'Word list used to keep posts anonymous' },
       amiri: { title: 'Amiri and Amiri Quran', subtitle: 'Fonts by Khaled Hosny, SIL Open Font License' },
       jakarta: { title: 'Plus Jakarta Sans', subtitle: 'Font by Tokotype, SIL Open Font License' },
       icons: { title: 'Material Design Icons', subtitle: 'Icons by Pictogrammers, Apache License 2.0' },

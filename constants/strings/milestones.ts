@@ -14,7 +14,7 @@ export const milestones = {
   earnedLabel: '{{name}}, earned {{details}}',
   lockedLabel: '{{name}}, locked, {{details}}',
   celebration: {
-    message: 'Alhamdulillah. Tap to see your certificate.',
+    message: 'Alhamdulillah. See your certificate.',
     dismiss: 'Dismiss milestone',
   },
   certificate: {

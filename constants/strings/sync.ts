@@ -12,7 +12,7 @@ export const sync = {
   rejectedMessage: 'What you wrote is still here. Copy it, try again or discard it.',
   review: 'Review',
   copy: 'Copy text',
-  copied: 'Text copied.',
+  copied: 'Text copied',
   discard: 'Discard',
   discardTitle: 'Discard this change?',
   discardMessage: 'It is removed from this phone, with any text in it.',

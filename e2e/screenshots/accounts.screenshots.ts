@@ -99,3 +99,32 @@ test('sync', async ({ page, device }) => {
   await device.restartApp();
   await device.captureScreen('sync-storage-error');
 });
+
+test('sign-in', async ({ page, device }) => {
+  await device.openApp({ screen: 'SignIn' });
+  await device.captureScreen('accounts-sign-in');
+  await pressButton(page, 'Continue with email');
+  await pressButton(page, 'Send code');
+  await device.captureScreen('accounts-email-invalid');
+  await device.navigate('RecoverySignIn');
+  await device.captureScreen('accounts-recovery-sign-in');
+});
+
+test('devices: offline and loading', async ({ page, device }) => {
+  await device.openApp({ user: await createUser() });
+  await device.setAirplaneMode(true);
+  await device.navigate('Devices');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await device.captureScreen('accounts-devices-offline');
+  await page.route('**/me/devices', () => undefined);
+  await device.setAirplaneMode(false);
+  await device.openApp({ screen: 'Devices' });
+  await device.captureScreen('accounts-devices-loading');
+});
+
+test('sync: pending', async ({ page, device }) => {
+  await device.openApp({ user: await createUser(), screen: 'Sync' });
+  await device.setAirplaneMode(true);
+  await page.evaluate(() => devApp.enqueueWrite({ type: 'updateProfile', changes: { alias: 'StillRiver' } }));
+  await device.captureScreen('sync-pending');
+});

@@ -106,3 +106,21 @@ for (const [name, partnership, expectedText] of PARTNER_STATES) {
     await captureState(device, `partner-${name}`, expectedText);
   });
 }
+
+test('partner: offline', async ({ device }) => {
+  await device.openApp({ user: await createUser() });
+  await device.setAirplaneMode(true);
+  await device.openApp(PARTNER_SCREEN);
+  await captureState(device, 'partner-offline', 'You’re offline');
+});
+
+test('moderation: empty and offline', async ({ page, device }) => {
+  await page.route('**/moderation/reports*', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await device.openApp({ user: await createTestLoginSession('moderator'), screen: 'Moderation' });
+  await captureState(device, 'moderation-empty', 'Nothing to review');
+  await device.setAirplaneMode(true);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await captureState(device, 'moderation-offline', 'Waiting for a connection');
+});

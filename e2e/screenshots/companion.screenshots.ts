@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import {
+  exhaustFreeMessages,
   expectMessagesLeft,
   getChatInput,
   interceptChatSocket,
@@ -68,4 +69,12 @@ test('companion: loading and error', async ({ page, device }) => {
 
   await device.setAirplaneMode(true);
   await device.captureScreen('companion-offline-empty');
+});
+
+test('companion: daily limit', async ({ page, device }) => {
+  const user = await createUser();
+  await exhaustFreeMessages(user);
+  await device.openApp({ user, screen: 'Companion' });
+  await expect(page.getByText('No free messages left today')).toBeVisible();
+  await device.captureScreen('companion-limit');
 });

@@ -103,3 +103,14 @@ test('certificate exports', async ({ page, device, secondDevice }) => {
   await secondDevice.page.setContent((await downloadCertificate(page, 'Save PDF')).toString());
   await secondDevice.page.pdf({ format: 'A4', path: 'screenshots/certificate-export.pdf' });
 });
+
+test('journey details without a record', async ({ device }) => {
+  await device.openApp({ user: await createUser(), screen: 'PastStreaks' });
+  await device.captureScreen('journey-past-streaks-empty');
+  await device.navigate('EditRelapse', { relapseId: 'unknown' });
+  await device.captureScreen('journey-relapse-missing');
+  await device.navigate('JournalEntry', { localDate: '2020-01-01' });
+  await device.captureScreen('journal-entry-missing');
+  await device.navigate('Certificate', { days: 90 });
+  await device.captureScreen('certificate-locked');
+});

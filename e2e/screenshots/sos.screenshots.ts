@@ -1,5 +1,5 @@
 import { test } from '@/e2e/support/fixtures';
-import { openSosStep } from '@/e2e/support/sos';
+import { completeSos, openSosStep } from '@/e2e/support/sos';
 import { createUser } from '@/e2e/support/users';
 
 test('sos steps', async ({ page, device }) => {
@@ -16,4 +16,13 @@ test('sos steps', async ({ page, device }) => {
   await device.captureScreen('sos-4-redirect');
   await nextButton.click();
   await device.captureScreen('sos-5-reconnect');
+});
+
+test('sos: completion and a long why', async ({ page, device }) => {
+  const whyText = 'I want my evenings back, and to wake for Fajr with nothing to hide. '.repeat(4).trim();
+  await device.openApp({ user: await createUser({ whyText }) });
+  await completeSos(page);
+  await device.captureScreen('sos-completed');
+  await openSosStep(page, 'Remember');
+  await device.captureScreen('sos-3-remember-long');
 });

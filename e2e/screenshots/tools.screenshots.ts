@@ -19,6 +19,8 @@ for (const [tool, buttonNames] of Object.entries(BUTTON_SEQUENCES)) {
   test(`${tool} player`, async ({ page, device }) => {
     const user = await createUser({ entitlement: 'active' });
     await device.openApp({ user, screen: 'ToolPlayer', params: { tool } });
+    await page.getByRole('button', { name: 'Begin' }).waitFor();
+    await device.captureScreen(`tools-${tool}-0`);
     for (const [index, name] of buttonNames.entries()) {
       await page.getByRole('button', { name }).click();
       await device.captureScreen(`tools-${tool}-${index + 1}`);

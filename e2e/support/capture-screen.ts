@@ -14,19 +14,21 @@ const TEXT_SCALE_CSS = `
   input, textarea { font-size: ${TEXT_SCALE}rem !important }`;
 // Sheets and lists animate to a new layout from JavaScript, so no browser event marks the end.
 const RESIZE_DURATION_MS = 500;
-const THEME_CHANGE_DURATION_MS = 150;
+const STYLE_CHANGE_DURATION_MS = 150;
 
 /** Writes `screenshots/<name>.<width>-<scheme>.png` for each phone size and colour scheme. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   if (TEXT_SCALE !== 1) await page.addStyleTag({ content: TEXT_SCALE_CSS });
   for (const { viewport, insets } of PHONES) {
-    await page.setViewportSize(viewport);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // A sheet measures its container only on a resize, so the insets must already apply.
+    await page.waitForTimeout(STYLE_CHANGE_DURATION_MS);
+    await page.setViewportSize(viewport);
     await page.waitForTimeout(RESIZE_DURATION_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
+      await page.waitForTimeout(STYLE_CHANGE_DURATION_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${viewport.width}-${colorScheme}.png` });
     }
   }
