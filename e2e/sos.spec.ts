@@ -57,3 +57,14 @@ test('SOS opens with one tap from every tab', async ({ page, device }) => {
     await page.getByRole('button', { name: 'Close' }).click();
   }
 });
+
+test('SOS stays on screen at the end of Home', async ({ page, device }) => {
+  await device.openApp({ user: await createUser({ streakDays: 20 }) });
+  await page.getByRole('heading', { name: /^Today’s (ayah|hadith|dua)/ }).scrollIntoViewIfNeeded();
+
+  const pinnedButton = page.getByText('SOS', { exact: true }).last();
+  await expect(pinnedButton).toBeInViewport();
+  await pinnedButton.click();
+
+  await expect(page.getByRole('heading', { name: 'Breathe' })).toBeVisible();
+});

@@ -31,3 +31,9 @@ it.each([
   await renderHome(streakDays);
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
+
+it('lists no zero totals in the weekly review', async () => {
+  await renderHome(23);
+  expect(screen.getByText('7 of the last 7 days clean')).toBeOnTheScreen();
+  expect(screen.queryByText(/0 check-ins/)).not.toBeOnTheScreen();
+});

@@ -32,11 +32,10 @@ export function WeeklyReviewCard(): ReactElement | null {
   if (!review) return null;
 
   const { cleanDayCount, dayCount, checkInCount, meanUrge, previousMeanUrge, topTrigger } = review;
-  const totals = [
-    t('programme.review.checkIns', { count: checkInCount }),
-    t('programme.review.sos', { count: review.sosCount }),
-    t('programme.review.lessons', { count: review.lessonCount }),
-  ];
+  const counts = { checkIns: checkInCount, sos: review.sosCount, lessons: review.lessonCount };
+  const totals = (['checkIns', 'sos', 'lessons'] as const)
+    .filter((name) => counts[name] > 0)
+    .map((name) => t(`programme.review.${name}`, { count: counts[name] }));
 
   function describeUrges(): string {
     if (meanUrge === null) return t('programme.review.tooFewCheckIns', { count: MIN_EVENT_COUNT });
@@ -57,9 +56,11 @@ export function WeeklyReviewCard(): ReactElement | null {
               ? t('programme.review.cleanDays', { cleanDayCount, dayCount })
               : t('programme.review.noCleanDays')}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {totals.join(' · ')}
-          </AppText>
+          {totals.length > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {totals.join(' · ')}
+            </AppText>
+          )}
         </Column>
         <WeekStrip series={review.series} />
         <Observation icon="waves" text={describeUrges()} />

@@ -9,6 +9,7 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   next: 'Next',
+  notNow: 'Not now',
   retry: 'Try again',
   save: 'Save',
   seeAll: 'See all',

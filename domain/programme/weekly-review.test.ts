@@ -25,10 +25,10 @@ it('is absent on the second day', () => {
   expect(buildReview({ streaks: buildStreaks('2027-01-13T08:00:00Z') })).toBeNull();
 });
 
-it('does not count days before the first streak as clean', () => {
+it('counts only the dates after the first streak began', () => {
   expect(buildReview({ streaks: buildStreaks('2027-01-11T08:00:00Z') })).toMatchObject({
-    cleanDayCount: 4,
-    dayCount: 4,
+    cleanDayCount: 3,
+    dayCount: 3,
   });
 });
 

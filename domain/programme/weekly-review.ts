@@ -27,7 +27,7 @@ function computeMeanUrge(series: readonly SeriesDay[]): number | null {
   return checkInCount < MIN_EVENT_COUNT ? null : computeAverages(series).urge;
 }
 
-/** Summarises the seven dates that end today. Returns null during the user's first two days. */
+/** Summarises the seven dates that end today. Returns null during the user's first three days. */
 export function buildWeeklyReview(
   input: HistoryInput,
   lessonCompletions: readonly LessonCompletion[],
@@ -35,7 +35,8 @@ export function buildWeeklyReview(
   const { today, timeZone, streaks } = input;
   const series = buildCheckInSeries(input.checkIns, today, REVIEW_DAY_COUNT);
   const firstTrackedDate = streaks[0] ? getLocalDate(new Date(streaks[0].startAt), timeZone) : today;
-  const trackedDates = series.map(({ localDate }) => localDate).filter((date) => date >= firstTrackedDate);
+  // The first date is partial; counting it would put `dayCount` ahead of the streak.
+  const trackedDates = series.map(({ localDate }) => localDate).filter((date) => date > firstTrackedDate);
   if (trackedDates.length < MIN_TRACKED_DAY_COUNT) return null;
 
   const { checkIns, events } = getRecentHistory(input, REVIEW_DAY_COUNT);
