@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectAccessibleControls } from '@/testing/expect-accessible-controls';
-import { buildPlan, buildSosSession, getTimeDaysAgo } from '@/testing/record-builders';
+import { buildCheckIn, buildPlan, buildSosSession, getTimeDaysAgo } from '@/testing/record-builders';
 import { renderComponent } from '@/testing/render-component';
 
 import { PatternsScreen } from './patterns.screen';
@@ -43,4 +43,15 @@ it('shows the user’s own plan for the pattern instead of a suggestion', async 
   const plans = [buildPlan({ trigger: 'I’m awake late at night', action: 'Read on the sofa' })];
   await renderComponent(<PatternsScreen />, { records: { sosSessions: buildSessions(LATE_HOURS), plans } });
   expect(screen.getByText('Read on the sofa')).toBeOnTheScreen();
+});
+
+it('suggests a plan once when two patterns yield it', async () => {
+  const checkIns = [1, 2, 3, 4, 5, 6].map((dayCount) =>
+    buildCheckIn(getTimeDaysAgo(dayCount).slice(0, 10), { triggers: ['late_night'] }),
+  );
+  await renderComponent(<PatternsScreen />, {
+    records: { sosSessions: buildSessions(LATE_HOURS), checkIns },
+  });
+  expect(screen.getByRole('heading', { name: '“Late night” comes up most' })).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: 'Add to my plan' })).toHaveLength(1);
 });

@@ -11,11 +11,19 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { MIN_EVENT_COUNT } from '@/domain/programme/patterns';
 import { usePatterns } from '@/hooks/use-patterns';
+import { usePlanSuggestions } from '@/hooks/use-plan-suggestions';
 
 export function PatternsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patterns = usePatterns();
+  const { suggestPlanForPattern } = usePlanSuggestions();
+  // Late hours and the "Late night" trigger yield the same plan, which is suggested once.
+  const suggestions = patterns
+    .map(suggestPlanForPattern)
+    .map((plan, index, plans) =>
+      plans.findIndex((other) => other?.trigger === plan?.trigger) === index ? plan : null,
+    );
   return (
     <Screen gap="md" header={<ScreenHeader title={t('programme.patterns.title')} />}>
       {patterns.length > 0 ? (
@@ -31,8 +39,8 @@ export function PatternsScreen(): ReactElement {
           }}
         />
       )}
-      {patterns.map((pattern) => (
-        <PatternCard key={pattern.kind} pattern={pattern} />
+      {patterns.map((pattern, index) => (
+        <PatternCard key={pattern.kind} pattern={pattern} suggestion={suggestions[index] ?? null} />
       ))}
       <ListGroup>
         <PlansRow />

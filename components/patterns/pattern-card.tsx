@@ -8,16 +8,20 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import type { Pattern } from '@/domain/programme/patterns';
+import type { PlanText } from '@/domain/programme/plans';
 import { usePatternDescription } from '@/hooks/use-pattern-description';
-import { usePlanSuggestions } from '@/hooks/use-plan-suggestions';
 
 import { HardestHourReminderRow } from './hardest-hour-reminder-row';
 import { PatternChart } from './pattern-chart';
 
-export function PatternCard({ pattern }: { pattern: Pattern }): ReactElement {
+interface PatternCardProps {
+  pattern: Pattern;
+  suggestion: PlanText | null;
+}
+
+export function PatternCard({ pattern, suggestion }: PatternCardProps): ReactElement {
   const { t } = useTranslation();
   const { icon, title, sentence } = usePatternDescription(pattern);
-  const suggestion = usePlanSuggestions().suggestPlanForPattern(pattern);
   return (
     <>
       <Card>

@@ -56,3 +56,8 @@ it('counts only the lessons of the last seven dates', () => {
   ];
   expect(buildReview({}, completions)?.lessonCount).toBe(1);
 });
+
+it('never names a trigger that the user typed', () => {
+  const checkIns = buildCheckIns([5, 5, 5, 5, 5]).map((checkIn) => ({ ...checkIn, triggers: ['That site'] }));
+  expect(buildReview({ checkIns })?.topTrigger).toBeNull();
+});

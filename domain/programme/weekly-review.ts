@@ -1,4 +1,5 @@
 import { buildCheckInSeries, computeAverages, type SeriesDay } from '@/domain/journal/check-in-series';
+import { isPresetTrigger } from '@/domain/journal/triggers';
 import { addLocalDays, getLocalDate } from '@/domain/local-date';
 import type { LessonCompletion } from '@/store/records/record-types';
 
@@ -42,7 +43,9 @@ export function buildWeeklyReview(
   const { checkIns, events } = getRecentHistory(input, REVIEW_DAY_COUNT);
   const relapseDates = events.filter(({ kind }) => kind === 'relapse').map(({ localDate }) => localDate);
   const previousEndDate = addLocalDays(today, -REVIEW_DAY_COUNT);
-  const repeatedTrigger = countTriggers(checkIns).find(({ count }) => count > 1) ?? null;
+  // Someone else may see Home, and a custom trigger could name the habit.
+  const repeatedTrigger =
+    countTriggers(checkIns).find(({ trigger, count }) => count > 1 && isPresetTrigger(trigger)) ?? null;
   return {
     series,
     dayCount: trackedDates.length,
