@@ -20,12 +20,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [
-        // Playwright already disables background networking; this also stops DNS lookups.
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-        // Hinting rounds glyph widths, so lines would break differently than on a phone.
-        '--font-render-hinting=none',
-      ],
+      // Playwright already disables background networking; this also stops DNS lookups.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
     },
   },
   projects: [

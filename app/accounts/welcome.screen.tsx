@@ -47,11 +47,11 @@ export function WelcomeScreen(): ReactElement {
             {t('accounts.welcome.tagline')}
           </AppText>
         </Column>
-        <Column gap={isCompact ? 'md' : 'lg'}>
+        <Column gap={isCompact ? 'md' : 'lg'} style={styles.benefits}>
           {BENEFITS.map(({ name, icon }) => (
             <Row key={name} gap="lg">
               <IconTile icon={icon} />
-              <Column flex={1}>
+              <Column style={styles.benefitText}>
                 <AppText variant="heading">{t(`accounts.welcome.${name}.title`)}</AppText>
                 <AppText variant="caption" color="textSecondary">
                   {t(`accounts.welcome.${name}.subtitle`)}
@@ -65,4 +65,8 @@ export function WelcomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  benefits: { alignSelf: 'center', maxWidth: '100%' },
+  benefitText: { flexShrink: 1 },
+});

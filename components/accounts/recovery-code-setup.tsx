@@ -26,6 +26,9 @@ export const RECOVERY_CODE_FIELD = {
   autoComplete: 'off',
 } as const;
 
+/** Fits three of the code's five groups, so that no group is alone on a line. */
+const CODE_LINE_WIDTH = 240;
+
 interface RecoveryCodeSetupProps {
   /** Says why the user needs a code here. */
   message: string;
@@ -70,7 +73,13 @@ export function RecoveryCodeSetup({ message, onConfirmed }: RecoveryCodeSetupPro
       >
         <PageTitle title={t('accounts.recovery.saveTitle')} subtitle={t('accounts.recovery.saveSubtitle')} />
         <Card isHighlighted>
-          <AppText selectable variant="subtitle" color="primary" isCentered>
+          <AppText
+            selectable
+            variant="subtitle"
+            color="primary"
+            isCentered
+            style={{ alignSelf: 'center', maxWidth: CODE_LINE_WIDTH }}
+          >
             {recoveryCode}
           </AppText>
           <CopyButton

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const ICONS = {
@@ -43,21 +42,20 @@ export function SignInOption({
       isHighlighted={isHighlighted}
       disabled={isLoading || disabled}
       onPress={() => void onPress()}
+      style={{ paddingHorizontal: 0, paddingVertical: space.xs }}
     >
-      <Row gap="md">
-        <IconTile icon={ICONS[method]} />
-        <Column flex={1}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </Column>
-        {isLoading ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        ) : (
-          <Icon name="chevron-right" color="textSecondary" />
-        )}
-      </Row>
+      <ListRow
+        icon={ICONS[method]}
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          isLoading ? (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          ) : (
+            <Icon name="chevron-right" color="textSecondary" />
+          )
+        }
+      />
     </PressableCard>
   );
 }

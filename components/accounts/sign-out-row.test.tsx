@@ -11,7 +11,7 @@ it('first offers an anonymous member a way to keep the account', async () => {
   const { onNavigate } = await renderComponent(<SignOutRow />);
 
   await pressButton('Sign out');
-  await pressButton('Keep my account first');
+  await pressButton('Keep my journey safe first');
 
   expect(onNavigate).toHaveBeenCalledWith('AccountSafety', undefined);
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EdgeDivider } from '@/components/ui/edge-divider';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -50,6 +51,7 @@ export function ChatHeader({ hasMessages, onClear }: ChatHeaderProps): ReactElem
           action={{ label: t('companion.offline.startSos'), onPress: () => navigation.navigate('Sos') }}
         />
       )}
+      {hasMessages && <EdgeDivider edge="bottom" />}
       <RequestSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

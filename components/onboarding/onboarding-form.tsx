@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -7,7 +9,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { SosPill } from '@/components/ui/sos-pill';
-import { ONBOARDING_STEPS } from '@/domain/onboarding';
+import { ONBOARDING_STEPS, type OnboardingStep } from '@/domain/onboarding';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useOnboardingForm } from '@/hooks/use-onboarding-form';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -27,8 +29,18 @@ export function OnboardingForm(): ReactElement {
   const form = useOnboardingForm();
   const signOutAction = useAsyncAction();
   const errorMessage = form.errorMessage ?? signOutAction.errorMessage;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const lastScrolledStep = useRef(form.currentStep);
+
+  function scrollToOpenedStep(step: OnboardingStep, y: number): void {
+    if (step !== form.currentStep || step === lastScrolledStep.current) return;
+    lastScrolledStep.current = step;
+    scrollViewRef.current?.scrollTo({ y });
+  }
+
   return (
     <Screen
+      scrollViewRef={scrollViewRef}
       gap="md"
       hero={
         <Row gap="sm" align="flex-start">
@@ -53,15 +65,16 @@ export function OnboardingForm(): ReactElement {
       {ONBOARDING_STEPS.map((step) => {
         const Step = STEP_COMPONENTS[step];
         return (
-          <Step
-            key={step}
-            step={step}
-            control={form.control}
-            draft={form.draft}
-            isOpen={step === form.currentStep}
-            isComplete={form.completedSteps.includes(step)}
-            onOpen={() => void form.openStep(step)}
-          />
+          <View key={step} onLayout={({ nativeEvent }) => scrollToOpenedStep(step, nativeEvent.layout.y)}>
+            <Step
+              step={step}
+              control={form.control}
+              draft={form.draft}
+              isOpen={step === form.currentStep}
+              isComplete={form.completedSteps.includes(step)}
+              onOpen={() => void form.openStep(step)}
+            />
+          </View>
         );
       })}
       {form.completedSteps.length === 0 && (

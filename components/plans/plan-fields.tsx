@@ -8,6 +8,7 @@ import { ChoiceChips } from '@/components/ui/choice-chips';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { TextField } from '@/components/ui/text-field';
+import { space } from '@/constants/theme';
 import {
   MAX_PLAN_TEXT_CHARACTERS,
   normalizePlanField,
@@ -90,7 +91,7 @@ function PlanField({ control, name, presets }: PlanFieldProps): ReactElement {
             variant="text"
             isCompact
             onPress={() => setView('list')}
-            style={{ alignSelf: 'flex-start' }}
+            style={{ alignSelf: 'flex-start', marginStart: -space.sm }}
           />
         </>
       )}

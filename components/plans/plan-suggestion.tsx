@@ -41,6 +41,7 @@ export function PlanSuggestion({ title, suggestion }: { title: string; suggestio
       ) : (
         <Button
           label={t('programme.plans.suggestion.add')}
+          variant="outline"
           icon="plus"
           isCompact
           isLoading={isWriting}

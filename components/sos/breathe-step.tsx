@@ -12,7 +12,7 @@ import { BreathingGuide } from './breathing-guide';
 
 export function BreatheStep({ isPaused }: { isPaused: boolean }): ReactElement {
   const madhhab = useMadhhab();
-  const size = useIsCompactScreen() ? 220 : 290;
+  const size = useIsCompactScreen() ? 190 : 290;
   const stopwatch = useStopwatch(isPaused);
   return (
     <Column gap="sm" align="center" justify="space-evenly" style={{ flexGrow: 1 }}>

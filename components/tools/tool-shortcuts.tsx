@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { PressableCard } from '@/components/ui/card';
+import { GradientSurface } from '@/components/ui/gradient-surface';
 import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/section-header';
-import { space } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 import { type Tool, TOOLS } from '@/domain/exercises';
 import { useToolLauncher } from '@/hooks/use-tool-launcher';
 
@@ -18,6 +18,7 @@ import { TOOL_APPEARANCE } from './tool-appearance';
 function ToolShortcut({ tool }: { tool: Tool }): ReactElement {
   const { t } = useTranslation();
   const { isLocked, launchTool } = useToolLauncher(tool);
+  const { icon, gradient } = TOOL_APPEARANCE[tool];
   const title = t(`tools.${tool}.shortTitle`);
   return (
     <PressableCard
@@ -25,7 +26,9 @@ function ToolShortcut({ tool }: { tool: Tool }): ReactElement {
       onPress={launchTool}
       style={styles.tile}
     >
-      <IconTile icon={TOOL_APPEARANCE[tool].icon} />
+      <GradientSurface gradient={gradient} style={styles.iconTile}>
+        <Icon name={icon} />
+      </GradientSurface>
       <AppText variant="smallLabel" numberOfLines={1} adjustsFontSizeToFit>
         {title}
       </AppText>
@@ -57,6 +60,13 @@ export function ToolShortcuts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: space.sm, paddingHorizontal: 0, paddingVertical: space.md },
-  crown: { position: 'absolute', top: space.xs, end: 6 },
+  tile: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: 0, paddingVertical: space.md },
+  iconTile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+  },
+  crown: { position: 'absolute', top: 2, end: space.xs },
 });

@@ -18,10 +18,10 @@ export const accounts = {
     birthdayAhead: 'Not yet',
     blockedTitle: 'Awwab is for ages 18 and over',
     blockedMessage:
-      'We can’t open an account for you yet. Wanting to change is a good sign. A parent, doctor or school counsellor you trust can help.',
+      'We can’t open an account for you yet. Wanting to change is a good sign. A parent, doctor or counsellor you trust can help.',
   },
   signIn: {
-    newTitle: 'How would you like to begin?',
+    newTitle: 'Choose how to begin',
     newSubtitle: 'Either way, nobody sees your real name.',
     returningTitle: 'Welcome back',
     returningSubtitle: 'Sign in to bring your journey to this phone.',
@@ -78,7 +78,7 @@ export const accounts = {
     saveTitle: 'Save this code',
     saveSubtitle: 'Keep it somewhere only you can reach, away from this phone. We can’t show it later.',
     copy: 'Copy code',
-    copied: 'Code copied.',
+    copied: 'Code copied',
     saved: 'I’ve saved it',
     confirmTitle: 'Type it back',
     confirmSubtitle: 'This checks that the copy you saved is right.',
@@ -148,7 +148,8 @@ export const accounts = {
     email: 'Email added',
     recoveryCode: 'Recovery code saved',
     both: 'Email and recovery code added',
-    unprotected: 'Only this phone can open your journey. If you lose it or sign out, there is no way back.',
+    unprotected:
+      'Only this phone can open your journey. If you lose it or sign out, your journey can’t be recovered.',
     protected: 'You can bring your journey to another phone.',
     addEmail: 'Add an email',
     changeEmail: 'Change your email',
@@ -181,7 +182,7 @@ export const accounts = {
     protected: 'It stays in your account for when you sign in again.',
     unprotected:
       'You have no email or recovery code. If you sign out now, you can never open this journey again.',
-    keepAccount: 'Keep my account first',
+    keepAccount: 'Keep my journey safe first',
     syncing: 'Syncing your latest changes',
     unsynced_one: '{{count}} change hasn’t reached your account and will be lost.',
     unsynced_other: '{{count}} changes haven’t reached your account and will be lost.',

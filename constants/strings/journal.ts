@@ -42,7 +42,7 @@ export const journal = {
   status: {
     empty: { subtitle: 'About a minute', action: 'Start' },
     draft: { subtitle: 'Not saved yet', action: 'Resume' },
-    saved: { subtitle: 'Done · edit until midnight' },
+    saved: { subtitle: 'Done · Edit until midnight' },
   },
   customTrigger: {
     add: 'Add',
@@ -65,7 +65,7 @@ export const journal = {
     title: 'Last {{dayCount}} days',
     mood: 'Mood',
     urge: 'Urge',
-    empty: 'No check-ins in these days. Your next one starts the chart.',
+    empty: 'Your next check-in starts this chart of mood and urges.',
     summary:
       'Mood and urge. You checked in on {{checkInCount}} of the last {{dayCount}} days. Average mood {{mood}} of 5, average urge {{urge}} of 10.',
     averages: { mood: 'average mood', urge: 'average urge', prayers: 'prayers a day' },

@@ -74,7 +74,7 @@ export const prayer = {
     regionNear: '{{region}} · near {{city}}',
     search: 'Search for a city',
     noMatchTitle: 'No city found',
-    noMatchMessage: 'Try its English spelling, or the nearest larger town.',
+    noMatchMessage: 'Try its English spelling, or search for the nearest larger town.',
     credit: 'Cities from GeoNames (CC BY 4.0). Time zones © OpenStreetMap contributors (ODbL).',
   },
   travel: {

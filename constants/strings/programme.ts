@@ -23,7 +23,7 @@ export const programme = {
     next: 'Up next, whenever you’re ready',
     links: {
       why: { title: 'Your why', subtitle: 'SOS shows it when you need it' },
-      checkIn: { title: 'Today’s check-in', subtitle: 'About sixty seconds' },
+      checkIn: { title: 'Today’s check-in', subtitle: 'About a minute' },
       plans: { title: 'Write a plan', subtitle: 'SOS shows your plans first' },
       patterns: { title: 'Your patterns', subtitle: 'Hours, days and triggers' },
       trustedPerson: { title: 'Trusted person', subtitle: 'Call or text them from SOS' },
@@ -99,8 +99,7 @@ export const programme = {
   },
   plans: {
     title: 'Your plan',
-    description:
-      'Decide now, so that a hard moment only has to follow. SOS shows these first. Tap one to change it.',
+    description: 'Decide now, while it’s easy. SOS shows these plans first. Tap one to change it.',
     count_zero: 'What you’ll do in a hard moment',
     count_one: '{{count}} if-then plan, ready in SOS',
     count_other: '{{count}} if-then plans, ready in SOS',
@@ -118,7 +117,7 @@ export const programme = {
     editLabel: 'Edit plan. {{plan}}',
     deleteLabel: 'Delete plan. {{plan}}',
     deleteTitle: 'Delete this plan?',
-    deleted: 'Plan deleted.',
+    deleted: 'Plan deleted',
     support: 'Extra support',
     suggestion: { title: 'A plan for this', add: 'Add to my plan', saved: 'In your plan' },
     suggestionTitle: 'Suggested by your patterns',

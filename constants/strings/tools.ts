@@ -27,7 +27,7 @@ export const tools = {
     introduction:
       'An urge moves like a wave. For four minutes you’ll watch it, without fighting it or following it.',
     rating: 'How strong is it now?',
-    afterTitle: 'Check in again',
+    afterTitle: 'Notice it again',
     afterMessage: 'Any answer is fine. You’re only noticing.',
     before: 'before',
     after: 'after',
@@ -51,7 +51,7 @@ export const tools = {
     introduction: 'Move through your five senses, one at a time. Tap the circle for each thing you notice.',
     found: 'I noticed one',
     senses: {
-      sight: { title: 'Five things you see', hint: 'Look for small details: an edge, a shadow.' },
+      sight: { title: 'Five things you see', hint: 'Small details: an edge, a shadow.' },
       touch: { title: 'Four things you feel', hint: 'Your feet, the air, the weight of your clothes.' },
       hearing: { title: 'Three things you hear', hint: 'Start close by, then listen further away.' },
       smell: { title: 'Two things you smell', hint: 'Or remember two scents that you love.' },

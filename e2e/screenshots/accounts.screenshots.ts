@@ -45,7 +45,7 @@ test('account safety', async ({ page, device }) => {
   await device.openApp({ user: await createUser(), screen: 'Settings' });
   await pressButton(page, 'Sign out');
   await device.captureScreen('accounts-sign-out');
-  await pressButton(page, 'Keep my account first');
+  await pressButton(page, 'Keep my journey safe first');
   await device.captureScreen('accounts-safety');
   await pressButton(page, /^Add an email/);
   await enterEmailAndCode(page, email);

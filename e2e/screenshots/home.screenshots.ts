@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { expect, test } from '@/e2e/support/fixtures';
 import { createUser } from '@/e2e/support/users';
 
@@ -38,4 +40,11 @@ test('settings', async ({ page, device }) => {
 
   await page.getByRole('button', { name: /^Appearance/ }).click();
   await device.captureScreen('settings-appearance');
+});
+
+test('home with the recovery offer', async ({ page, device }) => {
+  await device.setClock(addDays(new Date(), 4));
+  await device.openApp({ user: await createUser() });
+  await expect(page.getByText('What if you lost this phone?')).toBeVisible();
+  await device.captureScreen('home-recovery-offer');
 });

@@ -46,18 +46,21 @@ test('prayer settings', async ({ page, device }) => {
   await expect(page.getByRole('dialog')).toBeVisible();
   await device.captureScreen('prayer-method');
   await page.getByRole('radio', { name: 'Hanafi Asr' }).click();
-
-  await page.getByRole('button', { name: /^Location,/ }).click();
-  await expect(page.getByRole('searchbox')).toBeVisible();
-  await device.captureScreen('prayer-city-picker');
-
-  await page.getByRole('searchbox').fill('birm');
-  await page.getByRole('searchbox').blur();
-  await expect(page.getByText('Alabama, US')).toBeVisible();
-  await device.captureScreen('prayer-city-results');
-
-  await page.getByRole('searchbox').fill('Little Snoring');
-  await page.getByRole('searchbox').blur();
-  await expect(page.getByText('No city found')).toBeVisible();
-  await device.captureScreen('prayer-city-no-match');
 });
+
+for (const [name, query, expectedText] of [
+  ['picker', '', 'Use my location'],
+  ['results', 'birm', 'Alabama, US'],
+  ['no-match', 'Little Snoring', 'No city found'],
+] as const) {
+  test(`city ${name}`, async ({ page, device }) => {
+    await device.openApp({ user: await createUser(BIRMINGHAM), screen: 'PrayerSettings' });
+    await page.getByRole('button', { name: /^Location,/ }).click();
+    // A click waits until the sheet has stopped moving.
+    await page.getByRole('searchbox').click();
+    await page.getByRole('searchbox').fill(query);
+    await page.getByRole('searchbox').blur();
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await device.captureScreen(`prayer-city-${name}`);
+  });
+}

@@ -15,6 +15,9 @@ test('app lock', async ({ page, device }) => {
   await page.getByRole('switch').click();
   await expect(page.getByText('App lock is on.')).toBeHidden();
   await device.captureScreen('privacy-lock-options');
+  await device.navigate('AppLockRemoval');
+  await device.captureScreen('privacy-lock-removal');
+  await device.navigate('Home');
   await device.navigate('Settings');
   await page.getByRole('button', { name: 'Delete account' }).evaluate((row) => row.scrollIntoView(false));
   await device.captureScreen('privacy-settings');
