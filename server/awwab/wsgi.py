@@ -1,8 +1,7 @@
 """The API. Run `gunicorn` in the directory of gunicorn.conf.py."""
 
-import gc
-
 from awwab.accounts.revoked_sockets import start_revocation_monitor
+from awwab.core.garbage_collection import schedule_garbage_collection
 from awwab.production import create_production_app
 
 # Twice the app's request timeout. Tasks and commands have no limit.
@@ -10,5 +9,4 @@ DATABASE_TIMEOUT_SECONDS = 30
 
 app = create_production_app("gevent", DATABASE_TIMEOUT_SECONDS)
 start_revocation_monitor(app)
-# A full garbage collection pauses every request. This excludes the objects of start-up from it.
-gc.freeze()
+schedule_garbage_collection()

@@ -3,7 +3,7 @@
 import time
 
 from flask import Flask
-from sqlalchemy import ARRAY, Text, exists, func, literal, select
+from sqlalchemy import ARRAY, Text, bindparam, exists, func, select
 
 from awwab.accounts.models import SocketConnection
 from awwab.core.database import db
@@ -11,17 +11,19 @@ from awwab.core.logs import log_exception
 from awwab.core.sockets import socketio
 
 POLL_INTERVAL_SECONDS = 10
+BATCH_SIZE = 250
+
+LOCAL_SID = func.unnest(bindparam("sids", type_=ARRAY(Text))).column_valued()
+REVOKED_SIDS = select(LOCAL_SID).where(~exists().where(SocketConnection.sid == LOCAL_SID))
 
 
 def close_revoked_sockets() -> None:
     """Closes each socket of this process whose SocketConnection has been deleted."""
     sids = [sid for sid, _transport_id in socketio.server.manager.get_participants("/", None)]
-    if not sids:
-        return
-    local_sid = func.unnest(literal(sids, ARRAY(Text))).column_valued()
-    revoked_sids = select(local_sid).where(~exists().where(SocketConnection.sid == local_sid))
-    for sid in db.session.scalars(revoked_sids).all():
-        socketio.server.disconnect(sid, namespace="/", ignore_queue=True)
+    # Other requests run between the batches.
+    for start in range(0, len(sids), BATCH_SIZE):
+        for sid in db.session.scalars(REVOKED_SIDS, {"sids": sids[start : start + BATCH_SIZE]}).all():
+            socketio.server.disconnect(sid, namespace="/", ignore_queue=True)
 
 
 def start_revocation_monitor(app: Flask) -> None:

@@ -1,6 +1,7 @@
 from collections.abc import Callable
 from datetime import timedelta
 from functools import partial
+from threading import BoundedSemaphore
 from uuid import uuid4
 
 from flask import request, session
@@ -21,6 +22,10 @@ from awwab.core.sockets import get_user_room, socketio
 
 # Bounds the rows that a stopped process leaves behind. An app that is still open reconnects.
 MAX_SOCKET_LIFETIME = timedelta(hours=2)
+# When a proxy or a worker restarts, thousands of sockets would queue for the pool ahead of HTTP requests.
+MAX_CONCURRENT_CONNECTION_CHANGES = 4
+
+_connection_change_limit = BoundedSemaphore(MAX_CONCURRENT_CONNECTION_CHANGES)
 
 
 def get_socket_id() -> str:
@@ -69,8 +74,9 @@ def close_sockets_after_commit(condition: ColumnElement[bool]) -> None:
 def _accept_connection(auth: object = None) -> None:
     token = str(auth.get("token")) if isinstance(auth, dict) else ""
     try:
-        claims = authenticate_token(token)
-        _store_connection(claims)
+        with _connection_change_limit:
+            claims = authenticate_token(token)
+            _store_connection(claims)
     except UnauthorizedError as error:
         raise ConnectionRefusedError(error.code, {"code": error.code}) from None
     session["token"] = token
@@ -90,8 +96,9 @@ def _store_connection(claims: SessionClaims) -> None:
 def _delete_connection(reason: str) -> None:
     # A server disconnect can run inside an after-commit callback, which cannot query.
     if reason != socketio.reason.SERVER_DISCONNECT:
-        db.session.execute(delete(SocketConnection).filter_by(sid=get_socket_id()))
-        db.session.commit()
+        with _connection_change_limit:
+            db.session.execute(delete(SocketConnection).filter_by(sid=get_socket_id()))
+            db.session.commit()
 
 
 def register_socket_authentication() -> None:

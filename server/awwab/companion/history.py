@@ -1,7 +1,7 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import bindparam, delete, or_, select
 
 from awwab.accounts.locking import lock_user
 from awwab.accounts.models import User
@@ -12,6 +12,12 @@ from awwab.core.database import db
 from awwab.core.pagination import PageQuery, limit_to_page, split_page
 
 RECENT_MESSAGE_COUNT = 20
+
+USER_MESSAGES = select(ChatMessage).filter_by(user_id=bindparam("user_id"))
+RECENT_MESSAGES = USER_MESSAGES.order_by(ChatMessage.created_at.desc()).limit(RECENT_MESSAGE_COUNT)
+EXCHANGE_MESSAGES = USER_MESSAGES.where(
+    or_(ChatMessage.id == bindparam("message_id"), ChatMessage.reply_to_id == bindparam("message_id"))
+).order_by(ChatMessage.created_at)
 
 
 def read_message_page(user_id: UUID, page: PageQuery) -> ChatMessagePage:
@@ -25,15 +31,13 @@ def read_message_page(user_id: UUID, page: PageQuery) -> ChatMessagePage:
 
 def read_exchange(user_id: UUID, message_id: UUID) -> list[ChatMessageRecord]:
     """Returns a user's message and its replies, oldest first."""
-    statement = select(ChatMessage).filter_by(user_id=user_id).order_by(ChatMessage.created_at)
-    is_in_exchange = or_(ChatMessage.id == message_id, ChatMessage.reply_to_id == message_id)
-    return _build_records(db.session.scalars(statement.where(is_in_exchange)), pending_ids=set())
+    messages = db.session.scalars(EXCHANGE_MESSAGES, {"user_id": user_id, "message_id": message_id})
+    return _build_records(messages, pending_ids=set())
 
 
 def list_recent_messages(user_id: UUID) -> Sequence[ChatMessage]:
     """Returns the latest messages, newest first."""
-    statement = select(ChatMessage).filter_by(user_id=user_id).order_by(ChatMessage.created_at.desc())
-    return db.session.scalars(statement.limit(RECENT_MESSAGE_COUNT)).all()
+    return db.session.scalars(RECENT_MESSAGES, {"user_id": user_id}).all()
 
 
 def export_chat_messages(user_id: UUID) -> list[ChatMessageRecord]:

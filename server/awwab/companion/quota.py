@@ -4,7 +4,7 @@ from datetime import UTC, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from awwab.accounts.models import User
 from awwab.billing.access import Feature, has_feature_access
@@ -20,6 +20,13 @@ MIN_RESET_INTERVAL = timedelta(hours=23)
 # Covers retrieval before the model's timeout starts, and the guard after it ends.
 RESERVATION_MARGIN = timedelta(seconds=2)
 
+PENDING_MESSAGE_IDS = select(ChatReservation.message_id).where(
+    ChatReservation.user_id == bindparam("user_id"), ChatReservation.expires_at > bindparam("now")
+)
+LATEST_COUNTER = (
+    select(UsageCounter).filter_by(user_id=bindparam("user_id")).order_by(UsageCounter.date.desc()).limit(1)
+)
+
 
 def read_usage(user: User) -> ChatUsage:
     counter = _get_current_counter(user)
@@ -31,8 +38,7 @@ def read_usage(user: User) -> ChatUsage:
 
 
 def list_pending_message_ids(user_id: UUID) -> set[UUID]:
-    statement = select(ChatReservation.message_id).filter_by(user_id=user_id)
-    return set(db.session.scalars(statement.where(ChatReservation.expires_at > get_current_time())))
+    return set(db.session.scalars(PENDING_MESSAGE_IDS, {"user_id": user_id, "now": get_current_time()}))
 
 
 def reserve_reply(user: User, message_id: UUID, timeout_seconds: float) -> ChatReservation | None:
@@ -75,8 +81,7 @@ def _count_remaining_messages(counter: UsageCounter) -> int | None:
 def _get_current_counter(user: User) -> UsageCounter:
     """Returns the stored counter until it resets, and then a new one that is not yet in the session."""
     now = get_current_time()
-    statement = select(UsageCounter).filter_by(user_id=user.id).order_by(UsageCounter.date.desc())
-    previous_counter = db.session.scalar(statement.limit(1))
+    previous_counter = db.session.scalar(LATEST_COUNTER, {"user_id": user.id})
     if previous_counter and now < previous_counter.resets_at:
         return previous_counter
 

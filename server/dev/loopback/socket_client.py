@@ -12,7 +12,7 @@ CLOSE, PING, PONG, CONNECT, DISCONNECT, EVENT = "1", "2", "3", "40", "41", "42"
 # Android's WebSocket client sends this header.
 COMPRESSION_OFFER = "Sec-WebSocket-Extensions: permessage-deflate"
 
-MAX_PING_COUNT = 2
+MAX_PING_COUNT = 3
 
 Event = tuple[str, dict[str, Any]]
 
