@@ -102,3 +102,17 @@ test('signing in with an unknown email passes the age gate before it creates an 
 
   await expect(page.getByRole('heading', { name: 'Make it yours' })).toBeVisible();
 });
+
+test('scrolls the opened onboarding step into view on a small phone', async ({ page, device }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await device.openApp();
+  await signUpAnonymously(page);
+  await answerAboutStep(page);
+  await chooseCity(page);
+  await pressButton(page, 'Continue');
+  await page.getByRole('radio', { name: 'Earlier' }).waitFor();
+
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByRole('textbox', { name: 'Your why' })).toBeInViewport({ ratio: 1 });
+});

@@ -6,7 +6,6 @@ import { SignInOption } from '@/components/accounts/sign-in-option';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Column } from '@/components/ui/layout';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -29,8 +28,16 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen
-      gap="xl"
-      header={header}
+      gap="md"
+      hero={
+        <>
+          {header}
+          <PageTitle
+            title={t(`accounts.signIn.${variant}Title`)}
+            subtitle={t(`accounts.signIn.${variant}Subtitle`)}
+          />
+        </>
+      }
       footer={
         <Button
           variant="text"
@@ -40,36 +47,26 @@ export function SignInScreen(): ReactElement {
         />
       }
     >
-      <PageTitle
-        title={t(`accounts.signIn.${variant}Title`)}
-        subtitle={t(`accounts.signIn.${variant}Subtitle`)}
+      <ErrorNotice message={errorMessage} />
+      {deviceToken !== null && (
+        <SignInOption
+          method="device"
+          isHighlighted
+          isLoading={isRunning}
+          onPress={() => run(() => dispatch(signInWithDeviceToken(deviceToken)))}
+        />
+      )}
+      <SignInOption method="email" disabled={isRunning} onPress={() => navigation.navigate('EmailSignIn')} />
+      <SignInOption
+        method="recovery"
+        disabled={isRunning}
+        onPress={() => navigation.navigate('RecoverySignIn')}
       />
-      <Column gap="md">
-        <ErrorNotice message={errorMessage} />
-        {deviceToken !== null && (
-          <SignInOption
-            method="device"
-            isHighlighted
-            isLoading={isRunning}
-            onPress={() => run(() => dispatch(signInWithDeviceToken(deviceToken)))}
-          />
-        )}
-        <SignInOption
-          method="email"
-          disabled={isRunning}
-          onPress={() => navigation.navigate('EmailSignIn')}
-        />
-        <SignInOption
-          method="recovery"
-          disabled={isRunning}
-          onPress={() => navigation.navigate('RecoverySignIn')}
-        />
-        {deviceToken !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {t('accounts.signIn.replaceWarning')}
-          </AppText>
-        )}
-      </Column>
+      {deviceToken !== null && (
+        <AppText variant="caption" color="textSecondary">
+          {t('accounts.signIn.replaceWarning')}
+        </AppText>
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { SignInOption } from '@/components/accounts/sign-in-option';
 import { LegalLinks } from '@/components/billing/legal-links';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
@@ -24,23 +23,29 @@ export function SignUpScreen({ route }: StaticScreenProps<{ birthYear: number }>
   const replacesAccount = useAppSelector(selectDeviceToken) !== null;
   const { run, isRunning, errorMessage } = useAsyncAction();
   return (
-    <Screen gap="xl" header={<ScreenHeader trailing={<SosPill />} />} footer={<LegalLinks />}>
-      <PageTitle title={t('accounts.signIn.newTitle')} subtitle={t('accounts.signIn.newSubtitle')} />
-      <Column gap="md">
-        {replacesAccount && <Notice tone="accent" message={t('accounts.signIn.replaceWarning')} />}
-        <ErrorNotice message={errorMessage} />
-        <SignInOption
-          method="anonymous"
-          isHighlighted
-          isLoading={isRunning}
-          onPress={() => run(() => dispatch(signUpAnonymously(birthYear)))}
-        />
-        <SignInOption
-          method="email"
-          disabled={isRunning}
-          onPress={() => navigation.navigate('EmailSignIn', { birthYear })}
-        />
-      </Column>
+    <Screen
+      gap="md"
+      hero={
+        <>
+          <ScreenHeader trailing={<SosPill />} />
+          <PageTitle title={t('accounts.signIn.newTitle')} subtitle={t('accounts.signIn.newSubtitle')} />
+        </>
+      }
+      footer={<LegalLinks />}
+    >
+      {replacesAccount && <Notice tone="accent" message={t('accounts.signIn.replaceWarning')} />}
+      <ErrorNotice message={errorMessage} />
+      <SignInOption
+        method="anonymous"
+        isHighlighted
+        isLoading={isRunning}
+        onPress={() => run(() => dispatch(signUpAnonymously(birthYear)))}
+      />
+      <SignInOption
+        method="email"
+        disabled={isRunning}
+        onPress={() => navigation.navigate('EmailSignIn', { birthYear })}
+      />
     </Screen>
   );
 }

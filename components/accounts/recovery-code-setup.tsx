@@ -27,7 +27,7 @@ export const RECOVERY_CODE_FIELD = {
 } as const;
 
 /** Fits three of the code's five groups, so that no group is alone on a line. */
-const CODE_LINE_WIDTH = 240;
+const CODE_LINE_WIDTH = 220;
 
 interface RecoveryCodeSetupProps {
   /** Says why the user needs a code here. */

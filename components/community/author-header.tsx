@@ -46,7 +46,7 @@ export function AuthorHeader({ alias, isOwn = false, details, trailing }: Author
     <Row gap="md">
       {!isLargeText && <AliasAvatar alias={alias} />}
       <Column flex={1} align="flex-start">
-        <AppText variant="heading" style={styles.alias}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.6} style={styles.alias}>
           {isOwn ? t('community.post.ownAlias', { alias: name }) : name}
         </AppText>
         <AppText variant="caption" color="textSecondary">

@@ -4,10 +4,10 @@ import { createUser } from '@/e2e/support/users';
 
 const BIRMINGHAM = { lat: 52.5, lng: -1.9, city: 'Birmingham, UK' };
 const TROMSO = { lat: 69.6, lng: 19, city: 'Tromsø, Norway', tz: 'Europe/Oslo' };
-
-test.beforeEach(({ device }) => device.setClock('2027-01-09T15:02:00Z'));
+const AFTERNOON = '2027-01-09T15:02:00Z';
 
 test('prayer times', async ({ page, device }) => {
+  await device.setClock(AFTERNOON);
   const user = await createUser(BIRMINGHAM);
   await user.callApi('PUT /reminder-settings/fajr', { enabled: true, offsetMin: -10 });
   await user.callApi('PUT /reminder-settings/dhuhr', { enabled: false, offsetMin: 0 });
@@ -29,6 +29,7 @@ test('prayer times', async ({ page, device }) => {
 });
 
 test('prayer times after travel from a high latitude', async ({ page, device }) => {
+  await device.setClock(AFTERNOON);
   await device.openApp({ user: await createUser(TROMSO), screen: 'PrayerTimes' });
   await expect(page.getByRole('heading', { name: 'Tromsø' })).toBeVisible();
   await device.captureScreen('prayer-time-zone-changed');
