@@ -1,5 +1,6 @@
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
+from socket import SHUT_RD
 
 from awwab.core.sockets import socketio
 
@@ -25,5 +26,14 @@ def close_idle_sockets() -> None:
     server = socketio.server
     busy_transport_ids = {server.manager.eio_sid_from_sid(sid, "/") for sid in _busy_sids}
     for transport_id in server.eio.sockets.keys() - busy_transport_ids:
-        # A disconnect waits until the socket's queued packets are written.
-        socketio.start_background_task(server.eio.disconnect, transport_id)
+        socketio.start_background_task(_close_transport, transport_id)
+
+
+def _close_transport(transport_id: str) -> None:
+    connection = socketio.server.environ.get(transport_id, {}).get("gunicorn.socket")
+    # Waits until the queued packets are written.
+    socketio.server.eio.disconnect(transport_id)
+    if connection:
+        # Stops waiting for the closing handshake, which a suspended phone never answers.
+        with suppress(OSError):
+            connection.shutdown(SHUT_RD)

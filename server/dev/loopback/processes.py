@@ -18,6 +18,7 @@ HOST = "127.0.0.1"
 SERVER_DIRECTORY = Path(__file__).parents[2]
 TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
+LOG_TAIL_LENGTH = 5000
 
 
 def wait_until(get_result: Callable[[], T], description: str) -> T:
@@ -86,7 +87,9 @@ class ServerProcess:
 
     def _accepts_connections(self) -> bool:
         if not self.is_running:
-            raise RuntimeError(f"{self.log_path.stem} has exited:\n{self.log_path.read_text()}")
+            raise RuntimeError(
+                f"{self.log_path.stem} has exited:\n{self.log_path.read_text()[-LOG_TAIL_LENGTH:]}"
+            )
         with socket.socket() as connection:
             return connection.connect_ex((HOST, self.port)) == 0
 

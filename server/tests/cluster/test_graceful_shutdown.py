@@ -1,3 +1,5 @@
+from contextlib import closing
+
 import pytest
 
 from dev.loopback.processes import TIMEOUT_SECONDS
@@ -59,3 +61,10 @@ def test_turn_whose_socket_has_closed_releases_its_reservation(cluster, device, 
     assert (
         cluster.postgres.execute("SELECT id FROM chat_reservations WHERE user_id = %s", device.user_id) == []
     )
+
+
+def test_socket_that_never_answers_does_not_delay_the_exit(cluster, device, begin_shutdown):
+    with closing(device.open_socket()):
+        begin_shutdown()
+
+        assert cluster.first_api.process.wait(TIMEOUT_SECONDS) == 0
