@@ -82,10 +82,4 @@ export const quranRemembranceEntries: QuranEntry[] = [
     topics: ['anxiety', 'dhikr'],
     endings: ['."'],
   },
-  {
-    number: '10:57',
-    title: 'Revelation brings healing for the heart',
-    topics: ['hope', 'mercy', 'anxiety'],
-    note: 'The digital edition of this translation reads “has to come”. The Arabic means “has come”.',
-  },
 ];
