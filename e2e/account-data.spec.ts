@@ -1,5 +1,6 @@
-import { attachEmailThroughApi, enterEmailAndCode, pressButton, submitBirthYear } from './support/accounts';
+import { attachEmailThroughApi, enterEmailAndCode, submitBirthYear } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/press-button';
 import { downloadFile, importFile } from './support/privacy';
 import { createUser } from './support/users';
 

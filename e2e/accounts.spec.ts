@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import {
-  attachEmailThroughApi,
-  createEmailAddress,
-  enterEmailAndCode,
-  pressButton,
-} from './support/accounts';
+import { attachEmailThroughApi, createEmailAddress, enterEmailAndCode } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/press-button';
 import { completeSos } from './support/sos';
 import { createUser, fetchRecords, type Session } from './support/users';
 

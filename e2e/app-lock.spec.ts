@@ -1,5 +1,6 @@
-import { answerAboutStep, chooseCity, pressButton, signUpAnonymously } from './support/accounts';
+import { answerAboutStep, chooseCity, signUpAnonymously } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/press-button';
 import { completeLockSetup, enterPin } from './support/privacy';
 import { createUser } from './support/users';
 

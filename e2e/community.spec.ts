@@ -1,11 +1,6 @@
-import {
-  locateCard,
-  pressButton,
-  publishPost,
-  reportFromNewUsers,
-  submitPost,
-} from '@/e2e/support/community';
+import { locateCard, publishPost, reportFromNewUsers, submitPost } from '@/e2e/support/community';
 import { expect, test } from '@/e2e/support/fixtures';
+import { pressButton } from '@/e2e/support/press-button';
 import { completeSos } from '@/e2e/support/sos';
 import { createTestLoginSession, createUser } from '@/e2e/support/users';
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { PARTNER_SCREEN, pressButton } from '@/e2e/support/community';
+import { PARTNER_SCREEN } from '@/e2e/support/community';
 import { expect, test } from '@/e2e/support/fixtures';
+import { pressButton } from '@/e2e/support/press-button';
 import { openSosStep } from '@/e2e/support/sos';
 import { createUser, type TestUser, type UserOptions } from '@/e2e/support/users';
 

@@ -1,6 +1,7 @@
-import { answerAboutStep, pressButton, signUpAnonymously } from '@/e2e/support/accounts';
+import { answerAboutStep, signUpAnonymously } from '@/e2e/support/accounts';
 import { expect, test } from '@/e2e/support/fixtures';
 import { changeNotificationAccess, listScheduledNotifications, pickCity } from '@/e2e/support/prayer';
+import { pressButton } from '@/e2e/support/press-button';
 import { createUser } from '@/e2e/support/users';
 
 const KARACHI = { lat: 24.9, lng: 67, city: 'Karachi, Pakistan', tz: 'Asia/Karachi', calcMethod: 'Karachi' };

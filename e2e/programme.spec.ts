@@ -1,8 +1,8 @@
 import type { FakeQuickActions } from '@/dev/services/quick-actions';
 
-import { pressButton } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { getInstantDaysAgo } from './support/journal';
+import { pressButton } from './support/press-button';
 import { uploadPatternHistory } from './support/programme';
 import { completeSos, openSosStep } from './support/sos';
 import { createUser, fetchRecords } from './support/users';

@@ -6,11 +6,11 @@ import {
   chooseCity,
   createEmailAddress,
   enterEmailAndCode,
-  pressButton,
   signUpAnonymously,
   submitBirthYear,
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/press-button';
 import { completeSos } from './support/sos';
 
 test('a 16-year-old cannot sign up', async ({ page, device }) => {

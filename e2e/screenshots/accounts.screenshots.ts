@@ -3,11 +3,11 @@ import {
   attachEmailThroughApi,
   chooseCity,
   enterEmailAndCode,
-  pressButton,
   signUpAnonymously,
   submitBirthYear,
 } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/press-button';
 import { createUser } from '../support/users';
 
 test('sign-up', async ({ page, device }) => {

@@ -3,13 +3,13 @@ import { addDays } from 'date-fns/addDays';
 import {
   locateCard,
   PARTNER_SCREEN,
-  pressButton,
   publishPost,
   reportFromNewUsers,
   submitPost,
 } from '@/e2e/support/community';
 import type { Device } from '@/e2e/support/device';
 import { expect, test } from '@/e2e/support/fixtures';
+import { pressButton } from '@/e2e/support/press-button';
 import { createTestLoginSession, createUser } from '@/e2e/support/users';
 import {
   buildActivePartnership,

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { pressButton } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/press-button';
 import { completeLockSetup, enterPin, importFile } from '../support/privacy';
 import { createUser } from '../support/users';
 

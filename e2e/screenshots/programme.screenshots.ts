@@ -1,6 +1,6 @@
 import { LESSONS } from '@/data/lessons';
-import { pressButton } from '@/e2e/support/accounts';
 import { test } from '@/e2e/support/fixtures';
+import { pressButton } from '@/e2e/support/press-button';
 import { uploadPatternHistory } from '@/e2e/support/programme';
 import { openSosStep } from '@/e2e/support/sos';
 import { createUser } from '@/e2e/support/users';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { callApi } from './call-api';
+import { pressButton } from './press-button';
 import type { Session } from './users';
 
 export function createEmailAddress(): string {
@@ -23,10 +24,6 @@ export async function attachEmailThroughApi(user: Session): Promise<string> {
   await callApi('POST /auth/email-codes', { email });
   await user.callApi('PUT /me/email', { email, code: await readEmailCode(email) });
   return email;
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function submitBirthYear(page: Page, age: number): Promise<void> {

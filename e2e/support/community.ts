@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { pressButton } from './press-button';
 import { createUser, type Session } from './users';
 
 export const PARTNER_SCREEN = { screen: 'Community', params: { section: 'partner' } };
@@ -20,10 +21,6 @@ export async function reportFromNewUsers(postId: string, userCount: number): Pro
 
 export function locateCard(page: Page, text: string): Locator {
   return page.getByRole('article').filter({ hasText: text });
-}
-
-export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 export async function submitPost(page: Page, text: string): Promise<void> {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from './accounts';
+import { pressButton } from './press-button';
 
 export const PIN = '481516';
 
