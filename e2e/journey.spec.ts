@@ -36,7 +36,7 @@ test('removing a past relapse restores the streak', async ({ page, device }) => 
   await device.openApp({ user, screen: 'Journey' });
 
   await page.getByRole('button', { name: /Logged by mistake$/ }).click();
-  await page.getByRole('button', { name: 'Remove this reset' }).click();
+  await page.getByRole('button', { name: 'Remove this slip' }).click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await page.getByRole('tab', { name: 'Home' }).click();
 

@@ -109,7 +109,7 @@ it('refuses 2,001 characters without truncating them', async () => {
   await typeJournal('x'.repeat(2001));
   await pressButton('Save check-in');
 
-  await screen.findByText('Shorten your journal text to save.');
+  await screen.findByText('Shorten your journal text first.');
   expect(screen.getByLabelText('Journal')).toHaveDisplayValue('x'.repeat(2001));
   expect(selectUnconfirmedWrites(store.getState())).toEqual([]);
 });

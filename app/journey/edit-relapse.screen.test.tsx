@@ -36,7 +36,7 @@ it('corrects the time and the note without adding a streak', async () => {
 it('joins both streaks when the relapse is removed', async () => {
   const { store, onGoBack } = await renderEditor();
 
-  await pressButton('Remove this reset');
+  await pressButton('Remove this slip');
   await pressButton('Remove');
 
   await waitFor(() => expect(onGoBack).toHaveBeenCalled());
@@ -45,5 +45,5 @@ it('joins both streaks when the relapse is removed', async () => {
 
 it('says when the relapse no longer exists', async () => {
   await renderEditor('removed-id');
-  expect(screen.getByRole('heading', { name: 'This reset was removed' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'This slip was removed' })).toBeOnTheScreen();
 });

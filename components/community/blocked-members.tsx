@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { communityApi } from '@/api/community.api';
 import type { BlockResponse } from '@/api/endpoints.generated';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { NextPageButton } from './paged-list';
 import { QueryPlaceholder } from './query-placeholder';
@@ -17,7 +19,10 @@ function BlockedMemberRow({ block }: { block: BlockResponse }): ReactElement {
   const { formatDate } = useDateFormat();
   const [deleteBlock] = communityApi.useDeleteBlockMutation();
   const { run, isRunning, errorMessage } = useAsyncAction();
+  const isLargeText = useIsLargeText();
   const alias = block.alias ?? t('community.formerMember');
+  const unblockLabel = t('community.settings.unblockAlias', { alias });
+  const unblockMember = (): Promise<boolean> => run(() => deleteBlock({ blockId: block.id }).unwrap());
 
   return (
     <ListRow
@@ -26,14 +31,23 @@ function BlockedMemberRow({ block }: { block: BlockResponse }): ReactElement {
         errorMessage ?? t('community.settings.blockedOn', { date: formatDate(block.createdAt, 'mediumDate') })
       }
       trailing={
-        <Button
-          label={t('community.settings.unblock')}
-          aria-label={t('community.settings.unblockAlias', { alias })}
-          variant="secondary"
-          isCompact
-          isLoading={isRunning}
-          onPress={() => run(() => deleteBlock({ blockId: block.id }).unwrap())}
-        />
+        isLargeText ? (
+          <IconButton
+            icon="account-check-outline"
+            label={unblockLabel}
+            disabled={isRunning}
+            onPress={unblockMember}
+          />
+        ) : (
+          <Button
+            label={t('community.settings.unblock')}
+            aria-label={unblockLabel}
+            variant="secondary"
+            isCompact
+            isLoading={isRunning}
+            onPress={unblockMember}
+          />
+        )
       }
     />
   );

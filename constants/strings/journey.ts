@@ -21,17 +21,17 @@ export const journey = {
   pastStreaks: {
     title: 'Past streaks',
     period: '{{start}} to {{end}}',
-    hint: 'Opens this reset to correct or remove it',
+    hint: 'Opens this slip to correct or remove it',
     empty: { title: 'No past streaks', message: 'You’re on your first one. Keep going.' },
   },
   correction: {
-    title: 'Correct this reset',
+    title: 'Correct this slip',
     message: 'Change when it happened, or what you noted. Your certificates stay.',
-    remove: 'Remove this reset',
-    removeTitle: 'Remove this reset?',
+    remove: 'Remove this slip',
+    removeTitle: 'Remove this slip?',
     removeMessage: 'The streaks before and after it become one, and its note is deleted.',
     removeConfirm: 'Remove',
     removed: 'The two streaks are one again.',
-    missing: { title: 'This reset was removed', message: 'Go back to see your streaks.' },
+    missing: { title: 'This slip was removed', message: 'Go back to see your streaks.' },
   },
 } as const;
