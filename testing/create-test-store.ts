@@ -33,6 +33,13 @@ export async function waitForQueuedTasks(store: AppStore) {
   );
 }
 
+// A write still queued would reach the next test's storage, encrypted under a key that it lacks.
+afterEach(async () => {
+  for (const store of stores) {
+    await store.dispatch((_dispatch, _getState, { storageQueue }) => storageQueue(() => Promise.resolve()));
+  }
+});
+
 // RTK Query's cache timers would otherwise keep Jest running.
 afterAll(() => stores.forEach((store) => store.dispatch(baseApi.util.resetApiState())));
 
