@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  toggle: { alignSelf: 'flex-end' },
+  toggle: { alignSelf: 'center' },
 });
