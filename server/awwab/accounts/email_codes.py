@@ -2,6 +2,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from awwab.accounts.hashing import hash_credential
@@ -16,6 +17,8 @@ from awwab.core.logs import log_exception
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 15
 MAX_ATTEMPT_COUNT = 5
+
+LOCKED_EMAIL_CODE = select(EmailCode).filter_by(email_hash=bindparam("email_hash")).with_for_update()
 
 
 def create_email_code(email: str) -> str:
@@ -50,7 +53,7 @@ def send_email_code(email: str) -> None:
 
 def consume_email_code(email: str, code: str) -> None:
     """A wrong `code` uses up an attempt. A correct one stays valid unless the caller commits."""
-    stored = db.session.get(EmailCode, hash_credential(email), with_for_update=True)
+    stored = db.session.scalar(LOCKED_EMAIL_CODE, {"email_hash": hash_credential(email)})
     if stored and stored.expires_at > get_current_time() and stored.failed_attempt_count < MAX_ATTEMPT_COUNT:
         if hmac.compare_digest(stored.code_hash, _hash_code(email, code)):
             db.session.delete(stored)

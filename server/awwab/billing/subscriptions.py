@@ -1,3 +1,5 @@
+from sqlalchemy import bindparam, select
+
 from awwab.billing.bans import propagate_ban
 from awwab.billing.entitlements import publish_entitlement
 from awwab.billing.models import Subscription
@@ -5,6 +7,13 @@ from awwab.billing.ownership import Claim, find_existing_user, resolve_owner_id
 from awwab.billing.receipt_verifier import Store, SubscriptionState
 from awwab.core.advisory_locks import acquire_advisory_lock
 from awwab.core.database import db
+
+LOCKED_SUBSCRIPTION = (
+    select(Subscription)
+    .filter_by(store=bindparam("store"), store_key=bindparam("store_key"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 def save_subscription(state: SubscriptionState, claim: Claim | None = None) -> Subscription | None:
@@ -37,7 +46,7 @@ def save_subscription(state: SubscriptionState, claim: Claim | None = None) -> S
 
 def _lock_subscription(store: Store, store_key: str) -> Subscription | None:
     acquire_advisory_lock(f"subscription:{store}:{store_key}")
-    return db.session.get(Subscription, (store, store_key), with_for_update=True, populate_existing=True)
+    return db.session.scalar(LOCKED_SUBSCRIPTION, {"store": store, "store_key": store_key})
 
 
 def _copy_state(state: SubscriptionState, subscription: Subscription) -> None:

@@ -1,11 +1,13 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from awwab.accounts.locking import lock_user
 from awwab.accounts.models import User
 from awwab.billing.access import Feature, require_feature_access
 from awwab.community.access import require_unbanned
 from awwab.community.feed import compute_day_bucket
-from awwab.community.hourly_limits import enforce_hourly_limit
+from awwab.community.hourly_limits import build_hourly_count, enforce_hourly_limit
 from awwab.community.live_events import emit_new_post
 from awwab.community.models import Post
 from awwab.community.post_filter import find_contact_kind
@@ -17,6 +19,9 @@ from awwab.core.errors import ApiError, ConflictError, UnprocessableError
 from awwab.core.visible_text import has_visible_character
 
 MAX_POSTS_PER_HOUR = 10
+
+POST_BY_ID = select(Post).filter_by(id=bindparam("post_id"))
+HOURLY_POST_COUNT = build_hourly_count(Post.created_at, Post.user_id == bindparam("user_id"))
 
 
 def publish_post(author: User, post_id: UUID, text: str) -> PublishedPost:
@@ -41,7 +46,7 @@ def publish_post(author: User, post_id: UUID, text: str) -> PublishedPost:
 
 
 def _find_replayed_post(author: User, post_id: UUID) -> Post | None:
-    post = db.session.get(Post, post_id)
+    post = db.session.scalar(POST_BY_ID, {"post_id": post_id})
     if post is not None and post.user_id != author.id:
         raise ConflictError("post_id_in_use", f"id {post_id} belongs to another post")
     return post
@@ -50,7 +55,7 @@ def _find_replayed_post(author: User, post_id: UUID) -> Post | None:
 def _create_post(author: User, post_id: UUID, text: str, is_crisis: bool) -> Post:
     require_feature_access(author.id, Feature.COMMUNITY_POSTING)
     _validate_text(text)
-    enforce_hourly_limit(MAX_POSTS_PER_HOUR, Post.created_at, Post.user_id == author.id)
+    enforce_hourly_limit(MAX_POSTS_PER_HOUR, HOURLY_POST_COUNT, user_id=author.id)
     post = Post(
         id=post_id,
         user_id=author.id,

@@ -14,6 +14,7 @@ from awwab.core.pagination import PageQuery, limit_to_page, split_page
 RECENT_MESSAGE_COUNT = 20
 
 USER_MESSAGES = select(ChatMessage).filter_by(user_id=bindparam("user_id"))
+MESSAGE_BY_ID = USER_MESSAGES.filter_by(id=bindparam("message_id"))
 RECENT_MESSAGES = USER_MESSAGES.order_by(ChatMessage.created_at.desc()).limit(RECENT_MESSAGE_COUNT)
 EXCHANGE_MESSAGES = USER_MESSAGES.where(
     or_(ChatMessage.id == bindparam("message_id"), ChatMessage.reply_to_id == bindparam("message_id"))
@@ -27,6 +28,10 @@ def read_message_page(user_id: UUID, page: PageQuery) -> ChatMessagePage:
     rows = db.session.scalars(limit_to_page(statement, page, ChatMessage.created_at, ChatMessage.id)).all()
     messages, next_cursor = split_page(rows, page, lambda message: (message.created_at, message.id))
     return ChatMessagePage(items=_build_records(messages, pending_ids), next_cursor=next_cursor)
+
+
+def find_message(user_id: UUID, message_id: UUID) -> ChatMessage | None:
+    return db.session.scalar(MESSAGE_BY_ID, {"user_id": user_id, "message_id": message_id})
 
 
 def read_exchange(user_id: UUID, message_id: UUID) -> list[ChatMessageRecord]:

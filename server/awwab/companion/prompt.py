@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from awwab.accounts.enums import Madhhab, Sex
 from awwab.companion.markers import CRISIS_MARKER, format_source_marker
 from awwab.companion.model import PromptMessage
-from awwab.library.models import Source
+from awwab.companion.source_selection import CandidateSource
 
 # With the system prompt and the reply, these fit a context of 4,096 tokens.
 MAX_HISTORY_LENGTH = 4000
@@ -71,7 +71,7 @@ class Conversation:
     is_crisis: bool
 
 
-def build_prompt(conversation: Conversation, sources: Sequence[Source]) -> list[PromptMessage]:
+def build_prompt(conversation: Conversation, sources: Sequence[CandidateSource]) -> list[PromptMessage]:
     sections = [
         PERSONAS[conversation.sex],
         INSTRUCTIONS,
@@ -86,7 +86,7 @@ def build_prompt(conversation: Conversation, sources: Sequence[Source]) -> list[
     ]
 
 
-def _describe_source(source: Source) -> str:
+def _describe_source(source: CandidateSource) -> str:
     marker = format_source_marker(source.id)
     return f"{marker} ({source.kind}) {source.title}: {source.translation[:MAX_SOURCE_LENGTH]}"
 

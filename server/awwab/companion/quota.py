@@ -26,6 +26,19 @@ PENDING_MESSAGE_IDS = select(ChatReservation.message_id).where(
 LATEST_COUNTER = (
     select(UsageCounter).filter_by(user_id=bindparam("user_id")).order_by(UsageCounter.date.desc()).limit(1)
 )
+RESERVATION_DELETE = (
+    delete(ChatReservation)
+    .filter_by(user_id=bindparam("user_id"))
+    .execution_options(synchronize_session=False)
+)
+EXPIRED_RESERVATION_DELETE = RESERVATION_DELETE.where(ChatReservation.expires_at <= bindparam("now"))
+RESERVATION_RELEASE = RESERVATION_DELETE.filter_by(id=bindparam("id")).returning(ChatReservation.id)
+CHAT_COUNT_INCREMENT = (
+    update(UsageCounter)
+    .filter_by(user_id=bindparam("owner_id"), date=bindparam("usage_date"))
+    .values(chat_count=UsageCounter.chat_count + 1)
+    .execution_options(synchronize_session=False)
+)
 
 
 def read_usage(user: User) -> ChatUsage:
@@ -48,9 +61,7 @@ def reserve_reply(user: User, message_id: UUID, timeout_seconds: float) -> ChatR
         return None
     now = get_current_time()
     # An expired attempt was not counted above, so it must no longer be able to store a reply.
-    db.session.execute(
-        delete(ChatReservation).filter_by(user_id=user.id).where(ChatReservation.expires_at <= now)
-    )
+    db.session.execute(EXPIRED_RESERVATION_DELETE, {"user_id": user.id, "now": now})
     reservation = ChatReservation(
         user_id=user.id,
         message_id=message_id,
@@ -63,13 +74,13 @@ def reserve_reply(user: User, message_id: UUID, timeout_seconds: float) -> ChatR
 
 def release_reservation(reservation: ChatReservation) -> bool:
     """Returns False if `reservation` had expired and was replaced."""
-    statement = delete(ChatReservation).filter_by(user_id=reservation.user_id, id=reservation.id)
-    return db.session.scalar(statement.returning(ChatReservation.id)) is not None
+    parameters = {"user_id": reservation.user_id, "id": reservation.id}
+    return db.session.scalar(RESERVATION_RELEASE, parameters) is not None
 
 
 def count_reply(reservation: ChatReservation) -> None:
-    statement = update(UsageCounter).filter_by(user_id=reservation.user_id, date=reservation.usage_date)
-    db.session.execute(statement.values(chat_count=UsageCounter.chat_count + 1))
+    parameters = {"owner_id": reservation.user_id, "usage_date": reservation.usage_date}
+    db.session.execute(CHAT_COUNT_INCREMENT, parameters)
 
 
 def _count_remaining_messages(counter: UsageCounter) -> int | None:

@@ -15,8 +15,7 @@ from awwab.companion.quotation_guard import sanitize_reply
 from awwab.companion.quotation_guard.marker_cleanup import remove_unknown_markers
 from awwab.companion.quotation_guard.segmentation import split_segments
 from awwab.companion.retrieval import find_topics, is_religious_topic, rank_topics
-from awwab.companion.source_selection import select_sources
-from awwab.library.models import Source
+from awwab.companion.source_selection import CandidateSource, select_sources
 
 MAX_REPLY_LENGTH = 1500
 CRISIS_TOPICS = ["hope", "anxiety", "loneliness"]
@@ -29,11 +28,13 @@ class Reply:
 
     text: str = field(default="", repr=False)
     model_output: str = field(default="", repr=False)
-    cited_sources: Sequence[Source] = ()
+    cited_sources: Sequence[CandidateSource] = ()
     raises_crisis: bool = False
 
 
-def compose_reply(model: CompanionModel, conversation: Conversation, candidates: Sequence[Source]) -> Reply:
+def compose_reply(
+    model: CompanionModel, conversation: Conversation, candidates: Sequence[CandidateSource]
+) -> Reply:
     sources = _retrieve_sources(conversation, candidates)
     sources_by_id = {source.id: source for source in sources}
     model_output = model.generate_reply(build_prompt(conversation, sources))
@@ -52,7 +53,9 @@ def compose_reply(model: CompanionModel, conversation: Conversation, candidates:
     )
 
 
-def _retrieve_sources(conversation: Conversation, candidates: Sequence[Source]) -> list[Source]:
+def _retrieve_sources(
+    conversation: Conversation, candidates: Sequence[CandidateSource]
+) -> list[CandidateSource]:
     exchanges = conversation.exchanges
     cited_ids = {source_id for exchange in exchanges for source_id in find_source_ids(exchange.reply)}
     if conversation.is_crisis:

@@ -2,10 +2,10 @@ import math
 import re
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import dataclass
 from functools import cache
 
-from sqlalchemy import or_, select
-from sqlalchemy.orm import load_only
+from sqlalchemy import bindparam, or_, select
 
 from awwab.accounts.enums import Madhhab, Sex
 from awwab.companion.text.normalization import normalize_text
@@ -43,30 +43,45 @@ STOP_WORDS = frozenset(
     """.split()  # noqa: SIM905
 )
 
-
-def list_eligible_sources(madhhab: Madhhab, sex: Sex) -> Sequence[Source]:
-    statement = select(Source).where(
-        Source.madhhab.in_([SourceMadhhab.BOTH, SourceMadhhab(madhhab)]),
-        or_(Source.audience.is_(None), Source.audience == sex),
+ELIGIBLE_SOURCES = (
+    select(Source.id, Source.kind, Source.number, Source.ref, Source.title, Source.topics, Source.translation)
+    .where(
+        or_(Source.madhhab == SourceMadhhab.BOTH, Source.madhhab == bindparam("madhhab")),
+        or_(Source.audience.is_(None), Source.audience == bindparam("sex")),
         Source.is_cautionary.is_(False),
     )
-    # The result is used after its session closes, so reading any other column raises an error.
-    columns = load_only(
-        Source.kind, Source.number, Source.ref, Source.title, Source.topics, Source.translation
-    )
-    return db.session.scalars(statement.options(columns).order_by(Source.id)).all()
+    .order_by(Source.id)
+)
+
+
+@dataclass
+class CandidateSource:
+    """The columns of a Source that a reply needs. Each turn loads every candidate, so it is no ORM object."""
+
+    id: str
+    kind: SourceKind
+    number: str
+    ref: str
+    title: str
+    topics: list[str]
+    translation: str
+
+
+def list_eligible_sources(madhhab: Madhhab, sex: Sex) -> list[CandidateSource]:
+    rows = db.session.execute(ELIGIBLE_SOURCES, {"madhhab": SourceMadhhab(madhhab), "sex": sex})
+    return [CandidateSource(*row) for row in rows]
 
 
 def select_sources(
-    text: str, topics: list[str], candidates: Sequence[Source], recently_cited_ids: set[str]
-) -> list[Source]:
+    text: str, topics: list[str], candidates: Sequence[CandidateSource], recently_cited_ids: set[str]
+) -> list[CandidateSource]:
     """Returns the best of `candidates` for `text` and its ranked `topics`, best first."""
     words = set(normalize_text(text).split())
     names = words & PROPHET_NAMES
     numbers = set(SOURCE_NUMBER.findall(text))
     text_scores = _score_shared_words(text, candidates)
 
-    def score_source(source: Source) -> float:
+    def score_source(source: CandidateSource) -> float:
         return (
             sum(score for topic, score in zip(topics, TOPIC_SCORES, strict=False) if topic in source.topics)
             + MAIN_TOPIC_SCORE * (source.topics[0] == topics[0])
@@ -81,7 +96,7 @@ def select_sources(
     return sorted(candidates, key=score_source, reverse=True)[:RETRIEVED_SOURCE_COUNT]
 
 
-def _score_shared_words(text: str, candidates: Sequence[Source]) -> dict[str, float]:
+def _score_shared_words(text: str, candidates: Sequence[CandidateSource]) -> dict[str, float]:
     """Scores each candidate by the TF-IDF of the stems that it shares with `text`."""
     stem_counts_by_id = {
         source.id: _count_source_stems(f"{source.ref} {source.title} {source.translation}")

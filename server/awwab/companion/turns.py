@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from awwab.accounts.locking import lock_user, lock_user_row
 from awwab.accounts.models import User
-from awwab.companion.history import list_recent_messages, read_exchange
+from awwab.companion.history import find_message, list_recent_messages, read_exchange
 from awwab.companion.models import ChatMessage, ChatReservation, ChatRole
 from awwab.companion.quota import count_reply, list_pending_message_ids, release_reservation, reserve_reply
 from awwab.companion.replies import Reply
@@ -56,7 +56,7 @@ def begin_turn(user: User, request: ChatSend, is_crisis: bool, timeout_seconds: 
 def finish_turn(reservation: ChatReservation, reply: Reply) -> None:
     """Stores nothing if the history or the account was deleted while the model ran."""
     lock_user_row(reservation.user_id)
-    message = db.session.get(ChatMessage, (reservation.user_id, reservation.message_id))
+    message = find_message(reservation.user_id, reservation.message_id)
     if release_reservation(reservation) and message is not None:
         if reply.raises_crisis:
             _store_guidance_once(message)
@@ -71,7 +71,7 @@ def _find_retried_message(user_id: UUID, request: ChatSend) -> ChatMessage | Non
     if request.id in pending_ids:
         raise ReplyPendingError
     if request.id is not None:
-        return db.session.get(ChatMessage, (user_id, request.id))
+        return find_message(user_id, request.id)
     # Without an id, the text of a recent failed message identifies a retry.
     for message in list_recent_messages(user_id):
         if message.awaits_reply and message.id not in pending_ids and message.text == request.text:

@@ -3,6 +3,7 @@ from collections.abc import Sequence
 
 from cryptography.fernet import Fernet, MultiFernet
 from flask import Flask
+from pydantic_core import from_json
 from sqlalchemy import Dialect, LargeBinary, TypeDecorator
 
 from awwab.core.dependency import Dependency
@@ -24,7 +25,7 @@ class Encrypted(TypeDecorator[object]):
     def process_result_value(self, value: bytes | None, dialect: Dialect) -> object:
         if value is None:
             return None
-        return json.loads(column_cipher.get().decrypt(value).decode())
+        return from_json(column_cipher.get().decrypt(value), cache_strings=False)
 
 
 def register_encryption(app: Flask, encryption_keys: Sequence[str]) -> None:

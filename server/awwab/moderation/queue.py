@@ -5,8 +5,8 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Row, Select, bindparam, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import Integer, Row, Select, bindparam, case, func, select
+from sqlalchemy.orm import Bundle, aliased
 
 from awwab.accounts.models import User
 from awwab.community.models import Post
@@ -65,24 +65,32 @@ def _load_open_reports(case_keys: Sequence[UUID | None]) -> dict[UUID | None, li
 @cache
 def _build_open_reports_select() -> Select[*tuple[Any, ...]]:
     reporter = aliased(User)
+    reporter_age = select(Report.created_at - reporter.created_at).where(
+        reporter.id == Report.reporter_id, reporter.deleted_at.is_(None)
+    )
     encouragement_count = select(func.count()).where(
         Encouragement.from_id == Report.reported_user_id,
         Encouragement.at > bindparam("period_start"),
     )
     return (
         select(
-            Report,
-            Post,
+            Bundle(
+                "report", Report.id, Report.target_type, Report.reason, Report.is_automatic, Report.created_at
+            ),
+            Bundle(
+                "post", Post.id, Post.text, Post.day_bucket, Post.hidden, Post.created_at, Post.deleted_at
+            ),
             CASE_KEY.label("case_key"),
             PUBLIC_ALIAS,
             User.banned_at,
-            (Report.created_at - reporter.created_at).label("reporter_age"),
-            encouragement_count.label("encouragement_count"),
+            reporter_age.label("reporter_age"),
+            case((Report.post_id.is_(None), encouragement_count.scalar_subquery())).label(
+                "encouragement_count"
+            ),
         )
         .select_from(Report)
         .outerjoin(Post, Post.id == Report.post_id)
         .outerjoin(User, User.id == TARGET_USER_ID)
-        .outerjoin(reporter, (reporter.id == Report.reporter_id) & reporter.deleted_at.is_(None))
         .where(Report.status == ReportStatus.OPEN, CASE_KEY.in_(bindparam("case_keys")))
         .order_by(Report.created_at)
     )
@@ -91,18 +99,18 @@ def _build_open_reports_select() -> Select[*tuple[Any, ...]]:
 def _build_case(rows: list[ReportRow]) -> ModerationCase:
     oldest = rows[0]
     return ModerationCase(
-        id=oldest.Report.id,
-        target_type=oldest.Report.target_type,
+        id=oldest.report.id,
+        target_type=oldest.report.target_type,
         alias=oldest.alias,
         is_banned=oldest.banned_at is not None,
-        is_crisis=any(row.Report.reason == ReportReason.SELF_HARM for row in rows),
-        post=ReportedPost.model_validate(oldest.Post) if oldest.Post else None,
-        sent_encouragement_count=None if oldest.Post else oldest.encouragement_count,
-        reports=[_build_case_report(row.Report, row.reporter_age) for row in rows],
+        is_crisis=any(row.report.reason == ReportReason.SELF_HARM for row in rows),
+        post=ReportedPost(**oldest.post._asdict()) if oldest.post.id else None,
+        sent_encouragement_count=oldest.encouragement_count,
+        reports=[_build_case_report(row.report, row.reporter_age) for row in rows],
     )
 
 
-def _build_case_report(report: Report, reporter_age: timedelta | None) -> CaseReport:
+def _build_case_report(report: ReportRow, reporter_age: timedelta | None) -> CaseReport:
     return CaseReport(
         id=report.id,
         reason=report.reason,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from awwab.accounts.locking import lock_user_row
 from awwab.accounts.models import User
@@ -14,13 +14,24 @@ from awwab.moderation.bans import apply_ban
 from awwab.moderation.models import ModerationAction, ModerationActionType
 from awwab.moderation.queue import CASE_KEY, TARGET_USER_ID
 
+CASE_BY_REPORT_ID = (
+    select(Report.post_id, CASE_KEY.label("key"), TARGET_USER_ID.label("user_id"))
+    .outerjoin(Post, Post.id == Report.post_id)
+    .where(Report.id == bindparam("report_id"), TARGET_USER_ID.is_distinct_from(bindparam("moderator_id")))
+)
+OPEN_REPORT_UPDATE = (
+    update(Report)
+    .where(bindparam("case_key", type_=Report.id.type) == CASE_KEY, Report.status == ReportStatus.OPEN)
+    .values(status=bindparam("new_status"))
+    .returning(Report.id)
+    .execution_options(synchronize_session=False)
+)
+
 
 def resolve_case(moderator: User, report_id: UUID, action: ModerationActionType) -> None:
     """Applies `action` to the target of `report_id` and closes every open report about that target."""
     case = db.session.execute(
-        select(Report.post_id, CASE_KEY.label("key"), TARGET_USER_ID.label("user_id"))
-        .outerjoin(Post, Post.id == Report.post_id)
-        .where(Report.id == report_id, TARGET_USER_ID.is_distinct_from(moderator.id))
+        CASE_BY_REPORT_ID, {"report_id": report_id, "moderator_id": moderator.id}
     ).first()
     if case is None:
         raise NotFoundError(f"Report {report_id} does not exist")
@@ -51,12 +62,7 @@ def resolve_case(moderator: User, report_id: UUID, action: ModerationActionType)
 
 def _close_reports(case_key: UUID, report_id: UUID, action: ModerationActionType) -> None:
     status = ReportStatus.DISMISSED if action == ModerationActionType.DISMISS else ReportStatus.ACTIONED
-    closed_ids = db.session.scalars(
-        update(Report)
-        .where(CASE_KEY.in_([case_key]), Report.status == ReportStatus.OPEN)
-        .values(status=status)
-        .returning(Report.id)
-    ).all()
+    closed_ids = db.session.scalars(OPEN_REPORT_UPDATE, {"case_key": case_key, "new_status": status}).all()
     if report_id not in closed_ids:
         raise ConflictError("report_already_resolved", f"Report {report_id} is not open")
 

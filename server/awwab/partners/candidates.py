@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from functools import cache
 
-from sqlalchemy import ColumnElement, Select, bindparam, exists, select, union_all
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, select, union_all
 
 from awwab.accounts.models import User
 from awwab.billing.access import build_premium_condition
@@ -33,6 +33,11 @@ def find_best_request(user: User, now: datetime) -> Partnership | None:
 def _build_best_request_select() -> Select[Partnership]:
     user_id = bindparam("user_id", type_=User.id.type)
     has_similar_streak = Streak.start_at.between(bindparam("min_streak_start"), bindparam("max_streak_start"))
+    is_eligible = and_(
+        build_premium_condition(User.id),
+        build_unblocked_condition(user_id, User.id),
+        ~_build_shared_history_condition(user_id),
+    )
     return (
         select(Partnership)
         .join(User, User.id == Partnership.user_a_id)
@@ -44,9 +49,8 @@ def _build_best_request_select() -> Select[Partnership]:
             User.sex == bindparam("sex"),
             User.banned_at.is_(None),
             User.deleted_at.is_(None),
-            build_premium_condition(User.id),
-            build_unblocked_condition(user_id, User.id),
-            ~_build_shared_history_condition(user_id),
+            # IS TRUE stops the planner from trying each subquery as a join, which outlasts the query.
+            is_eligible.is_(True),
         )
         .order_by(has_similar_streak.desc(), User.last_active_at.desc(), Partnership.created_at)
         .limit(1)

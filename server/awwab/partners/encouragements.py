@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from awwab.accounts.locking import lock_user
 from awwab.accounts.models import User
-from awwab.community.hourly_limits import enforce_hourly_limit
+from awwab.community.hourly_limits import build_hourly_count, enforce_hourly_limit
 from awwab.core.database import db
 from awwab.core.errors import ConflictError
 from awwab.notifications.delivery import NotificationBody, notify_user
@@ -14,6 +14,18 @@ from awwab.partners.schemas import EncouragementResponse
 
 MAX_ENCOURAGEMENTS_PER_HOUR = 10
 LISTED_ENCOURAGEMENT_COUNT = 20
+
+HOURLY_ENCOURAGEMENT_COUNT = build_hourly_count(
+    Encouragement.at,
+    Encouragement.from_id == bindparam("user_id"),
+    (Encouragement.preset_key == EncouragementPreset.SUPPORT_REQUEST) == bindparam("is_support_request"),
+)
+RECENT_ENCOURAGEMENTS = (
+    select(Encouragement)
+    .filter_by(partnership_id=bindparam("partnership_id"))
+    .order_by(Encouragement.at.desc())
+    .limit(LISTED_ENCOURAGEMENT_COUNT)
+)
 
 
 def create_encouragement(
@@ -28,9 +40,11 @@ def create_encouragement(
 
     # Support requests are counted separately, so that earlier encouragements never block one.
     is_support_request = preset_key == EncouragementPreset.SUPPORT_REQUEST
-    has_same_type = (Encouragement.preset_key == EncouragementPreset.SUPPORT_REQUEST).is_(is_support_request)
     enforce_hourly_limit(
-        MAX_ENCOURAGEMENTS_PER_HOUR, Encouragement.at, Encouragement.from_id == sender.id, has_same_type
+        MAX_ENCOURAGEMENTS_PER_HOUR,
+        HOURLY_ENCOURAGEMENT_COUNT,
+        user_id=sender.id,
+        is_support_request=is_support_request,
     )
 
     encouragement = Encouragement(
@@ -45,12 +59,7 @@ def create_encouragement(
 
 
 def list_recent_encouragements(partnership_id: UUID, viewer_id: UUID) -> list[EncouragementResponse]:
-    encouragements = db.session.scalars(
-        select(Encouragement)
-        .filter_by(partnership_id=partnership_id)
-        .order_by(Encouragement.at.desc())
-        .limit(LISTED_ENCOURAGEMENT_COUNT)
-    )
+    encouragements = db.session.scalars(RECENT_ENCOURAGEMENTS, {"partnership_id": partnership_id})
     return [_build_response(encouragement, viewer_id) for encouragement in encouragements]
 
 

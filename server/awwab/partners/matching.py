@@ -15,7 +15,7 @@ from awwab.partners.partnerships import (
 )
 
 
-def request_match(user: User) -> None:
+def request_match(user: User) -> Partnership:
     """Matches `user` or stores a pending request. A repeated call keeps the request or partnership."""
     require_feature_access(user.id, Feature.PARTNER_MATCHING)
     lock_user(user)
@@ -26,43 +26,48 @@ def request_match(user: User) -> None:
         close_open_partnership(user)
         partnership = None
     if partnership is None or partnership.status == PartnershipStatus.PENDING:
-        _match_or_store_request(user, has_request=partnership is not None)
+        partnership = _match_or_store_request(user, partnership)
     db.session.commit()
+    return partnership
 
 
-def retry_match(user: User) -> None:
-    """Two waiting users become compatible when a block is removed or a subscription is renewed."""
-    if _has_pending_request(user) and has_feature_access(user.id, Feature.PARTNER_MATCHING):
+def retry_match(user: User) -> Partnership | None:
+    """Returns the open partnership after another attempt to match a pending request.
+
+    Two waiting users become compatible when a block is removed or a subscription is renewed.
+    """
+    partnership = find_open_partnership(user.id)
+    if _is_pending_request(partnership) and has_feature_access(user.id, Feature.PARTNER_MATCHING):
         lock_matching_pool(user)
         # Another user can have matched the request before the lock was acquired.
-        if _has_pending_request(user):
-            _match_or_store_request(user, has_request=True)
+        partnership = find_open_partnership(user.id)
+        if _is_pending_request(partnership):
+            partnership = _match_or_store_request(user, partnership)
         db.session.commit()
+    return partnership
 
 
-def _create_request(user: User) -> None:
+def _create_request(user: User) -> Partnership:
     request = Partnership(user_a_id=user.id)
     db.session.add(request)
     db.session.flush()
     db.session.add(OpenPartnership(user_id=user.id, partnership_id=request.id))
     emit_partnership_update(request)
+    return request
 
 
-def _has_pending_request(user: User) -> bool:
-    request = find_open_partnership(user.id)
+def _is_pending_request(request: Partnership | None) -> bool:
     return bool(
         request and request.status == PartnershipStatus.PENDING and not request.is_expired(get_current_time())
     )
 
 
-def _match_or_store_request(user: User, has_request: bool) -> None:
+def _match_or_store_request(user: User, own_request: Partnership | None) -> Partnership:
     now = get_current_time()
     partnership = find_best_request(user, now)
     if partnership is None:
-        if not has_request:
-            _create_request(user)
-        return
-    if has_request:
+        return own_request or _create_request(user)
+    if own_request:
         close_open_partnership(user)
     partnership.user_b_id = user.id
     partnership.status = PartnershipStatus.ACTIVE
@@ -72,3 +77,4 @@ def _match_or_store_request(user: User, has_request: bool) -> None:
     db.session.commit()
     for user_id in partnership.get_user_ids():
         notify_user(user_id, NotificationBody.MATCH_FOUND)
+    return partnership

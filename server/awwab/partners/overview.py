@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import exists, select
 
 from awwab.accounts.models import User
 from awwab.check_ins.models import CheckIn
@@ -10,19 +10,19 @@ from awwab.core.clock import get_current_time
 from awwab.core.database import db
 from awwab.partners.encouragements import list_recent_encouragements
 from awwab.partners.models import Partnership, PartnershipStatus
-from awwab.partners.partnerships import (
-    build_membership_condition,
-    build_partner_id_column,
-    find_open_partnership,
-)
+from awwab.partners.partnerships import USER_ID, build_membership_condition, build_partner_id_column
 from awwab.partners.schemas import FormerPartnership, PartnerCheckIn, PartnerProgress, PartnershipResponse
-from awwab.streaks.current_streak import find_streak_start
+from awwab.streaks.models import Streak
 
 SHARED_CHECK_IN_COUNT = 14
 LISTED_FORMER_PARTNERSHIP_COUNT = 10
 INACTIVITY_BEFORE_REMATCH = timedelta(days=7)
 
-USER_ID = bindparam("user_id", type_=User.id.type)
+PARTNER_SUMMARY = (
+    select(User.id, User.shares_prayer_counts, User.last_active_at, Streak.start_at)
+    .outerjoin(Streak, (Streak.user_id == User.id) & Streak.end_at.is_(None))
+    .where(User.id == USER_ID)
+)
 # Named columns keep the journal and the triggers from being loaded or decrypted.
 SHARED_CHECK_INS = (
     select(CheckIn.local_date, CheckIn.mood, CheckIn.urge, CheckIn.prayers_kept, CheckIn.prayers_excused)
@@ -43,9 +43,9 @@ FORMER_PARTNERSHIPS = (
 )
 
 
-def read_partnership_overview(user: User) -> PartnershipResponse:
+def read_partnership_overview(user: User, partnership: Partnership | None) -> PartnershipResponse:
+    """`partnership` is the active partnership or the pending request of `user`."""
     now = get_current_time()
-    partnership = find_open_partnership(user.id)
     former_partnerships = _list_former_partnerships(user.id)
     if partnership is None or partnership.is_expired(now):
         return PartnershipResponse(
@@ -60,27 +60,25 @@ def read_partnership_overview(user: User) -> PartnershipResponse:
         former_partnerships=former_partnerships,
     )
     if partnership.status == PartnershipStatus.ACTIVE:
-        partner = db.session.get_one(User, partnership.get_partner_id(user.id))
-        overview.partner = _read_progress(partner)
+        partner = db.session.execute(PARTNER_SUMMARY, {"user_id": partnership.get_partner_id(user.id)}).one()
+        check_ins = _list_shared_check_ins(partner.id, partner.shares_prayer_counts)
+        overview.partner = PartnerProgress(streak_start_at=partner.start_at, check_ins=check_ins)
         overview.is_rematch_offered = now - partner.last_active_at >= INACTIVITY_BEFORE_REMATCH
         overview.encouragements = list_recent_encouragements(partnership.id, user.id)
     return overview
 
 
-def _read_progress(partner: User) -> PartnerProgress:
-    rows = db.session.execute(SHARED_CHECK_INS, {"user_id": partner.id})
-    check_ins = [
+def _list_shared_check_ins(partner_id: UUID, shares_prayer_counts: bool) -> list[PartnerCheckIn]:
+    rows = db.session.execute(SHARED_CHECK_INS, {"user_id": partner_id})
+    return [
         PartnerCheckIn(
             local_date=row.local_date,
             mood=row.mood,
             urge=row.urge,
-            prayers_kept=row.prayers_kept
-            if partner.shares_prayer_counts and not row.prayers_excused
-            else None,
+            prayers_kept=row.prayers_kept if shares_prayer_counts and not row.prayers_excused else None,
         )
         for row in rows
     ]
-    return PartnerProgress(streak_start_at=find_streak_start(partner.id), check_ins=check_ins)
 
 
 def _list_former_partnerships(user_id: UUID) -> list[FormerPartnership]:

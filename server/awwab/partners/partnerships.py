@@ -19,6 +19,11 @@ OPEN_PARTNERSHIP = (
     .where(OpenPartnership.user_id == bindparam("user_id"))
     .execution_options(populate_existing=True)
 )
+OPEN_PARTNERSHIP_DELETE = (
+    delete(OpenPartnership)
+    .filter_by(partnership_id=bindparam("partnership_id"))
+    .execution_options(synchronize_session="fetch")
+)
 
 
 def lock_matching_pool(user: User) -> None:
@@ -37,6 +42,14 @@ def build_partner_id_column(user_id: UserId) -> ColumnElement[UUID]:
     return case((Partnership.user_a_id == user_id, Partnership.user_b_id), else_=Partnership.user_a_id)
 
 
+USER_ID = bindparam("user_id", type_=User.id.type)
+ACTIVE_PARTNER_ID = (
+    select(build_partner_id_column(USER_ID))
+    .join_from(Partnership, OpenPartnership)
+    .where(OpenPartnership.user_id == USER_ID, Partnership.status == PartnershipStatus.ACTIVE)
+)
+
+
 def find_open_partnership(user_id: UUID) -> Partnership | None:
     """Returns the active partnership or the pending request, which may have expired."""
     return db.session.scalar(OPEN_PARTNERSHIP, {"user_id": user_id})
@@ -52,8 +65,8 @@ def emit_partnership_update(partnership: Partnership) -> None:
 
 
 def emit_progress_update(user: User) -> None:
-    if partnership := find_active_partnership(user.id):
-        emit_after_commit(PARTNER_UPDATE_EVENT, PartnerUpdate(), [partnership.get_partner_id(user.id)])
+    if partner_id := db.session.connection().scalar(ACTIVE_PARTNER_ID, {"user_id": user.id}):
+        emit_after_commit(PARTNER_UPDATE_EVENT, PartnerUpdate(), [partner_id])
 
 
 def close_open_partnership(user: User) -> None:
@@ -63,7 +76,7 @@ def close_open_partnership(user: User) -> None:
     if partnership is None:
         return
     emit_partnership_update(partnership)
-    db.session.execute(delete(OpenPartnership).filter_by(partnership_id=partnership.id))
+    db.session.execute(OPEN_PARTNERSHIP_DELETE, {"partnership_id": partnership.id})
     if partnership.status == PartnershipStatus.PENDING:
         db.session.delete(partnership)
     else:

@@ -15,8 +15,8 @@ blueprint = APIBlueprint("partners", __name__)
 @blueprint.output(PartnershipResponse)
 def get_partnership() -> PartnershipResponse:
     user = get_onboarded_user()
-    retry_match(user)
-    return read_partnership_overview(user)
+    partnership = retry_match(user)
+    return read_partnership_overview(user, partnership)
 
 
 # Each match reveals a user's check-ins, so the limit stops one account from cycling through the pool.
@@ -25,8 +25,8 @@ def get_partnership() -> PartnershipResponse:
 @blueprint.output(PartnershipResponse)
 def request_partnership() -> PartnershipResponse:
     user = get_unbanned_user()
-    request_match(user)
-    return read_partnership_overview(user)
+    partnership = request_match(user)
+    return read_partnership_overview(user, partnership)
 
 
 @blueprint.delete("/partnership")
@@ -34,7 +34,7 @@ def request_partnership() -> PartnershipResponse:
 def end_partnership() -> PartnershipResponse:
     user = get_onboarded_user()
     leave_partnership(user)
-    return read_partnership_overview(user)
+    return read_partnership_overview(user, partnership=None)
 
 
 @blueprint.post("/partnership/encouragements")

@@ -1,9 +1,10 @@
 """Operations on any synced table. Each runs inside a revision that the caller has started."""
 
+from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Delete, bindparam, delete, select
+from sqlalchemy import Delete, Row, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from awwab.accounts.models import User
@@ -18,7 +19,7 @@ TOMBSTONE_KEY = (
     Tombstone.table_name == bindparam("table_name"),
     Tombstone.id == bindparam("id"),
 )
-TOMBSTONE_SELECT = select(Tombstone).where(*TOMBSTONE_KEY)
+TOMBSTONE_SELECT = select(Tombstone.deleted_at).where(*TOMBSTONE_KEY)
 TOMBSTONE_DELETE = delete(Tombstone).where(*TOMBSTONE_KEY)
 
 
@@ -56,8 +57,12 @@ def add_tombstone(user: User, model: type[SyncedRecord], record_id: RecordId) ->
     upsert_record(user, Tombstone, str(record_id), table_name=model.__tablename__)
 
 
-def find_tombstone(user: User, model: type[SyncedRecord], record_id: RecordId) -> Tombstone | None:
-    return db.session.scalar(TOMBSTONE_SELECT, _build_tombstone_key(user, model, record_id))
+def find_tombstone(user: User, model: type[SyncedRecord], record_id: RecordId) -> Row[datetime] | None:
+    return (
+        db.session.connection()
+        .execute(TOMBSTONE_SELECT, _build_tombstone_key(user, model, record_id))
+        .first()
+    )
 
 
 def remove_tombstone(user: User, model: type[SyncedRecord], record_id: RecordId) -> None:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from awwab.accounts.models import User
 from awwab.core.database import db
@@ -9,6 +9,10 @@ from awwab.records.storage import delete_record
 from awwab.streaks.models import MilestoneAward, Streak
 
 MILESTONE_DAYS = (1, 7, 30, 60, 90, 180, 365)
+
+STREAK_AWARDS = select(MilestoneAward).where(
+    MilestoneAward.user_id == bindparam("user_id"), MilestoneAward.streak_id.in_(bindparam("streak_ids"))
+)
 
 
 def compute_earned_at(streak: Streak, days: int) -> datetime:
@@ -56,16 +60,16 @@ def grant_due_awards(user: User, now: datetime) -> None:
 
 
 def list_awards(user: User, *streaks: Streak) -> Sequence[MilestoneAward]:
-    has_streak = MilestoneAward.streak_id.in_([streak.id for streak in streaks])
-    return db.session.scalars(
-        select(MilestoneAward).where(MilestoneAward.user_id == user.id, has_streak)
-    ).all()
+    parameters = {"user_id": user.id, "streak_ids": [streak.id for streak in streaks]}
+    return db.session.scalars(STREAK_AWARDS, parameters).all()
 
 
 def transfer_awards(user: User, source: Streak, target: Streak) -> None:
     """Gives the awards of `source` to `target`, keeping one award per milestone."""
-    target_days = {award.days for award in list_awards(user, target)}
-    for award in list_awards(user, source):
+    awards = list_awards(user, source, target)
+    source_awards = [award for award in awards if award.streak_id == source.id]
+    target_days = {award.days for award in awards if award.streak_id == target.id}
+    for award in source_awards:
         if award.days in target_days:
             delete_record(user, MilestoneAward, award.id)
         else:

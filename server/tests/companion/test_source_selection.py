@@ -16,19 +16,24 @@ def select_best_source(text, recently_cited_ids=()):
     )[0]
 
 
+def list_candidate_records(madhhab, sex):
+    candidate_ids = {source.id for source in list_eligible_sources(madhhab, sex)}
+    return [source for source in read_catalogue() if source.id in candidate_ids]
+
+
 @pytest.mark.parametrize("madhhab", ["sunni", "shia"])
 def test_candidates_stay_within_the_madhhab(madhhab):
-    assert {source.madhhab for source in list_eligible_sources(madhhab, "man")} == {"both", madhhab}
+    assert {source.madhhab for source in list_candidate_records(madhhab, "man")} == {"both", madhhab}
 
 
 @pytest.mark.parametrize("sex", ["man", "woman"])
 def test_candidates_omit_passages_addressed_to_the_other_sex(sex):
-    assert {source.audience for source in list_eligible_sources("sunni", sex)} == {None, sex}
+    assert {source.audience for source in list_candidate_records("sunni", sex)} == {None, sex}
 
 
 @pytest.mark.parametrize("madhhab", ["sunni", "shia"])
 def test_cautionary_sources_are_never_candidates(madhhab):
-    assert not any(source.is_cautionary for source in list_eligible_sources(madhhab, "man"))
+    assert not any(source.is_cautionary for source in list_candidate_records(madhhab, "man"))
 
 
 def test_every_library_topic_has_cues_and_a_canned_reply():
