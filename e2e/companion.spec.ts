@@ -74,6 +74,18 @@ test('on a small phone the reply does not push the call button off the screen', 
   await expect(page.getByRole('button', { name: 'Call 999' })).toBeInViewport({ ratio: 1 });
 });
 
+test('reopening the chat after crisis guidance shows the call button', async ({ page, device }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await device.openApp({ user: await createUser(), screen: 'Companion' });
+  await sendChatMessage(page, CRISIS_MESSAGE);
+  await expectMessagesLeft(page, 9);
+
+  await device.openApp({ screen: 'Companion' });
+  await expectMessagesLeft(page, 9);
+
+  await expect(page.getByRole('button', { name: 'Call 999' })).toBeInViewport({ ratio: 1 });
+});
+
 test('crisis help and SOS open from the chat in airplane mode', async ({ page, device }) => {
   await device.openApp({ user: await createUser(), screen: 'Companion' });
   await device.setAirplaneMode(true);

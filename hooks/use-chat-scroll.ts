@@ -8,6 +8,7 @@ const ANCHOR_TOLERANCE = 24;
 
 interface ChatScrollProps extends Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> {
   ref: RefObject<FlashListRef<ChatRow> | null>;
+  initialScrollIndex: number | undefined;
 }
 
 /**
@@ -53,5 +54,12 @@ export function useChatScroll(rows: ChatRow[]): ChatScrollProps {
   });
   useEffect(() => restoreAnchor(), [guidanceKey, lastKey]);
 
-  return { ref, onScroll: trackScroll, onLayout: scrollToAnchor, onContentSizeChange: scrollToAnchor };
+  return {
+    ref,
+    // FlashList repeats its initial scroll for a moment after mounting, by default to the last row.
+    initialScrollIndex: guidanceIndex < 0 ? undefined : guidanceIndex,
+    onScroll: trackScroll,
+    onLayout: scrollToAnchor,
+    onContentSizeChange: scrollToAnchor,
+  };
 }
