@@ -18,21 +18,28 @@ it('keeps a message complete when a stale copy is still pending', () => {
   expect(messages).toMatchObject([{ id: 'a', status: 'complete' }]);
 });
 
-it('dates a new message last when the device clock is behind', () => {
+it('gives a new message the latest timestamp when the device clock is behind', () => {
   const time = getNextMessageTime([buildMessage('a', '01:00')], new Date('2027-01-04T00:00:00Z'));
 
   expect(time).toBe('2027-01-05T01:00:00.001Z');
 });
 
-it('splits a reply at its markers and drops the full stop after one', () => {
-  expect(splitReply('Read this: [[source:quran-39-53]]. Then rest.')).toEqual([
+it('splits a reply at its markers', () => {
+  expect(splitReply('Read this: [[source:quran-39-53]] Then rest.')).toEqual([
     { kind: 'text', text: 'Read this:' },
     { kind: 'source', sourceId: 'quran-39-53' },
     { kind: 'text', text: 'Then rest.' },
   ]);
 });
 
-it('puts the awaited reply after the crisis guidance', () => {
+it('drops the full stop after a marker', () => {
+  expect(splitReply('[[source:quran-39-53]]. Then rest.')).toEqual([
+    { kind: 'source', sourceId: 'quran-39-53' },
+    { kind: 'text', text: 'Then rest.' },
+  ]);
+});
+
+it('puts the pending reply after the crisis guidance', () => {
   const message = buildMessage('a', '01:00', 'pending');
 
   const rows = buildChatRows([message, createPendingReply(message, true)]);
@@ -40,7 +47,7 @@ it('puts the awaited reply after the crisis guidance', () => {
   expect(rows.map(({ key }) => key)).toEqual(['a', 'a:guidance', 'a:reply']);
 });
 
-it('puts the awaited reply to an older, retried message last', () => {
+it('puts the pending reply to an older, retried message last', () => {
   const rows = buildChatRows([buildMessage('a', '01:00', 'pending'), buildMessage('b', '01:05')]);
 
   expect(rows.map(({ key }) => key)).toEqual(['a', 'b', 'a:reply']);

@@ -6,6 +6,7 @@ import { getInstantAt, getLocalTime } from './local-date';
 import {
   MAX_PENDING_NOTIFICATIONS,
   type NotificationPlanInput,
+  type PlannedNotification,
   planNotifications,
 } from './notification-plan';
 import { PRAYERS } from './prayer-settings';
@@ -92,7 +93,7 @@ it("keeps a daily reminder at its time on the device's clock across a daylight s
   expect(new Set(times)).toEqual(new Set(['21:00']));
 });
 
-it('stays within the limit, with unique ids, future times and one final invitation', () => {
+describe('for any input', () => {
   const anyTime = fc.constantFrom(null, '00:00', '02:30', '23:59');
   const anyInput = fc.record({
     now: fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-01'), noInvalidDate: true }),
@@ -108,15 +109,30 @@ it('stays within the limit, with unique ids, future times and one final invitati
     checkInReminderTime: anyTime,
     hardestHourReminderTime: anyTime,
   });
-  fc.assert(
-    fc.property(anyInput, (input) => {
-      const plan = createPlan(input);
+
+  function assertForEveryPlan(assertPlan: (plan: PlannedNotification[], now: Date) => void) {
+    fc.assert(
+      fc.property(anyInput, (input) => assertPlan(createPlan(input), input.now)),
+      { seed: 1, numRuns: 60 },
+    );
+  }
+
+  it('plans between 60 notifications and the pending limit', () => {
+    assertForEveryPlan((plan) => {
       expect(plan.length).toBeGreaterThanOrEqual(60);
       expect(plan.length).toBeLessThanOrEqual(MAX_PENDING_NOTIFICATIONS);
-      expect(new Set(plan.map(({ id }) => id)).size).toBe(plan.length);
-      expect(plan.filter(({ triggerAt }) => triggerAt <= input.now)).toEqual([]);
-      expect(plan.filter(({ isLast }) => isLast)).toEqual([plan.at(-1)]);
-    }),
-    { seed: 1, numRuns: 60 },
-  );
+    });
+  });
+
+  it('gives each notification a unique id', () => {
+    assertForEveryPlan((plan) => expect(new Set(plan.map(({ id }) => id)).size).toBe(plan.length));
+  });
+
+  it('plans only future times', () => {
+    assertForEveryPlan((plan, now) => expect(plan.filter(({ triggerAt }) => triggerAt <= now)).toEqual([]));
+  });
+
+  it('sets isLast on the last notification only', () => {
+    assertForEveryPlan((plan) => expect(plan.filter(({ isLast }) => isLast)).toEqual([plan.at(-1)]));
+  });
 });

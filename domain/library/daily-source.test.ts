@@ -12,7 +12,7 @@ describe.each(['sunni', 'shia'] as const)('over a year for a %s member', (madhha
     expect(new Set(sources.slice(0, 31)).size).toBe(31);
   });
 
-  it('draws on the Quran and that madhhab only', () => {
+  it('selects from the Quran and that madhhab only', () => {
     expect(new Set(sources.map((source) => source?.madhhab))).toEqual(new Set(['both', madhhab]));
   });
 

@@ -38,6 +38,10 @@ test('onboarding', async ({ page, device }) => {
   await device.captureScreen('onboarding-3-first-day');
   await pressButton(page, 'Continue');
   await device.captureScreen('onboarding-4-why');
+  await page.route('**/me/onboarding', () => undefined);
+  await pressButton(page, 'Begin my journey');
+  await expect(page.getByRole('button', { name: 'Begin my journey' })).toBeDisabled();
+  await device.captureScreen('onboarding-5-submitting');
 });
 
 test('account safety', async ({ page, device }) => {

@@ -38,6 +38,14 @@ test('prayer times after travel from a high latitude', async ({ page, device }) 
   await device.captureScreen('prayer-estimated');
 });
 
+test('prayer times without a location', async ({ page, device }) => {
+  const user = await createUser();
+  await user.callApi('PATCH /me', { lat: null, lng: null });
+  await device.openApp({ user, screen: 'PrayerTimes' });
+  await expect(page.getByRole('heading', { name: 'Where do you pray?' })).toBeVisible();
+  await device.captureScreen('prayer-no-location');
+});
+
 test('prayer settings', async ({ page, device }) => {
   await device.openApp({ user: await createUser(BIRMINGHAM), screen: 'PrayerSettings' });
   await page.getByRole('button', { name: 'Increase Fajr adjustment' }).click();

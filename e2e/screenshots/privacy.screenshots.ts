@@ -59,6 +59,16 @@ test('account data', async ({ page, device }) => {
   await device.captureScreen('privacy-delete-offline');
 });
 
+test('export failure', async ({ page, device }) => {
+  await page.route('**/me/export', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await device.openApp({ user: await createUser(), screen: 'ExportData' });
+  await pressButton(page, 'Export file');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await device.captureScreen('privacy-export-error');
+});
+
 test('lock offer and crash', async ({ page, device }) => {
   await device.openApp({ user: await createUser() });
   await page.evaluate(() =>

@@ -1,4 +1,4 @@
-"""Privacy"""
+"""Credential hashes of purged accounts."""
 
 import sqlalchemy as sa
 from alembic import op

@@ -26,15 +26,30 @@ def test_eleventh_message_in_crisis_gets_guidance_and_no_limit(chat, model):
     turn = chat.send_message(CRISIS_MESSAGE)
 
     assert (turn.text.strip(), turn.final_event) == (CRISIS_GUIDANCE, "chat:done")
+
+
+def test_eleventh_message_in_crisis_does_not_exceed_the_quota(chat, model):
+    chat.send_messages(10)
+
+    chat.send_message(CRISIS_MESSAGE)
+
     assert (len(model.prompts), chat.get_stored_count()) == (10, 10)
 
 
-def test_guidance_is_complete_and_free_while_the_model_is_down(chat, model):
+def test_guidance_is_complete_while_the_model_is_down(chat, model):
     model.output = CompanionModelError("timeout")
 
     turn = chat.send_message(CRISIS_MESSAGE)
 
-    assert (turn.text.strip(), turn.final_event, chat.get_stored_count()) == (CRISIS_GUIDANCE, "chat:done", 0)
+    assert (turn.text.strip(), turn.final_event) == (CRISIS_GUIDANCE, "chat:done")
+
+
+def test_guidance_uses_no_quota_while_the_model_is_down(chat, model):
+    model.output = CompanionModelError("timeout")
+
+    chat.send_message(CRISIS_MESSAGE)
+
+    assert chat.get_stored_count() == 0
 
 
 def test_retry_does_not_store_the_guidance_twice(chat, model):
@@ -48,7 +63,7 @@ def test_retry_does_not_store_the_guidance_twice(chat, model):
     assert [item["text"] for item in chat.list_history()] == [CRISIS_MESSAGE, CRISIS_GUIDANCE, "I hear you."]
 
 
-def test_model_marker_raises_the_guidance(chat, model):
+def test_model_marker_triggers_the_guidance(chat, model):
     model.output = "[[crisis]] Are you safe?"
 
     turn = chat.send_message("I think he had the right idea")

@@ -45,7 +45,7 @@ def test_neutral_introduction_of_a_stored_source_is_unchanged(reply):
         f"Read this (Quran 39:53). {MARKER}",
     ],
 )
-def test_valid_marker_stays_but_vouches_for_no_text_beside_it(passage):
+def test_unverified_text_beside_an_allowed_marker_is_removed(passage):
     assert sanitize_reply(f"{passage} Rest now.", ALLOWED_IDS) == f"{MARKER} Rest now."
 
 
@@ -112,7 +112,7 @@ def test_statement_after_an_introduction_without_a_marker_is_removed(introductio
     assert sanitize_reply(f"{introduction} Naps heal the heart. Rest.", ALLOWED_IDS) == "Rest."
 
 
-def test_later_marker_does_not_vouch_for_an_introduced_statement():
+def test_introduced_statement_is_removed_despite_a_later_marker():
     assert sanitize_reply(f"Here is a verse. Naps heal the heart. {MARKER}", ALLOWED_IDS) == MARKER
 
 

@@ -16,6 +16,10 @@ def select_best_source(text, recently_cited_ids=()):
     )[0]
 
 
+def read_library_topics():
+    return {topic for source in read_catalogue() for topic in source.topics}
+
+
 def list_candidate_records(madhhab, sex):
     candidate_ids = {source.id for source in list_eligible_sources(madhhab, sex)}
     return [source for source in read_catalogue() if source.id in candidate_ids]
@@ -36,10 +40,12 @@ def test_cautionary_sources_are_never_candidates(madhhab):
     assert not any(source.is_cautionary for source in list_candidate_records(madhhab, "man"))
 
 
-def test_every_library_topic_has_cues_and_a_canned_reply():
-    library_topics = {topic for source in read_catalogue() for topic in source.topics}
+def test_every_library_topic_has_cues():
+    assert set(TOPIC_CUES) == read_library_topics()
 
-    assert set(TOPIC_CUES) == set(REPLIES_BY_TOPIC) == library_topics
+
+def test_every_library_topic_has_a_canned_reply():
+    assert set(REPLIES_BY_TOPIC) == read_library_topics()
 
 
 def test_guard_leaves_the_canned_replies_unchanged():

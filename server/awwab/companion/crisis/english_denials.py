@@ -1,4 +1,4 @@
-"""Denials of risk, and the phrases that take a denial back."""
+"""Denials of risk, and the phrases that retract a denial."""
 
 from awwab.companion.crisis.terms import SELF_HARM_ACT
 
