@@ -2,8 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, WEB_URL } from './e2e/support/addresses';
 import { findChromium } from './e2e/support/find-chromium';
+import type { DeviceOptions } from './e2e/support/fixtures';
 
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   // All tests share one server, where partner matching and the feed connect their users.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
@@ -31,7 +32,10 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.screenshots.ts',
       timeout: 300_000,
-      use: { deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) },
+      use: {
+        deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1),
+        fontScale: Number(process.env.TEXT_SCALE ?? 1),
+      },
     },
     { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 600_000 },
   ],

@@ -27,6 +27,8 @@ declare global {
   var devApp: DevAppControls;
   /** Set before start-up, it replaces the dev API's default address. */
   var devApiUrl: string | undefined;
+  /** Set before start-up, it stands for the phone's text size setting. */
+  var devFontScale: number | undefined;
 }
 
 export function createDevAppControls(store: AppStore, services: AppServices): DevAppControls {

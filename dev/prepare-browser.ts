@@ -1,5 +1,7 @@
 import { Appearance, TextInput } from 'react-native';
 
+import { emulateTextSizing } from './emulate-text-sizing';
+
 /** Supplies what the app's libraries expect of a phone. It must finish before they are imported. */
 export async function prepareBrowser(): Promise<void> {
   // BottomSheetTextInput calls this, and react-native-web has only its deprecated name.
@@ -16,6 +18,8 @@ export async function prepareBrowser(): Promise<void> {
     'beforeend',
     '<style>#lockable-content[aria-hidden="true"] { visibility: hidden }</style>',
   );
+
+  if (globalThis.devFontScale) emulateTextSizing(globalThis.devFontScale);
 
   await loadScript('/canvaskit.js');
   Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: (fileName) => `/${fileName}` }) });

@@ -25,16 +25,19 @@ export class Device {
     page.on('close', () => apiProxy.close());
   }
 
-  static async create(page: Page): Promise<Device> {
+  static async create(page: Page, fontScale?: number): Promise<Device> {
     const apiProxy = await startApiProxy();
     await page.addInitScript(
-      ({ apiUrl, airplaneModeKey }) => {
-        globalThis.devApiUrl = apiUrl;
+      ({ devSettings, airplaneModeKey }) => {
+        Object.assign(globalThis, devSettings);
         Object.defineProperty(navigator, 'onLine', {
           get: () => localStorage.getItem(airplaneModeKey) !== 'true',
         });
       },
-      { apiUrl: apiProxy.url, airplaneModeKey: AIRPLANE_MODE_KEY },
+      {
+        devSettings: { devApiUrl: apiProxy.url, devFontScale: fontScale },
+        airplaneModeKey: AIRPLANE_MODE_KEY,
+      },
     );
     return new Device(page, apiProxy);
   }
@@ -55,6 +58,13 @@ export class Device {
     await this.page.waitForFunction(
       () => (globalThis.devApp?.store.getState().session.storageStatus ?? 'loading') !== 'loading',
     );
+  }
+
+  /** Like "Clear storage" or a reinstallation on Android, it also erases the secure store. */
+  async reinstallApp(): Promise<void> {
+    await this.page.goto('/canvaskit.js');
+    await this.page.evaluate(() => localStorage.clear());
+    await this.restartApp();
   }
 
   async navigate(screen: string, params?: object): Promise<void> {

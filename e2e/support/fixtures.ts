@@ -2,7 +2,12 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { Device } from './device';
 
-interface Fixtures {
+export interface DeviceOptions {
+  /** When set, the app sizes text as a phone with this text size setting does. */
+  fontScale: number | undefined;
+}
+
+interface Fixtures extends DeviceOptions {
   /** The phone that shows `page`. */
   device: Device;
   /** Another phone, with its own storage and connection. */
@@ -10,13 +15,14 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  async device({ page }, provide) {
-    const device = await Device.create(page);
+  fontScale: [undefined, { option: true }],
+  async device({ page, fontScale }, provide) {
+    const device = await Device.create(page, fontScale);
     await provide(device);
     expectNoUncaughtErrors(device);
   },
-  async secondDevice({ browser }, provide) {
-    const device = await Device.create(await browser.newPage());
+  async secondDevice({ browser, fontScale }, provide) {
+    const device = await Device.create(await browser.newPage(), fontScale);
     await provide(device);
     await device.page.close();
     expectNoUncaughtErrors(device);

@@ -1,0 +1,26 @@
+/** Runs in the page. Lists each word that is split across lines or that extends beyond the screen. */
+export function findTextDefects(): string[] {
+  const defects: string[] = [];
+  const horizontalScrollViews = [...document.querySelectorAll('div')].filter(
+    (view) => getComputedStyle(view).overflowX === 'auto',
+  );
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { currentNode: node } = walker;
+    const element = node.parentElement;
+    if (!element || element.closest('[aria-hidden="true"]:not([dir])')) continue;
+    const canOverflow =
+      getComputedStyle(element).textOverflow === 'ellipsis' ||
+      horizontalScrollViews.some((view) => view.contains(node));
+    for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{N}’]+/gu)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lineTops = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+      const { left, right } = range.getBoundingClientRect();
+      if (lineTops.size > 1) defects.push(`"${word}" is split across lines`);
+      if (!canOverflow && (left < 0 || right > innerWidth)) defects.push(`"${word}" is outside the screen`);
+    }
+  }
+  return [...new Set(defects)];
+}
