@@ -10,7 +10,8 @@ const CLOCK_DRIFT_TOLERANCE_MS = 2000;
 
 export const appLockSchema = z.object({
   pinHash: z.string(),
-  recoveryCodeHash: z.string(),
+  /** Null when an email sign-in restored the lock, and no code has been typed on this device since. */
+  recoveryCodeHash: z.string().nullable(),
   timeoutMinutes: z.number(),
   usesBiometrics: z.boolean(),
   failedAttemptCount: z.number(),

@@ -31,6 +31,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     hardestHourReminderTime: null,
     hasEmail: false,
     hasRecoveryCode: false,
+    hasPin: false,
     isOnboarded: true,
     isBanned: false,
     createdAt: '2026-01-01T12:00:00.000Z',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountPinNotice } from '@/components/accounts/account-pin-notice';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -15,7 +16,7 @@ import { selectRecoveryMethods } from '@/store/records/profile.selectors';
 export function AccountSafetyScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasEmail, hasRecoveryCode } = useProfile() ?? {};
+  const { hasEmail, hasPin, hasRecoveryCode } = useProfile() ?? {};
   const recoveryMethods = useAppSelector(selectRecoveryMethods);
   return (
     <Screen header={<ScreenHeader title={t('accounts.safety.title')} />}>
@@ -34,7 +35,7 @@ export function AccountSafetyScreen(): ReactElement {
           icon="email-outline"
           tone={hasEmail ? 'success' : 'primary'}
           title={t(hasEmail ? 'accounts.safety.changeEmail' : 'accounts.safety.addEmail')}
-          subtitle={t('accounts.safety.emailSubtitle')}
+          subtitle={t(hasPin ? 'accounts.safety.emailWithPinSubtitle' : 'accounts.safety.emailSubtitle')}
           onPress={() => navigation.navigate('AttachEmail')}
         />
         <ListRow
@@ -45,6 +46,7 @@ export function AccountSafetyScreen(): ReactElement {
           onPress={() => navigation.navigate('RecoveryCode')}
         />
       </ListGroup>
+      <AccountPinNotice />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '@/api/api-error';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
@@ -10,24 +11,35 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { EmailCredentials } from '@/domain/sign-in-codes';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectRecoveryMethods } from '@/store/records/profile.selectors';
 import { signInWithEmail } from '@/store/session/sign-in';
 import { synchronize } from '@/store/sync/synchronize';
 
+import { EmailPinPrompt } from './email-pin-prompt';
+
 /** The verified address belongs to another account: the user chooses which one stays on this device. */
 export function EmailConflict({ credentials }: { credentials: EmailCredentials }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const isRecoverable = useAppSelector(selectRecoveryMethods) !== 'none';
   const { run, isRunning, errorMessage } = useAsyncAction();
+  const [isPinRequired, setIsPinRequired] = useState(false);
 
   async function switchAccount(): Promise<void> {
     await dispatch(synchronize());
-    await dispatch(signInWithEmail(credentials));
+    try {
+      await dispatch(signInWithEmail(credentials));
+    } catch (error) {
+      if (getErrorCode(error) !== 'pin_required') throw error;
+      setIsPinRequired(true);
+    }
   }
 
+  if (isPinRequired) return <EmailPinPrompt credentials={credentials} onCodeInvalid={closeScreen} />;
   return (
     <Screen
       header={<ScreenHeader />}

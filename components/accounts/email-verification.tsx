@@ -15,17 +15,24 @@ import { PromptScreen } from './prompt-screen';
 interface EmailVerificationProps {
   /** From an opened link. It is never submitted without a tap, because anyone can send a link. */
   link?: EmailCredentials;
+  /** Skips the address step. */
+  initialEmail?: string;
   submitLabel: string;
   onSubmit: (credentials: EmailCredentials) => Promise<unknown>;
 }
 
 /** Asks for an address, sends it a code, and asks for that code. */
-export function EmailVerification({ link, submitLabel, onSubmit }: EmailVerificationProps): ReactElement {
+export function EmailVerification({
+  link,
+  initialEmail,
+  submitLabel,
+  onSubmit,
+}: EmailVerificationProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const resendAction = useAsyncAction();
-  const [email, setEmail] = useState(link?.email);
+  const [email, setEmail] = useState(initialEmail ?? link?.email);
 
   async function sendCode(address: string): Promise<void> {
     await dispatch(requestEmailCode(address));

@@ -8,7 +8,7 @@ import { useIsAppActive } from '@/hooks/use-is-app-active';
 import { useAppDispatch } from '@/hooks/use-store';
 import { appUnlocked } from '@/store/app-lock/app-lock.slice';
 import { changePin } from '@/store/app-lock/configure-lock';
-import { verifyRecoveryCode } from '@/store/app-lock/verify-user';
+import { type RecoveryCodeStatus, verifyRecoveryCode } from '@/store/app-lock/verify-user';
 
 import { PinCreation } from './pin-creation';
 
@@ -16,13 +16,13 @@ export function PinReset({ onBack }: { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isAppActive = useIsAppActive();
-  const [codeStatus, setCodeStatus] = useState<'unchecked' | 'refused' | 'accepted'>('unchecked');
+  const [codeStatus, setCodeStatus] = useState<RecoveryCodeStatus | 'unchecked'>('unchecked');
 
   // Whoever picks the phone up next must not get to choose the PIN.
   if (!isAppActive && codeStatus === 'accepted') setCodeStatus('unchecked');
 
   async function submitCode(recoveryCode: string): Promise<void> {
-    setCodeStatus((await dispatch(verifyRecoveryCode(recoveryCode))) ? 'accepted' : 'refused');
+    setCodeStatus(await dispatch(verifyRecoveryCode(recoveryCode)));
   }
 
   async function unlockWithNewPin(pin: string): Promise<void> {
@@ -38,7 +38,7 @@ export function PinReset({ onBack }: { onBack: () => void }): ReactElement {
       onSubmit={submitCode}
       onBack={onBack}
     >
-      {codeStatus === 'refused' && <Notice tone="danger" message={t('privacy.lock.reset.mismatch')} />}
+      {codeStatus !== 'unchecked' && <Notice tone="danger" message={t(`privacy.lock.reset.${codeStatus}`)} />}
       <AppText variant="caption" color="textSecondary">
         {t('privacy.lock.reset.help')}
       </AppText>

@@ -50,6 +50,9 @@ export const accounts = {
     alreadySignedIn: 'You’re already signed in. To add an email, open Settings.',
     codeLabel: 'Code',
     codeInvalid: 'Enter the {{length}} digits from the email.',
+    codeUsedUp: 'That email code no longer works. Send a new one to try again.',
+    pinHint: 'The one you chose for app lock.',
+    checkingPin: 'Checking…',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
     changeAddress: 'Use a different email',
@@ -154,6 +157,13 @@ export const accounts = {
     addEmail: 'Add an email',
     changeEmail: 'Change your email',
     emailSubtitle: 'Sign in anywhere with a link or a code',
+    emailWithPinSubtitle: 'Sign in anywhere with a link and your PIN',
+    pin: {
+      title: 'Email sign-in asks for a PIN',
+      message:
+        'You chose it on another phone, or before reinstalling. A phone that still has app lock on will keep it in place.',
+      remove: 'Stop asking for it',
+    },
     replaceCode: 'Replace your recovery code',
     codeSubtitle: 'Best if others can read your email',
     offer: {

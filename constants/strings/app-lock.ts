@@ -28,9 +28,11 @@ export const appLock = {
   breath: 'Take a breath',
   reset: {
     title: 'Enter your recovery code',
-    subtitle: 'Use the code you last saved or typed on this phone. Then you can choose a new PIN.',
-    mismatch: 'That isn’t the code this phone knows. Check each character.',
-    help: 'Made a newer code on another phone? Reinstall Awwab here and sign in with that code; anything not yet synced is lost. An email can’t reset the PIN, because someone else might read it.',
+    subtitle: 'Then you can choose a new PIN.',
+    refused: 'That isn’t your recovery code. Check each character.',
+    unverified:
+      'This phone doesn’t know that code, and couldn’t check it online. Check each character, or try again with a connection.',
+    help: 'An email can’t reset the PIN, because someone else might read it.',
   },
   biometrics: {
     prompt: 'Unlock Awwab',
@@ -42,7 +44,8 @@ export const appLock = {
     refused: 'Your phone didn’t allow that. The PIN still works.',
   },
   setup: {
-    recoveryMessage: 'If you forget your PIN, a recovery code is the only way to reset it.',
+    recoveryMessage:
+      'If you forget your PIN, a recovery code is the only way back in. An email alone won’t open your account.',
     confirmTitle: 'Confirm your recovery code',
     createNew: 'I need a new code',
     enabled: 'App lock is on.',

@@ -1,3 +1,4 @@
+import { appLock } from './app-lock';
 import { communityErrors } from './community';
 
 const UNREACHABLE = 'We can’t reach Awwab right now. Check your connection and try again.';
@@ -15,6 +16,7 @@ export const errors = {
   account_deleted: 'This account has been deleted.',
   under_age: 'Awwab is for adults aged 18 and over.',
   invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
+  invalid_pin: appLock.pin.wrong,
   invalid_recovery_code: 'We don’t recognise that recovery code. Check each character.',
   mail_unavailable: 'We couldn’t send the email. Please try again in a moment.',
   rate_limited: 'Too many attempts. Please wait a while and try again.',

@@ -8,7 +8,7 @@ export const privacyPolicy = {
     points: [
       {
         label: 'Encrypted',
-        text: 'Your journal, triggers, notes, reasons, plans, companion chats, city and approximate location.',
+        text: 'Your journal, triggers, notes, reasons, plans, companion chats, city and approximate location, and a check for your PIN if you set one.',
       },
       {
         label: 'Not encrypted',
@@ -63,12 +63,12 @@ export const privacyPolicy = {
     points: [
       {
         label: 'Encrypted here too',
-        text: 'Your journey is left out of phone backups. Your PIN, drafts and trusted person’s details are never sent to us.',
+        text: 'Your journey is left out of phone backups. Your drafts and trusted person’s details are never sent to us.',
       },
       { label: 'Discreet', text: 'Notifications, emails and file names never say what Awwab is for.' },
       {
         label: 'If you share an inbox',
-        text: 'The app lock protects this phone only. Someone who reads your email could sign in on another, so use a recovery code instead.',
+        text: 'Turn on app lock. Signing in by email then needs your PIN too, on any phone. Without it, whoever reads your email could sign in.',
       },
     ],
   },

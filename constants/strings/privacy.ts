@@ -29,7 +29,7 @@ export const privacy = {
     rowSubtitle: 'Restore from an export',
     heading: 'Bring your journey back',
     message: 'Choose a file that you exported from this or another Awwab account.',
-    note: 'What’s here now stays. The file adds what’s missing, including entries and resets that you have since removed.',
+    note: 'What’s here now stays. The file adds what’s missing, including entries and slips that you have since removed.',
     action: 'Choose file',
     running: 'Importing',
     doneTitle: 'Your journey is restored',

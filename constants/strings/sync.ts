@@ -19,6 +19,8 @@ export const sync = {
   discardConfirm: 'Discard change',
   writes: {
     updateProfile: 'Profile change',
+    putPin: 'New PIN',
+    deletePin: 'Removed PIN',
     correctStreakStart: 'Start date',
     putRelapse: 'New streak',
     deleteRelapse: 'Restored streak',

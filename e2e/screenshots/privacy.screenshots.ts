@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '../support/fixtures';
 import { pressButton } from '../support/press-button';
-import { completeLockSetup, enterPin, importFile } from '../support/privacy';
+import { completeLockSetup, enterPin, importFile, openPinStepAfterReinstallation } from '../support/privacy';
 import { createUser } from '../support/users';
 
 test('app lock', async ({ page, device }) => {
@@ -37,6 +37,19 @@ test('app lock', async ({ page, device }) => {
   await page.getByRole('textbox', { name: 'Recovery code' }).fill('ABCD-1234');
   await pressButton(page, 'Continue');
   await device.captureScreen('privacy-lock-reset');
+});
+
+test('sign-in to a locked account', async ({ page, device }) => {
+  const recoveryCode = await openPinStepAfterReinstallation(device);
+  await device.captureScreen('accounts-email-pin');
+  await enterPin(page, '000000');
+  await device.captureScreen('accounts-email-pin-wrong');
+
+  await pressButton(page, 'Forgot PIN');
+  await page.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
+  await pressButton(page, 'Sign in');
+  await device.navigate('AccountSafety');
+  await device.captureScreen('accounts-safety-pin');
 });
 
 test('account data', async ({ page, device }) => {

@@ -2,7 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
+import { attachEmailThroughApi, enterEmailAndCode } from './accounts';
+import type { Device } from './device';
 import { pressButton } from './press-button';
+import { createUser } from './users';
 
 export const PIN = '481516';
 
@@ -21,6 +24,27 @@ export async function completeLockSetup(page: Page): Promise<string> {
   await page.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
   await pressButton(page, 'Confirm code');
   await expect(page.getByText('App lock is on.')).toBeVisible();
+  return recoveryCode;
+}
+
+/** Signs a new user with an email in on `device`, and turns the lock on. */
+export async function createLockedAccount(device: Device) {
+  const user = await createUser({ alias: 'StillRiver' });
+  const email = await attachEmailThroughApi(user);
+  await device.openApp({ user, screen: 'AppLockSetup' });
+  const recoveryCode = await completeLockSetup(device.page);
+  await expect.poll(() => user.callApi('GET /me')).toMatchObject({ hasPin: true });
+  return { email, recoveryCode };
+}
+
+/** Locks an account, reinstalls the app and signs in by email as far as the PIN. Returns the recovery code. */
+export async function openPinStepAfterReinstallation(device: Device): Promise<string> {
+  const { email, recoveryCode } = await createLockedAccount(device);
+  await device.reinstallApp();
+  await device.navigate('EmailSignIn');
+  await enterEmailAndCode(device.page, email);
+  await pressButton(device.page, 'Sign in');
+  await expect(device.page.getByRole('heading', { name: 'Enter your PIN' })).toBeVisible();
   return recoveryCode;
 }
 

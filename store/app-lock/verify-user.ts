@@ -1,13 +1,17 @@
+import { getErrorCode } from '@/api/api-error';
 import { i18n } from '@/constants/i18n';
 import { type AppLock, computePinDelayMs } from '@/domain/app-lock';
 import type { BiometricResult } from '@/services/biometrics.service';
 
+import { checkRecoveryCode } from '../session/recovery-methods';
 import { selectUserId } from '../session/session.selectors';
 import type { AppThunk } from '../store-types';
 import { appLockChanged, appUnlocked, selectAppLock, selectRemainingDelayMs } from './app-lock.slice';
-import { NO_FAILED_ATTEMPTS } from './configure-lock';
+import { NO_FAILED_ATTEMPTS, updateAppLock } from './configure-lock';
 import { writeAppLock } from './lock-storage';
-import { matchesHash } from './secret-hash';
+import { hashSecret, matchesHash } from './secret-hash';
+
+export type RecoveryCodeStatus = 'accepted' | 'refused' | 'unverified';
 
 /** Applies in memory first: a failing secure store must neither lift a delay nor refuse the right PIN. */
 function updateAttemptState(changes: Partial<AppLock>): AppThunk<Promise<void>> {
@@ -41,11 +45,18 @@ export function reduceRetryDelay(elapsedMs: number): AppThunk<Promise<void>> {
     );
 }
 
-/** Never asks the server, where anyone who can read the user's email could have created a new code. */
-export function verifyRecoveryCode(recoveryCode: string): AppThunk<Promise<boolean>> {
-  return async (_dispatch, getState) => {
-    const lock = selectAppLock(getState());
-    return lock !== null && matchesHash(recoveryCode, lock.recoveryCodeHash);
+/** Asks the server only about a code that this device does not know. `unverified` means it gave no answer. */
+export function verifyRecoveryCode(recoveryCode: string): AppThunk<Promise<RecoveryCodeStatus>> {
+  return async (dispatch, getState) => {
+    const storedHash = selectAppLock(getState())?.recoveryCodeHash;
+    if (storedHash && (await matchesHash(recoveryCode, storedHash))) return 'accepted';
+    try {
+      await dispatch(checkRecoveryCode(recoveryCode));
+    } catch (error) {
+      return getErrorCode(error) === 'invalid_recovery_code' ? 'refused' : 'unverified';
+    }
+    await dispatch(updateAppLock({ recoveryCodeHash: await hashSecret(recoveryCode) }));
+    return 'accepted';
   };
 }
 

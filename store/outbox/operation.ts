@@ -12,6 +12,8 @@ import type {
 
 export type Write =
   | { type: 'updateProfile'; changes: ProfileChanges }
+  | { type: 'putPin'; pinHash: string }
+  | { type: 'deletePin' }
   | { type: 'correctStreakStart'; startAt: string }
   | { type: 'putRelapse'; relapse: Relapse }
   | { type: 'deleteRelapse'; id: string }

@@ -13,6 +13,10 @@ export function sendOperation({ id, write, createdAt }: Operation): AppThunk<Pro
   switch (write.type) {
     case 'updateProfile':
       return send(endpoints.updateProfile, { profileChangesRequest: write.changes });
+    case 'putPin':
+      return send(endpoints.putPin, { pinRequest: { pinHash: write.pinHash } });
+    case 'deletePin':
+      return send(endpoints.deletePin, {});
     case 'correctStreakStart':
       return send(endpoints.updateProfile, { profileChangesRequest: { streakStartAt: write.startAt } });
     case 'putRelapse':

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createListSelector } from '../create-list-selector';
+import type { Write } from '../outbox/operation';
 import { selectUnconfirmedWrites } from '../outbox/outbox.selectors';
 import type { RootState } from '../store-types';
 import type { Account, Profile } from './record-types';
@@ -14,8 +15,16 @@ export function selectAccount(state: RootState): Account | null {
   return state.records.checkpoint?.account ?? null;
 }
 
+// Constants, because the list selector compares its items by identity.
+const PIN_CHANGES = { putPin: { hasPin: true }, deletePin: { hasPin: false } };
+
+function listProfileChanges(write: Write): Partial<Profile>[] {
+  if (write.type === 'putPin' || write.type === 'deletePin') return [PIN_CHANGES[write.type]];
+  return write.type === 'updateProfile' ? [write.changes] : [];
+}
+
 const selectPendingChanges = createListSelector([selectUnconfirmedWrites], (writes) =>
-  writes.flatMap((write) => (write.type === 'updateProfile' ? [write.changes] : [])),
+  writes.flatMap(listProfileChanges),
 );
 
 export const selectProfile = createSelector(

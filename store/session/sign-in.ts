@@ -3,8 +3,11 @@ import { generatedApi } from '@/api/endpoints.generated';
 import type { EmailCredentials } from '@/domain/sign-in-codes';
 import { getDeviceName } from '@/services/device-name';
 
-import { storeRecoveryCodeHash } from '../app-lock/configure-lock';
+import { selectHasAppLock } from '../app-lock/app-lock.slice';
+import { restoreAppLock, storeRecoveryCodeHash } from '../app-lock/configure-lock';
 import { callEndpoint } from '../call-endpoint';
+import { setDeviceValue } from '../device-value';
+import { isLockOfferPending } from '../privacy/privacy-preferences';
 import type { AppThunk } from '../store-types';
 import { ACCOUNT_DELETED_CODE, eraseDeviceData } from './end-session';
 import { startSession } from './start-session';
@@ -34,20 +37,25 @@ export function signInWithDeviceToken(deviceToken: string): AppThunk<Promise<voi
   };
 }
 
-/** Creates an account for an unknown address, which needs `birthYear`. */
-export function signInWithEmail(credentials: EmailCredentials, birthYear?: number): AppThunk<Promise<void>> {
+/** Rejects with `birth_year_required` for an unknown address, and `pin_required` for an account with a PIN. */
+export function signInWithEmail(
+  credentials: EmailCredentials & { birthYear?: number; pin?: string },
+): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const emailSignInRequest = { ...credentials, birthYear, deviceName: getDeviceName() };
+    const { pin } = credentials;
+    const emailSignInRequest = { ...credentials, deviceName: getDeviceName() };
     const session = await dispatch(callEndpoint(endpoints.signInWithEmail, { emailSignInRequest }));
-    await dispatch(startSession(session));
+    if (pin !== undefined) await dispatch(restoreAppLock(session.userId, pin));
+    await dispatch(startSession(session, { isPinVerified: pin !== undefined }));
   };
 }
 
 export function signInWithRecoveryCode(recoveryCode: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const recoverySignInRequest = { recoveryCode, deviceName: getDeviceName() };
     const session = await dispatch(callEndpoint(endpoints.signInWithRecoveryCode, { recoverySignInRequest }));
     await dispatch(storeRecoveryCodeHash(session.userId, recoveryCode));
     await dispatch(startSession(session));
+    if (!selectHasAppLock(getState())) await dispatch(setDeviceValue(isLockOfferPending, true));
   };
 }

@@ -1,5 +1,6 @@
 import { baseApi } from '@/api/base-api';
 
+import { appUnlocked } from '../app-lock/app-lock.slice';
 import { getUserPrefix } from '../storage/storage-keys';
 import type { AppThunk } from '../store-types';
 import { writeCredentials } from './credentials-storage';
@@ -14,7 +15,10 @@ export interface SignInResult {
 }
 
 /** When another user was on this device, their records are erased and their outbox waits for their return. */
-export function startSession({ userId, sessionToken, deviceToken }: SignInResult): AppThunk<Promise<void>> {
+export function startSession(
+  { userId, sessionToken, deviceToken }: SignInResult,
+  { isPinVerified = false } = {},
+): AppThunk<Promise<void>> {
   return (dispatch, getState, { reminders, secureStorage, storage, storageQueue, syncQueue }) => {
     async function switchUser(): Promise<void> {
       const previous = getState().session.credentials;
@@ -35,6 +39,7 @@ export function startSession({ userId, sessionToken, deviceToken }: SignInResult
           storageReadFailed(),
         ),
       );
+      if (isPinVerified) dispatch(appUnlocked());
       dispatch(baseApi.util.resetApiState());
     }
 

@@ -1,5 +1,6 @@
 import { getErrorStatus } from '@/api/api-error';
 
+import { uploadMissingPin } from '../app-lock/upload-missing-pin';
 import { flushOutbox } from '../outbox/flush-outbox';
 import { renewSessionIfDue } from '../session/renew-session';
 import type { AppThunk } from '../store-types';
@@ -29,5 +30,6 @@ export function synchronize(signal?: AbortSignal): AppThunk<Promise<void>> {
       if (signal?.aborted) return;
       await dispatch(flushAndPull());
       await dispatch(renewSessionIfDue());
+      await dispatch(uploadMissingPin());
     });
 }

@@ -51,16 +51,19 @@ def send_email_code(email: str) -> None:
         ) from None
 
 
-def consume_email_code(email: str, code: str) -> None:
-    """A wrong `code` uses up an attempt. A correct one stays valid unless the caller commits."""
+def verify_email_code(email: str, code: str) -> EmailCode:
+    """Returns the locked row, which stays valid until it is deleted. A wrong `code` uses up an attempt."""
     stored = db.session.scalar(LOCKED_EMAIL_CODE, {"email_hash": hash_credential(email)})
     if stored and stored.expires_at > get_current_time() and stored.failed_attempt_count < MAX_ATTEMPT_COUNT:
         if hmac.compare_digest(stored.code_hash, _hash_code(email, code)):
-            db.session.delete(stored)
-            return
-        stored.failed_attempt_count += 1
-        db.session.commit()
+            return stored
+        commit_failed_attempt(stored)
     raise UnprocessableError("invalid_code", "code is wrong, expired or already used")
+
+
+def commit_failed_attempt(email_code: EmailCode) -> None:
+    email_code.failed_attempt_count += 1
+    db.session.commit()
 
 
 def _hash_code(email: str, code: str) -> bytes:

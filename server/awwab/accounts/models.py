@@ -44,6 +44,7 @@ class User(Base):
     birth_year: Mapped[int] = mapped_column(deferred_group=DETAILS)
     email_hash: Mapped[bytes | None] = mapped_column(unique=True, deferred_group=DETAILS)
     recovery_code_hash: Mapped[bytes | None] = mapped_column(unique=True, deferred_group=DETAILS)
+    pin_hash: Mapped[str | None] = mapped_column(Encrypted, deferred_group=DETAILS)
     why_text: Mapped[str | None] = mapped_column(Encrypted, deferred_group=DETAILS)
     lat: Mapped[float | None] = mapped_column(Encrypted, deferred_group=DETAILS)
     lng: Mapped[float | None] = mapped_column(Encrypted, deferred_group=DETAILS)
@@ -72,6 +73,10 @@ class User(Base):
     @property
     def has_recovery_code(self) -> bool:
         return self.recovery_code_hash is not None
+
+    @property
+    def has_pin(self) -> bool:
+        return self.pin_hash is not None
 
 
 class DeviceSession(Base):

@@ -70,7 +70,8 @@ def request_email_code(body: EmailCodeRequest) -> str:
 @blueprint.input(EmailSignInRequest, arg_name="body")
 @blueprint.output(SignInResponse)
 def sign_in_with_email(body: EmailSignInRequest) -> SignInResponse:
-    return start_session(authenticate_email(body.email, body.code, body.birth_year), body.device_name)
+    user = authenticate_email(body.email, body.code, body.birth_year, body.pin)
+    return start_session(user, body.device_name)
 
 
 @blueprint.get("/link")

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from awwab.accounts.fields import BirthYear, Code, DeviceName, EmailAddress
+from awwab.accounts.pins import PinHash
 from awwab.core.fields import Text
 from awwab.core.schemas import RequestSchema, ResponseSchema
 
@@ -38,7 +39,12 @@ class EmailSignInRequest(RequestSchema):
     birth_year: BirthYear | None = Field(
         default=None, description="Required when the address has no account."
     )
+    pin: Code | None = Field(default=None, description="Required when the account has a PIN.")
     device_name: DeviceName | None = None
+
+
+class PinRequest(RequestSchema):
+    pin_hash: PinHash
 
 
 class SignInResponse(ResponseSchema):

@@ -20,7 +20,7 @@ def close_account(user: User) -> None:
     start_revision(user)
     account_deleted.send(user)
     user.deleted_at = get_current_time()
-    user.alias = user.email_hash = user.recovery_code_hash = None
+    user.alias = user.email_hash = user.recovery_code_hash = user.pin_hash = None
     revoke_sessions(user.id)
     user_id = str(user.id)
     # The sweep covers an unreachable broker, so the request does not wait for it.

@@ -1,11 +1,12 @@
 from apiflask import APIBlueprint
 
 from awwab.accounts.authentication import get_current_user, get_onboarded_user, limit_by_user
-from awwab.accounts.schemas import EmailAttachmentRequest, RecoveryCodeResponse
+from awwab.accounts.schemas import EmailAttachmentRequest, PinRequest, RecoveryCodeResponse
 from awwab.profiles.credentials import replace_recovery_code, save_email
 from awwab.profiles.editing import save_onboarding, save_profile
 from awwab.profiles.schemas import OnboardingRequest, ProfileChangesRequest, ProfileResponse
-from awwab.records.schemas import WriteHeaders
+from awwab.records.revisions import set_profile_columns
+from awwab.records.schemas import WriteHeaders, WriteResponse
 from awwab.records.writes import commit_write
 
 blueprint = APIBlueprint("profile", __name__)
@@ -49,3 +50,18 @@ def attach_email(body: EmailAttachmentRequest) -> ProfileResponse:
 @blueprint.output(RecoveryCodeResponse, 201)
 def create_recovery_code() -> RecoveryCodeResponse:
     return RecoveryCodeResponse(recovery_code=replace_recovery_code(get_current_user()))
+
+
+@blueprint.put("/me/pin")
+@blueprint.input(WriteHeaders, location="headers", arg_name="headers")
+@blueprint.input(PinRequest, arg_name="body")
+@blueprint.output(WriteResponse)
+def put_pin(headers: WriteHeaders, body: PinRequest) -> WriteResponse:
+    return commit_write(headers, set_profile_columns, pin_hash=body.pin_hash)
+
+
+@blueprint.delete("/me/pin")
+@blueprint.input(WriteHeaders, location="headers", arg_name="headers")
+@blueprint.output(WriteResponse)
+def delete_pin(headers: WriteHeaders) -> WriteResponse:
+    return commit_write(headers, set_profile_columns, pin_hash=None)

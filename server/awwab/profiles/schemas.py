@@ -78,6 +78,7 @@ class ProfileResponse(ResponseSchema):
     is_banned: bool
     has_email: bool
     has_recovery_code: bool
+    has_pin: bool
     alias: str | None
     sex: Sex | None
     madhhab: Madhhab

@@ -10,6 +10,10 @@ from dev.factories import create_onboarded_user
 from dev.premium import grant_premium
 
 EMAIL = "amina@example.com"
+PIN = "481516"
+PIN_HASH = (
+    "3f2b8c1e-7a45-4d09-9c6e-52d1b0a7e884:7fd47ca4f2328525cde7b0f59f1fb6e81398495a784de39610d8bb263f77e669"
+)
 
 
 def build_headers(session_token):
