@@ -129,3 +129,17 @@ test('a free member who asks for a partner sees the paywall', async ({ page, dev
 
   await expect(page.getByRole('heading', { name: 'Awwab Premium' })).toBeVisible();
 });
+
+test('a member is told that the partnership has ended when the partner deletes their account', async ({
+  page,
+  device,
+}) => {
+  const partner = await createUser({ entitlement: 'active' });
+  await partner.callApi('POST /partnership');
+  await device.openApp({ user: await createWaitingMember(), ...PARTNER_SCREEN });
+  await expect(page.getByText('Your brother’s streak')).toBeVisible();
+
+  await partner.callApi('DELETE /me');
+
+  await expect(page.getByText('Your last partnership has ended')).toBeVisible();
+});

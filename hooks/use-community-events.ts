@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { communityApi } from '@/api/community.api';
 import { deliverNotifications } from '@/store/community/deliver-notifications';
 import { insertFeedPost, removeFeedPosts } from '@/store/community/feed-cache';
+import { hasHadPartner } from '@/store/community/has-had-partner';
+import { setDeviceValue } from '@/store/device-value';
 
 import { useIsAppActive } from './use-is-app-active';
 import { useSessionStatus } from './use-session-status';
@@ -16,7 +18,12 @@ export function useCommunityEvents(): void {
   const isAppActive = useIsAppActive();
 
   // SOS offers the partner from this cache entry, without waiting for the network.
-  communityApi.endpoints.getPartnership.useQuerySubscription(undefined, { skip: !isSignedIn });
+  const { currentData: partnership } = communityApi.useGetPartnershipQuery(undefined, { skip: !isSignedIn });
+  const hasPartner = partnership?.status === 'active';
+
+  useEffect(() => {
+    if (hasPartner) void dispatch(setDeviceValue(hasHadPartner, true));
+  }, [dispatch, hasPartner]);
 
   useEffect(() => {
     if (isSignedIn && isAppActive) void dispatch(deliverNotifications());

@@ -8,9 +8,11 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCommunitySettings } from '@/hooks/use-community-settings';
+import { useDeviceValue } from '@/hooks/use-device-value';
 import { useFeatureAccess } from '@/hooks/use-feature-access';
 import { useMatchRequest } from '@/hooks/use-match-request';
 import { useUserSex } from '@/hooks/use-user-sex';
+import { hasHadPartner } from '@/store/community/has-had-partner';
 
 import { PartnerHero } from './partner-hero';
 import { SharingSummary } from './sharing-summary';
@@ -23,10 +25,11 @@ export function MatchInvitation({ partnership }: { partnership: PartnershipRespo
   const requestMatch = useMatchRequest();
   const { run, isRunning, errorMessage } = useAsyncAction();
   const { hasRequestExpired, status } = partnership;
+  const [hadPartner] = useDeviceValue(hasHadPartner);
 
   return (
     <>
-      {(hasRequestExpired || status === 'ended') && (
+      {(hasRequestExpired || status === 'ended' || hadPartner) && (
         <Notice message={t(hasRequestExpired ? 'partner.invitation.expired' : 'partner.invitation.ended')} />
       )}
       <PartnerHero>
