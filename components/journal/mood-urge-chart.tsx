@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
 import { MAX_URGE_INTENSITY } from '@/domain/exercises';
 import { MAX_MOOD } from '@/domain/journal/check-in';
-import { computeAverages, type SeriesDay } from '@/domain/journal/check-in-series';
+import { computeAverages, computePeriodAverages, type SeriesDay } from '@/domain/journal/check-in-series';
 import { useDateFormat } from '@/hooks/use-date-format';
+
+/** More bars than this are too narrow to read. */
+const MAX_DAILY_BAR_COUNT = 31;
 
 interface MoodUrgeChartProps {
   /** Ends today. */
@@ -25,6 +29,8 @@ export function MoodUrgeChart({ series, axis }: MoodUrgeChartProps): ReactElemen
   const { mood, urge } = computeAverages(series);
   const dayCount = series.length;
   const checkInCount = series.filter(({ checkIn }) => checkIn).length;
+  const isWeekly = dayCount > MAX_DAILY_BAR_COUNT;
+  const periods = computePeriodAverages(series, isWeekly ? daysInWeek : 1);
 
   return (
     <Column gap="sm">
@@ -45,17 +51,22 @@ export function MoodUrgeChart({ series, axis }: MoodUrgeChartProps): ReactElemen
         <>
           <BarChart
             label={t('journal.chart.summary', { mood, urge, checkInCount, dayCount })}
-            values={series.map(({ checkIn }) => checkIn && checkIn.urge)}
+            values={periods.map((period) => period.urge)}
             maxValue={MAX_URGE_INTENSITY}
             axisLabels={
               axis ? undefined : [formatLocalDate(firstDay.localDate, 'shortDate'), t('common.today')]
             }
           >
             <LineOverlay
-              fractions={series.map(({ checkIn }) => checkIn && (checkIn.mood - 1) / (MAX_MOOD - 1))}
+              fractions={periods.map((period) => period.mood && (period.mood - 1) / (MAX_MOOD - 1))}
             />
           </BarChart>
           {axis}
+          {isWeekly && (
+            <AppText variant="caption" color="textSecondary">
+              {t('journal.chart.weekly')}
+            </AppText>
+          )}
         </>
       ) : (
         <AppText color="textSecondary">{t('journal.chart.empty')}</AppText>

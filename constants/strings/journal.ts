@@ -65,6 +65,7 @@ export const journal = {
     title: 'Last {{dayCount}} days',
     mood: 'Mood',
     urge: 'Urge',
+    weekly: 'Each bar and point is one week’s average.',
     empty: 'Your next check-in starts this chart of mood and urges.',
     summary:
       'Mood and urge. You checked in on {{checkInCount}} of the last {{dayCount}} days. Average mood {{mood}} of 5, average urge {{urge}} of 10.',

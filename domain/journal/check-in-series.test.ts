@@ -1,6 +1,6 @@
 import { buildCheckIn } from '@/testing/record-builders';
 
-import { buildCheckInSeries, computeAverages } from './check-in-series';
+import { buildCheckInSeries, computeAverages, computePeriodAverages } from './check-in-series';
 
 const checkIns = [
   buildCheckIn('2026-12-30', { mood: 1, urge: 10 }),
@@ -23,4 +23,14 @@ it('leaves excused days out of the prayer average', () => {
 
 it('has no prayer average when every day is excused', () => {
   expect(computeAverages(series.slice(-1)).prayers).toBeNull();
+});
+
+it('ends its last period on the last day', () => {
+  const fourDays = buildCheckInSeries(checkIns, '2027-01-02', 4);
+
+  expect(computePeriodAverages(fourDays, 3).map(({ urge }) => urge)).toEqual([10, 1.5]);
+});
+
+it('leaves a gap for a period without a check-in', () => {
+  expect(computePeriodAverages(series, 1).map(({ urge }) => urge)).toEqual([0, null, 3]);
 });

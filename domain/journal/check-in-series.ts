@@ -38,3 +38,12 @@ export function computeAverages(series: readonly SeriesDay[]): CheckInAverages {
     ),
   };
 }
+
+/** Averages each `periodDays` days, counted back from the last, so that only the first period can be shorter. */
+export function computePeriodAverages(series: readonly SeriesDay[], periodDays: number): CheckInAverages[] {
+  const averages: CheckInAverages[] = [];
+  for (let endIndex = series.length; endIndex > 0; endIndex -= periodDays) {
+    averages.unshift(computeAverages(series.slice(Math.max(0, endIndex - periodDays), endIndex)));
+  }
+  return averages;
+}
