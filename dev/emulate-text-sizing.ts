@@ -5,7 +5,7 @@ const FITTING_STEP = 0.5;
 const MIN_FITTED_FONT_SIZE = 4;
 
 interface ForwardRefComponent {
-  render(props: TextProps & { dataSet: object }, ref: unknown): unknown;
+  render(props: Omit<TextProps, 'style'> & { dataSet: object; style: unknown }, ref: unknown): unknown;
 }
 
 /** Implements `fontScale`, `maxFontSizeMultiplier` and `adjustsFontSizeToFit`, which react-native-web ignores. */
@@ -26,10 +26,10 @@ function scaleFont(component: ForwardRefComponent, fontScale: number): void {
   component.render = (props, ref): unknown => {
     const scale =
       props.allowFontScaling === false ? 1 : Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
-    const { fontSize, lineHeight } = StyleSheet.flatten([props.style]);
+    const { fontSize, lineHeight } = StyleSheet.flatten([props.style as TextProps['style']]);
     const scaledStyle = {
       fontSize: fontSize && fontSize * scale,
-      lineHeight: lineHeight && lineHeight * scale,
+      lineHeight: fontSize && (lineHeight === undefined ? 'normal' : lineHeight * scale),
     };
     const dataSet = props.adjustsFontSizeToFit ? { fittedSize: scaledStyle.fontSize } : {};
     return render({ ...props, dataSet, style: [props.style, scaledStyle] }, ref);
@@ -37,8 +37,10 @@ function scaleFont(component: ForwardRefComponent, fontScale: number): void {
 }
 
 function fitText(element: HTMLElement): void {
+  const content = new Range();
+  content.selectNodeContents(element);
   for (let size = Number(element.dataset.fittedSize); size >= MIN_FITTED_FONT_SIZE; size -= FITTING_STEP) {
     element.style.fontSize = `${size}px`;
-    if (element.scrollWidth <= element.clientWidth) return;
+    if (content.getBoundingClientRect().width <= element.getBoundingClientRect().width) return;
   }
 }

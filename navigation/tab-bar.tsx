@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, SINGLE_LINE } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes, space } from '@/constants/theme';
@@ -53,8 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <AppText
               variant="micro"
               color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              {...SINGLE_LINE}
               maxFontSizeMultiplier={1.2}
               style={isCompact && styles.compactLabel}
             >

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SosHeader } from '@/components/ui/sos-header';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const BENEFITS = [
   { name: 'help', icon: 'lifebuoy' },
@@ -22,6 +23,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
   return (
     <Screen
       background="starryNight"
@@ -50,7 +52,7 @@ export function WelcomeScreen(): ReactElement {
         <Column gap={isCompact ? 'md' : 'lg'} style={styles.benefits}>
           {BENEFITS.map(({ name, icon }) => (
             <Row key={name} gap="lg">
-              <IconTile icon={icon} />
+              {!isLargeText && <IconTile icon={icon} />}
               <Column style={styles.benefitText}>
                 <AppText variant="heading">{t(`accounts.welcome.${name}.title`)}</AppText>
                 <AppText variant="caption" color="textSecondary">

@@ -19,6 +19,7 @@ import { useCheckout } from '@/hooks/use-checkout';
 import { useEntitlement } from '@/hooks/use-entitlement';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOffers } from '@/hooks/use-offers';
 
 type PaywallScreenProps = StaticScreenProps<{ feature?: PremiumFeature } | undefined>;
@@ -28,6 +29,7 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
   const navigation = useNavigation();
   const isCompact = useIsCompactScreen();
   const isLargeText = useIsLargeText();
+  const isOffline = useIsOffline();
   const checkout = useCheckout();
   const { offers, reloadOffers } = useOffers();
   const { isPremium } = useEntitlement();
@@ -50,7 +52,7 @@ export function PaywallScreen({ route }: PaywallScreenProps): ReactElement {
   }
 
   // Where space is limited, a pinned purchase button would cover the plans or the crisis help.
-  const hasNotice = checkout.outcome !== null && checkout.outcome !== 'cancelled';
+  const hasNotice = isOffline || (checkout.outcome !== null && checkout.outcome !== 'cancelled');
   const isSpaceLimited = isCompact || isLargeText || isOpenedByChat || hasNotice;
   const comparison = <TierComparison highlightedFeature={feature} />;
   const actions = (

@@ -8,6 +8,7 @@ import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 import { useAppDispatch } from '@/hooks/use-store';
 import { exportAccount } from '@/store/privacy/account-data';
 
@@ -15,6 +16,8 @@ export function ExportDataScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { run, isRunning, errorMessage } = useAsyncAction();
+  // On a small screen, an error would otherwise push the warning out of view.
+  const hasRoomForIntroduction = !useIsCompactScreen() || errorMessage === undefined;
   return (
     <Screen
       header={<ScreenHeader title={t('privacy.export.title')} />}
@@ -28,11 +31,13 @@ export function ExportDataScreen(): ReactElement {
       }
     >
       {errorMessage === undefined ? <OfflineBanner /> : <Notice tone="danger" message={errorMessage} />}
-      <EmptyState
-        icon="tray-arrow-down"
-        title={t('privacy.export.heading')}
-        message={t('privacy.export.message')}
-      />
+      {hasRoomForIntroduction && (
+        <EmptyState
+          icon="tray-arrow-down"
+          title={t('privacy.export.heading')}
+          message={t('privacy.export.message')}
+        />
+      )}
       <Notice
         tone="accent"
         icon="lock-open-variant-outline"

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
+import { CardHeader } from '@/components/ui/card-header';
+import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -29,14 +29,11 @@ export function PrivacyScreen(): ReactElement {
       />
       {SECTIONS.map(({ name, icon }) => (
         <Card key={name}>
-          <Row gap="md">
-            <IconTile icon={icon} />
-            <Column flex={1}>
-              <AppText role="heading" variant="heading">
-                {t(`privacy.policy.${name}.title`)}
-              </AppText>
-            </Column>
-          </Row>
+          <CardHeader
+            icon={icon}
+            title={t(`privacy.policy.${name}.title`)}
+            titleProps={{ role: 'heading' }}
+          />
           {t(`privacy.policy.${name}.points`, { returnObjects: true }).map(({ label, text }) => (
             <Column key={label}>
               <AppText variant="label">{label}</AppText>

@@ -63,6 +63,7 @@ export function PinEntry({
           variant="caption"
           color={isErrorVisible ? 'danger' : 'textSecondary'}
           isCentered
+          maxFontSizeMultiplier={1.3}
           style={styles.message}
         >
           {isErrorVisible ? error : hint}

@@ -23,7 +23,7 @@ export function CrisisShortcuts(): ReactElement {
           {t('billing.crisis.message')}
         </AppText>
       </Column>
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <Button
           isCompact
           role="link"
@@ -37,4 +37,4 @@ export function CrisisShortcuts(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ helpButton: { flex: 1, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({ helpButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm } });

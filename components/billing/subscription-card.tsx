@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { CardHeader } from '@/components/ui/card-header';
 import { GradientSurface } from '@/components/ui/gradient-surface';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
 import { radii, space } from '@/constants/theme';
 import { findPlan } from '@/domain/offers';
 import { useEntitlement } from '@/hooks/use-entitlement';
@@ -16,24 +15,22 @@ export function SubscriptionCard(): ReactElement {
   const { isPremium, productId, store } = useEntitlement();
   const { title, detail } = useSubscriptionSummary();
   const plan = findPlan(productId);
+  const planAndStore =
+    isPremium && plan && store
+      ? t('billing.subscription.planAndStore', {
+          plan: t(`billing.plans.${plan}.name`),
+          store: t(`billing.subscription.stores.${store}`),
+        })
+      : undefined;
   return (
     <GradientSurface hasPattern style={styles.card}>
-      <Row gap="md">
-        <IconTile icon={isPremium ? 'crown' : 'sprout-outline'} tone="accent" />
-        <Column flex={1}>
-          <AppText role="heading" variant="subtitle">
-            {title}
-          </AppText>
-          {isPremium && plan && store && (
-            <AppText variant="caption" color="textSecondary">
-              {t('billing.subscription.planAndStore', {
-                plan: t(`billing.plans.${plan}.name`),
-                store: t(`billing.subscription.stores.${store}`),
-              })}
-            </AppText>
-          )}
-        </Column>
-      </Row>
+      <CardHeader
+        icon={isPremium ? 'crown' : 'sprout-outline'}
+        tone="accent"
+        title={title}
+        titleProps={{ role: 'heading', variant: 'subtitle' }}
+        subtitle={planAndStore}
+      />
       <AppText>{detail}</AppText>
     </GradientSurface>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, SINGLE_LINE } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { radii, sizes, type Tone } from '@/constants/theme';
@@ -14,7 +14,7 @@ const AVATAR_TONES: readonly Tone[] = ['success', 'accent', 'primary'];
 interface AuthorHeaderProps {
   /** Null for a deleted account. */
   alias: string | null;
-  isOwn?: boolean;
+
   details: string;
   trailing?: ReactNode;
 }
@@ -38,16 +38,16 @@ function AliasAvatar({ alias }: { alias: string | null }): ReactElement {
   );
 }
 
-export function AuthorHeader({ alias, isOwn = false, details, trailing }: AuthorHeaderProps): ReactElement {
+export function AuthorHeader({ alias, details, trailing }: AuthorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const name = alias ?? t('community.formerMember');
+
   return (
     <Row gap="md">
       {!isLargeText && <AliasAvatar alias={alias} />}
       <Column flex={1} align="flex-start">
-        <AppText variant="heading" maxFontSizeMultiplier={1.6} style={styles.alias}>
-          {isOwn ? t('community.post.ownAlias', { alias: name }) : name}
+        <AppText variant="heading" {...SINGLE_LINE} maxFontSizeMultiplier={1.6} style={styles.alias}>
+          {alias ?? t('community.formerMember')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {details}

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community.api';
 import type { BlockResponse } from '@/api/endpoints.generated';
+import { AppText, SINGLE_LINE } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { Column } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { WrappingRow } from '@/components/ui/wrapping-row';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDateFormat } from '@/hooks/use-date-format';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { NextPageButton } from './paged-list';
 import { QueryPlaceholder } from './query-placeholder';
@@ -19,37 +20,33 @@ function BlockedMemberRow({ block }: { block: BlockResponse }): ReactElement {
   const { formatDate } = useDateFormat();
   const [deleteBlock] = communityApi.useDeleteBlockMutation();
   const { run, isRunning, errorMessage } = useAsyncAction();
-  const isLargeText = useIsLargeText();
+
   const alias = block.alias ?? t('community.formerMember');
-  const unblockLabel = t('community.settings.unblockAlias', { alias });
-  const unblockMember = (): Promise<boolean> => run(() => deleteBlock({ blockId: block.id }).unwrap());
 
   return (
-    <ListRow
-      title={alias}
-      subtitle={
-        errorMessage ?? t('community.settings.blockedOn', { date: formatDate(block.createdAt, 'mediumDate') })
-      }
-      trailing={
-        isLargeText ? (
-          <IconButton
-            icon="account-check-outline"
-            label={unblockLabel}
-            disabled={isRunning}
-            onPress={unblockMember}
-          />
-        ) : (
-          <Button
-            label={t('community.settings.unblock')}
-            aria-label={unblockLabel}
-            variant="secondary"
-            isCompact
-            isLoading={isRunning}
-            onPress={unblockMember}
-          />
-        )
-      }
-    />
+    <WrappingRow>
+      <Column style={{ maxWidth: '100%' }}>
+        <AppText variant="heading" {...SINGLE_LINE}>
+          {alias}
+        </AppText>
+        <AppText
+          role={errorMessage ? 'alert' : undefined}
+          variant="caption"
+          color={errorMessage ? 'danger' : 'textSecondary'}
+        >
+          {errorMessage ??
+            t('community.settings.blockedOn', { date: formatDate(block.createdAt, 'mediumDate') })}
+        </AppText>
+      </Column>
+      <Button
+        label={t('community.settings.unblock')}
+        aria-label={t('community.settings.unblockAlias', { alias })}
+        variant="secondary"
+        isCompact
+        isLoading={isRunning}
+        onPress={() => run(() => deleteBlock({ blockId: block.id }).unwrap())}
+      />
+    </WrappingRow>
   );
 }
 

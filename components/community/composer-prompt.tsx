@@ -7,10 +7,12 @@ import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { useFeatureAccess } from '@/hooks/use-feature-access';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 export function ComposerPrompt(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { hasAccess, openPaywall } = useFeatureAccess('communityPosting');
 
   return (
@@ -19,7 +21,7 @@ export function ComposerPrompt(): ReactElement {
       onPress={() => (hasAccess ? navigation.navigate('ComposePost') : openPaywall())}
     >
       <Row gap="md">
-        <Icon name="pencil-outline" color="textSecondary" />
+        {!isLargeText && <Icon name="pencil-outline" color="textSecondary" />}
         <Column flex={1}>
           <AppText color="textSecondary">{t('community.composer.prompt')}</AppText>
         </Column>

@@ -45,8 +45,7 @@ export const PostCard = memo(function PostCard({ post, onOpenOptions }: PostCard
     <Card role="article" style={styles.card}>
       <AuthorHeader
         alias={post.alias}
-        isOwn={post.isOwn}
-        details={t('community.post.details', {
+        details={t(post.isOwn ? 'community.post.ownDetails' : 'community.post.details', {
           day: post.dayBucket,
           time: formatRelativeTime(post.createdAt),
         })}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
+import { CardHeader } from '@/components/ui/card-header';
 import { getMoodAppearance } from '@/constants/moods';
 import type { EntryDescription } from '@/hooks/use-entry-description';
 
@@ -14,19 +13,12 @@ export function EntrySummary({
 }: EntryDescription & { mood: number }): ReactElement {
   const { icon, tone } = getMoodAppearance(mood);
   return (
-    <Row gap="md" align="flex-start">
-      <IconTile icon={icon} tone={tone} />
-      <Column flex={1}>
-        <AppText variant="heading">{date}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {answers}
+    <CardHeader icon={icon} tone={tone} title={date} subtitle={answers}>
+      {triggers !== '' && (
+        <AppText variant="smallLabel" color="primary">
+          {triggers}
         </AppText>
-        {triggers !== '' && (
-          <AppText variant="smallLabel" color="primary">
-            {triggers}
-          </AppText>
-        )}
-      </Column>
-    </Row>
+      )}
+    </CardHeader>
   );
 }

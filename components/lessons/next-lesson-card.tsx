@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Star } from '@/components/ui/star';
 import { Touchable } from '@/components/ui/touchable';
 import { brandColors, radii, space } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLessonPath } from '@/hooks/use-lesson-path';
 
 import { LessonProgress } from './lesson-progress';
@@ -19,6 +20,7 @@ import { UNIT_GRADIENTS } from './unit-gradients';
 export function NextLessonCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { nextEntry } = useLessonPath();
   const lesson = nextEntry?.lesson;
   const overline = nextEntry
@@ -48,9 +50,11 @@ export function NextLessonCard(): ReactElement {
                 {lesson?.summary ?? t('programme.lessons.finished.message')}
               </AppText>
             </Column>
-            <Star size={56} fill={brandColors.gold}>
-              <Icon name={lesson ? 'arrow-right' : 'check-bold'} color="onPrimary" />
-            </Star>
+            {!isLargeText && (
+              <Star size={56} fill={brandColors.gold}>
+                <Icon name={lesson ? 'arrow-right' : 'check-bold'} color="onPrimary" />
+              </Star>
+            )}
           </Row>
           <LessonProgress />
         </GradientSurface>

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 interface StatementCardProps {
   title: string;
@@ -14,6 +15,7 @@ interface StatementCardProps {
 }
 
 export function StatementCard({ title, statements, icon, tone }: StatementCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <AppText role="heading" variant="heading">
@@ -21,7 +23,7 @@ export function StatementCard({ title, statements, icon, tone }: StatementCardPr
       </AppText>
       {statements.map((statement) => (
         <Row key={statement} gap="md" align="flex-start">
-          <Icon name={icon} color={tone} />
+          {!isLargeText && <Icon name={icon} color={tone} />}
           <Column flex={1}>
             <AppText>{statement}</AppText>
           </Column>

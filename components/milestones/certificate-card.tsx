@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SourceArabic } from '@/components/library/source-arabic';
-import { AppText } from '@/components/ui/app-text';
+import { AppText, SINGLE_LINE } from '@/components/ui/app-text';
 import { GradientSurface } from '@/components/ui/gradient-surface';
 import { Column } from '@/components/ui/layout';
 import { brandColors, radii, space } from '@/constants/theme';
@@ -34,7 +34,7 @@ export function CertificateCard({
           <AppText color="textSecondary" isCentered>
             {keptBy}
           </AppText>
-          <AppText variant={isCompact ? 'heading' : 'subtitle'} color="primary" isCentered>
+          <AppText variant={isCompact ? 'heading' : 'subtitle'} color="primary" isCentered {...SINGLE_LINE}>
             {alias}
           </AppText>
         </Column>

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { communityApi } from '@/api/community.api';
 import type { ModerationActionResponse, ModerationActionType } from '@/api/endpoints.generated';
 import { PagedList } from '@/components/community/paged-list';
-import { AppText } from '@/components/ui/app-text';
+import { SINGLE_LINE } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CardHeader } from '@/components/ui/card-header';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
 import type { Tone } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
@@ -45,15 +44,12 @@ function RecordCard({
 
   return (
     <Card role="article">
-      <Row gap="md" align="flex-start">
-        <IconTile {...ACTION_APPEARANCE[record.action]} />
-        <Column flex={1}>
-          <AppText variant="heading">{alias}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {details.filter(Boolean).join('\n')}
-          </AppText>
-        </Column>
-      </Row>
+      <CardHeader
+        {...ACTION_APPEARANCE[record.action]}
+        title={alias}
+        titleProps={SINGLE_LINE}
+        subtitle={details.filter(Boolean).join('\n')}
+      />
       {onLift && (
         <Button
           label={t('moderation.record.lift')}

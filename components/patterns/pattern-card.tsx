@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlanSuggestion } from '@/components/plans/plan-suggestion';
-import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
+import { CardHeader } from '@/components/ui/card-header';
 import { ListGroup } from '@/components/ui/list-group';
 import type { Pattern } from '@/domain/programme/patterns';
 import type { PlanText } from '@/domain/programme/plans';
@@ -25,17 +23,13 @@ export function PatternCard({ pattern, suggestion }: PatternCardProps): ReactEle
   return (
     <>
       <Card>
-        <Row gap="md" align="flex-start">
-          <IconTile icon={icon} tone={pattern.isSignificant ? 'accent' : 'primary'} />
-          <Column flex={1}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {sentence}
-            </AppText>
-          </Column>
-        </Row>
+        <CardHeader
+          icon={icon}
+          tone={pattern.isSignificant ? 'accent' : 'primary'}
+          title={title}
+          titleProps={{ role: 'heading' }}
+          subtitle={sentence}
+        />
         <PatternChart pattern={pattern} />
         {suggestion && (
           <PlanSuggestion title={t('programme.plans.suggestion.title')} suggestion={suggestion} />

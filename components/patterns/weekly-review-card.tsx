@@ -62,7 +62,7 @@ export function WeeklyReviewCard(): ReactElement | null {
             </AppText>
           )}
         </Column>
-        <WeekStrip series={review.series} />
+        {checkInCount > 0 && <WeekStrip series={review.series} />}
         <Observation icon="waves" text={describeUrges()} />
         {topTrigger && (
           <Observation

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { Stepper } from '@/components/ui/stepper';
-import { space } from '@/constants/theme';
+import { WrappingRow } from '@/components/ui/wrapping-row';
 import { MAX_OFFSET_MINUTES, type PrayerAdjustments, type PrayerSettings } from '@/domain/prayer-settings';
 import { listPrayers } from '@/domain/prayer-times';
 import { usePrayerFormat } from '@/hooks/use-prayer-format';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
-import { createStyles } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 
 import { EstimateLabel } from './estimate-label';
@@ -26,7 +25,7 @@ function formatSigned(value: number): string {
 
 export function AdjustmentSettings({ adjustments, settings }: AdjustmentSettingsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const { formatTime } = usePrayerFormat(settings.tz);
   const { changeCalculation } = usePrayerSettingsActions();
   const prayers = listPrayers(useToday(settings.tz), settings);
@@ -34,7 +33,7 @@ export function AdjustmentSettings({ adjustments, settings }: AdjustmentSettings
   return (
     <ListGroup title={t('prayer.settings.adjustments')} footnote={t('prayer.settings.adjustmentsNote')}>
       {prayers.map(({ prayer, startAt, isEstimated }) => (
-        <Row key={prayer} gap="sm" justify="space-between" wrap style={styles.row}>
+        <WrappingRow key={prayer}>
           <Column>
             <AppText variant="heading">{t(`prayer.names.${prayer}`)}</AppText>
             <AppText variant="caption" color="textSecondary">
@@ -52,18 +51,8 @@ export function AdjustmentSettings({ adjustments, settings }: AdjustmentSettings
               changeCalculation({ prayerAdjustments: { ...adjustments, [prayer]: minutes } })
             }
           />
-        </Row>
+        </WrappingRow>
       ))}
     </ListGroup>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    marginStart: space.lg,
-    paddingEnd: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));

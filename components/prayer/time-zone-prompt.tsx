@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { usePrayerSettingsActions } from '@/hooks/use-prayer-settings';
 import { useProfile } from '@/hooks/use-profile';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -18,6 +19,7 @@ import { CityPickerSheet } from './city-picker-sheet';
 export function TimeZonePrompt(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
   const city = useProfile()?.city ?? t('prayer.location.unnamed');
   const deviceTimeZone = useTimeZone();
   const isStale = useAppSelector((state) => selectIsLocationStale(state, deviceTimeZone, new Date()));
@@ -29,7 +31,7 @@ export function TimeZonePrompt(): ReactElement {
       {isStale && (
         <Card tone="accent">
           <Row gap="md" align="flex-start">
-            <Icon name="airplane" color="accent" />
+            {!isLargeText && <Icon name="airplane" color="accent" />}
             <Column flex={1}>
               <AppText variant="heading">{t('prayer.travel.title')}</AppText>
               <AppText>{t('prayer.travel.message', { city })}</AppText>

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { PressableCard } from '@/components/ui/card';
+import { CardHeader } from '@/components/ui/card-header';
 import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
 import type { PastStreak } from '@/domain/progress';
 import { computeStreakDuration } from '@/domain/streaks';
 import { useDateFormat } from '@/hooks/use-date-format';
@@ -28,16 +27,12 @@ export function PastStreakCard({ startAt, relapse }: PastStreak): ReactElement {
       accessibilityHint={t('journey.pastStreaks.hint')}
       onPress={() => navigation.navigate('EditRelapse', { relapseId: relapse.id })}
     >
-      <Row gap="md">
-        <IconTile icon="history" />
-        <Column flex={1}>
-          <AppText variant="heading">{duration}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {period}
-          </AppText>
-        </Column>
-        <Icon name="chevron-right" color="textSecondary" />
-      </Row>
+      <CardHeader
+        icon="history"
+        title={duration}
+        subtitle={period}
+        trailing={<Icon name="chevron-right" color="textSecondary" />}
+      />
       {relapse.note !== null && <AppText numberOfLines={3}>{relapse.note}</AppText>}
     </PressableCard>
   );

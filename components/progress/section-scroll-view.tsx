@@ -10,7 +10,7 @@ export function SectionScrollView({ children }: PropsWithChildren): ReactElement
   const refreshProps = useSyncRefresh();
   return (
     <ScrollView
-      contentContainerStyle={[listContentStyle, { flexGrow: 1, gap: space.md }]}
+      contentContainerStyle={[listContentStyle, { gap: space.md }]}
       refreshControl={<RefreshControl {...refreshProps} />}
     >
       {children}

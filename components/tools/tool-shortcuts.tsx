@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, SINGLE_LINE } from '@/components/ui/app-text';
 import { PressableCard } from '@/components/ui/card';
 import { GradientSurface } from '@/components/ui/gradient-surface';
 import { Icon } from '@/components/ui/icon';
@@ -29,7 +29,7 @@ function ToolShortcut({ tool }: { tool: Tool }): ReactElement {
       <GradientSurface gradient={gradient} style={styles.iconTile}>
         <Icon name={icon} />
       </GradientSurface>
-      <AppText variant="smallLabel" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="smallLabel" {...SINGLE_LINE}>
         {title}
       </AppText>
       {isLocked && (

@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
+import { PinnedView } from './pinned-view';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -25,4 +26,14 @@ it('gives text that shrinks to fit no fixed line height', () => {
   render(<AppText adjustsFontSizeToFit>Home</AppText>);
 
   expect(StyleSheet.flatten(screen.getByText('Home').props.style).lineHeight).toBeUndefined();
+});
+
+it.each([
+  ['scrolling content', View, undefined, 2],
+  ['a pinned region', PinnedView, undefined, 1.5],
+  ['a pinned region, with a lower limit of its own', PinnedView, 1.2, 1.2],
+])('limits the font scale in %s', (_name, Container, ownLimit, expectedLimit) => {
+  render(<AppText maxFontSizeMultiplier={ownLimit}>Save</AppText>, { wrapper: Container });
+
+  expect(screen.getByText('Save')).toHaveProp('maxFontSizeMultiplier', expectedLimit);
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, typography } from '@/constants/theme';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AnnouncedText } from './announced-text';
@@ -11,6 +12,9 @@ export interface AppTextProps extends TextProps {
   color?: ColorName;
   isCentered?: boolean;
 }
+
+/** Shrinks a text that must not wrap, such as an alias, whose one word can be wider than its line. */
+export const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true } as const;
 
 /** Large styles scale less, as they do in both platforms' own type ramps. */
 const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
@@ -24,14 +28,16 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  maxFontSizeMultiplier = MAX_SCALE_BY_VARIANT[variant],
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale(maxFontSizeMultiplier);
   const TextComponent = textProps.role === 'alert' || textProps['aria-live'] ? AnnouncedText : Text;
   return (
     <TextComponent
-      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },

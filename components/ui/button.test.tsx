@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/testing/press-button';
 
@@ -20,4 +20,16 @@ it('accepts a press once its action has finished', async () => {
   await pressButton('Save', 2);
 
   expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+it('is dimmed while disabled', () => {
+  render(<Button label="Save" disabled onPress={jest.fn()} />);
+
+  expect(screen.getByRole('button')).toHaveStyle({ opacity: 0.5 });
+});
+
+it('keeps its contrast while loading', () => {
+  render(<Button label="Save" isLoading onPress={jest.fn()} />);
+
+  expect(screen.getByRole('button')).not.toHaveStyle({ opacity: 0.5 });
 });

@@ -4,7 +4,7 @@ import { radii, sizes, space } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 import { playHaptic } from '@/services/haptics';
 
-import { AppText } from './app-text';
+import { AppText, SINGLE_LINE } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Touchable } from './touchable';
@@ -45,8 +45,8 @@ export function ChoiceTiles<Value extends string | number>({
             <AppText
               variant={option.icon ? 'smallLabel' : 'label'}
               color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              {...SINGLE_LINE}
+              maxFontSizeMultiplier={option.icon ? 1.25 : undefined}
             >
               {option.label}
             </AppText>

@@ -5,11 +5,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { space } from '@/constants/theme';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 
+import { PinnedView } from './pinned-view';
 import { ScreenFooter } from './screen-footer';
 import { ScreenFrame } from './screen-frame';
 
 /** The `contentContainerStyle` of a list inside a ListScreen. */
 export const listContentStyle = {
+  flexGrow: 1,
   paddingHorizontal: space.gutter,
   paddingTop: space.xs,
   paddingBottom: space.xl,
@@ -31,7 +33,7 @@ export function ListScreen({ header, footer, children }: ListScreenProps): React
   return (
     <ScreenFrame>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.body}>
-        <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>{header}</View>
+        <PinnedView style={[styles.header, { paddingTop: insets.top + space.sm }]}>{header}</PinnedView>
         <View style={[styles.body, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
         {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from './app-text';
 import { Button } from './button';
 import { Card } from './card';
+import { CardHeader } from './card-header';
 import type { IconName } from './icon';
-import { IconTile } from './icon-tile';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import type { LabelledAction } from './notice';
 
 interface OfferCardProps {
@@ -26,15 +25,7 @@ export function OfferCard({
 }: OfferCardProps): ReactElement {
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} />
-        <Column flex={1}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {message}
-          </AppText>
-        </Column>
-      </Row>
+      <CardHeader icon={icon} title={title} subtitle={message} />
       <Row gap="md" justify="flex-end" wrap>
         <Button isCompact variant="text" {...dismissAction} />
         <Button isCompact {...acceptAction} />

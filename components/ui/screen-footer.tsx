@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { space } from '@/constants/theme';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { createStyles } from '@/hooks/use-theme';
+
+import { PinnedView } from './pinned-view';
 
 interface ScreenFooterProps {
   onHeightChange?: (height: number) => void;
@@ -16,12 +17,12 @@ export function ScreenFooter({ onHeightChange, children }: ScreenFooterProps): R
   const { bottom } = useScreenInsets();
   const isOverContent = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
-    <View
+    <PinnedView
       onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
       style={[styles.footer, isOverContent && styles.opaque, { paddingBottom: bottom + space.md }]}
     >
       {children}
-    </View>
+    </PinnedView>
   );
 }
 

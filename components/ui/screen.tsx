@@ -13,6 +13,7 @@ import { useScrollOverflow } from '@/hooks/use-scroll-overflow';
 import { EdgeDivider } from './edge-divider';
 import { GradientSurface } from './gradient-surface';
 import { Column } from './layout';
+import { PinnedView } from './pinned-view';
 import { ScreenFooter } from './screen-footer';
 import { type ScreenBackground, ScreenFrame } from './screen-frame';
 
@@ -56,10 +57,10 @@ export function Screen({
   return (
     <ScreenFrame background={background} hasHero={hasHero}>
       {!hasHero && (
-        <View style={[styles.header, { paddingTop }]}>
+        <PinnedView style={[styles.header, { paddingTop }]}>
           {header}
           {isScrolled && <EdgeDivider edge="bottom" />}
-        </View>
+        </PinnedView>
       )}
       <KeyboardAwareScrollView
         key={contentKey}

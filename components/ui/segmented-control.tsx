@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { radii, shadows, sizes, space } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
-import { AppText } from './app-text';
+import { AppText, SINGLE_LINE } from './app-text';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
@@ -36,8 +36,8 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="smallLabel"
                 color={isSelected ? 'text' : 'textSecondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
+                {...SINGLE_LINE}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </AppText>

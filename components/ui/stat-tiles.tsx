@@ -5,7 +5,7 @@ import { space } from '@/constants/theme';
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 
-import { AppText } from './app-text';
+import { AppText, SINGLE_LINE } from './app-text';
 import { Card } from './card';
 import { Row } from './layout';
 
@@ -26,10 +26,15 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
           aria-label={`${value} ${label}`}
           style={isStacked ? styles.stackedTile : styles.tile}
         >
-          <AppText variant="title" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="title" color="primary" {...SINGLE_LINE}>
             {value}
           </AppText>
-          <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={isStacked ? 1.5 : 1.3}
+          >
             {label}
           </AppText>
         </Card>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useIsCompactScreen } from '@/hooks/use-is-compact-screen';
 
-import { AppText } from './app-text';
+import { AppText, SINGLE_LINE } from './app-text';
 import { Column, Row } from './layout';
 import { SosPill } from './sos-pill';
 
@@ -18,16 +18,11 @@ export function TabHeader({ overline, title, trailing = <SosPill /> }: TabHeader
   return (
     <Row gap="sm">
       <Column flex={1}>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color="textSecondary" {...SINGLE_LINE} maxFontSizeMultiplier={1.4}>
           {overline}
         </AppText>
         <Row>
-          <AppText
-            role="heading"
-            variant={isCompact ? 'subtitle' : 'title'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <AppText role="heading" variant={isCompact ? 'subtitle' : 'title'} {...SINGLE_LINE}>
             {title}
           </AppText>
         </Row>

@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { radii, sizes, space, typography } from '@/constants/theme';
 import { countCharacters } from '@/domain/text';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -43,6 +44,7 @@ export function TextField({
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
 
@@ -68,7 +70,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

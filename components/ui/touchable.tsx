@@ -22,13 +22,15 @@ export function Touchable({
   disabled,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  // A busy control keeps its contrast, because its label says what is in progress.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       // iOS maps `tab` to no trait, so VoiceOver would not say that it can be pressed.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -85,6 +85,11 @@ export const billing = {
   },
   welcome: 'Welcome to Premium',
   alreadySubscribed: 'You already have Premium',
+  unlocked: {
+    unlimitedChat: 'Unlimited messages',
+    allTools: 'All four urge tools',
+    community: 'A partner, and your own posts',
+  },
   phases: {
     free: {
       label: 'Free',

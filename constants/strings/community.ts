@@ -41,7 +41,7 @@ export const community = {
   },
   post: {
     details: 'Day {{day}} · {{time}}',
-    ownAlias: '{{alias}} (you)',
+    ownDetails: 'You · Day {{day}} · {{time}}',
     options: 'Options for the post by {{alias}}',
     reactions: { dua: 'Dua', with_you: 'With you' },
   },

@@ -107,8 +107,8 @@ export const library = {
       mafatih: { title: 'Mafatih al-Jinan', subtitle: 'Edition used to check Dua Kumayl' },
       geoNames: { title: 'GeoNames', subtitle: 'City list, CC BY 4.0' },
       openStreetMap: {
-        title: '© OpenStreetMap contributors',
-        subtitle: 'Time zone boundaries, Open Database License',
+        title: 'Time zone boundaries',
+        subtitle: '© OpenStreetMap contributors, Open Database License',
       },
       adhan: { title: 'Adhan by Batoul Apps', subtitle: 'Prayer time calculation, MIT License' },
       scowl: { title: 'SCOWL by Kevin Atkinson', subtitle: 'Word list used to keep posts anonymous' },
