@@ -3,14 +3,15 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { addLocalDays, getInstantAt, getLocalDate, type LocalDate, type LocalTime } from './local-date';
 import { PRAYERS, type Prayer, type PrayerSettings, type ReminderSetting } from './prayer-settings';
 import { listPrayers, type PrayerOccurrence } from './prayer-times';
+import { findPauseReason, type ReminderPauseInput } from './reminder-pause';
 
 /** iOS keeps at most this many pending notifications for an app. */
 export const MAX_PENDING_NOTIFICATIONS = 64;
 
-/** Besides the planned days: the previous date, today's elapsed part and a paused date. */
-const EXTRA_DAY_COUNT = 3;
+/** Besides the planned days: the previous date, today's elapsed part and two paused dates. */
+const EXTRA_DAY_COUNT = 4;
 
-export interface NotificationPlanInput {
+export interface NotificationPlanInput extends ReminderPauseInput {
   now: Date;
   deviceTimeZone: string;
   /** Null while the user has no location. */
@@ -19,7 +20,6 @@ export interface NotificationPlanInput {
   checkInReminderTime: LocalTime | null;
   /** The time of the reminder itself, which precedes the hardest hour. */
   hardestHourReminderTime: LocalTime | null;
-  checkIns: readonly { localDate: LocalDate; prayersExcused?: boolean }[];
 }
 
 type DailyReminderKind = 'checkIn' | 'hardestHour';
@@ -54,14 +54,11 @@ function listDates(now: Date, timeZone: string, dayCount: number): LocalDate[] {
 }
 
 function listPrayerReminders(input: NotificationPlanInput, dayCount: number): Reminder[] {
-  const { now, prayerSettings, reminderSettings, checkIns } = input;
+  const { now, prayerSettings, reminderSettings } = input;
   if (!prayerSettings) return [];
-  const excusedDates = new Set(
-    checkIns.filter(({ prayersExcused }) => prayersExcused).map(({ localDate }) => localDate),
-  );
 
   return listDates(now, prayerSettings.tz, dayCount)
-    .filter((localDate) => !excusedDates.has(localDate))
+    .filter((localDate) => findPauseReason(input, localDate) === null)
     .flatMap((localDate) => listPrayers(localDate, prayerSettings))
     .flatMap((occurrence): Reminder[] => {
       const { enabled, offsetMin } = getReminderSetting(reminderSettings, occurrence.prayer);

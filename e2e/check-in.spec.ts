@@ -116,3 +116,23 @@ test('an old entry can be found and deleted offline', async ({ page, device }) =
 
   await expect.poll(() => fetchCheckIns(user)).toHaveLength(4);
 });
+
+test('an excused evening check-in can pause the next day’s reminders, until they are resumed', async ({
+  page,
+  device,
+}) => {
+  const getFirstReminderId = () => page.evaluate(() => fakeReminders?.scheduled?.[0]?.id);
+  await device.setClock(getInstantDaysAgo(2, '23:30'));
+  await device.openApp({ user: await createUser({ sex: 'woman', streakDays: 5 }), screen: 'CheckIn' });
+  await page.getByRole('radio', { name: 'Okay' }).click();
+  await page.getByRole('checkbox', { name: 'Excused today' }).click();
+  await page.getByRole('switch', { name: 'Pause reminders tomorrow too' }).click();
+  await saveCheckIn(page);
+  await device.setClock(getInstantDaysAgo(1, '10:00'));
+  await device.openApp({ screen: 'PrayerTimes' });
+  await expect.poll(getFirstReminderId).toBe(`fajr-${getDateDaysAgo(0)}`);
+
+  await page.getByRole('button', { name: 'Resume reminders' }).click();
+
+  await expect.poll(getFirstReminderId).toBe(`dhuhr-${getDateDaysAgo(1)}`);
+});

@@ -57,6 +57,7 @@ it('shares no file when the export cannot be fetched', async () => {
 it('opens no share sheet when the app locks during the download', async () => {
   const { store, api, services } = await createStoreWithLock();
   api.on('GET /sync/changes', () => buildSyncChanges());
+  api.on('PUT /me/pin', () => ({ revision: 1 }));
   api.on('GET /me/export', () => store.dispatch(appLocked()));
 
   await expect(store.dispatch(exportAccount())).rejects.toThrow('app lock');

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { ChoiceTiles } from '@/components/ui/choice-tiles';
 import { Column } from '@/components/ui/layout';
@@ -10,6 +9,7 @@ import { sizes, space } from '@/constants/theme';
 import type { CheckInFieldProps } from '@/hooks/use-check-in-form';
 import { useUserSex } from '@/hooks/use-user-sex';
 
+import { ExcusedOptions } from './excused-options';
 import { Question } from './question';
 
 const COUNT_OPTIONS = [0, 1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
@@ -48,11 +48,7 @@ export function PrayersField({ control }: CheckInFieldProps): ReactElement {
           onChange={field.onChange}
         />
       </Column>
-      {isExcused && (
-        <AppText variant="caption" color="textSecondary">
-          {t('journal.checkIn.excusedHint')}
-        </AppText>
-      )}
+      {isExcused && <ExcusedOptions />}
     </Question>
   );
 }

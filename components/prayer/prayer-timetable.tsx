@@ -10,12 +10,13 @@ import { getReminderSetting, listRemindedPrayers } from '@/domain/notification-p
 import type { PrayerSettings } from '@/domain/prayer-settings';
 import { listPrayers } from '@/domain/prayer-times';
 import { useNextPrayer } from '@/hooks/use-next-prayer';
-import { useCheckIn, useReminderSettings } from '@/hooks/use-synced-records';
+import { useReminderSettings } from '@/hooks/use-synced-records';
 
 import { DaySelector } from './day-selector';
 import { describeMethod } from './describe-settings';
 import { NotificationPermissionNotice } from './notification-permission-notice';
 import { PrayerCard } from './prayer-card';
+import { ReminderPauseNotice } from './reminder-pause-notice';
 
 export function PrayerTimetable({ settings }: { settings: PrayerSettings }): ReactElement {
   const { t } = useTranslation();
@@ -25,13 +26,12 @@ export function PrayerTimetable({ settings }: { settings: PrayerSettings }): Rea
   const today = getLocalDate(now, settings.tz);
   const localDate = addLocalDays(today, dayOffset);
   const prayers = useMemo(() => listPrayers(localDate, settings), [localDate, settings]);
-  const isPaused = useCheckIn(today)?.prayersExcused;
   const hasReminder = listRemindedPrayers(reminderSettings).length > 0;
 
   return (
     <Column gap="sm">
       {hasReminder && <NotificationPermissionNotice />}
-      {hasReminder && isPaused && <Notice icon="bell-sleep-outline" message={t('prayer.reminder.paused')} />}
+      {hasReminder && <ReminderPauseNotice today={today} />}
       <DaySelector localDate={localDate} dayOffset={dayOffset} onChange={setDayOffset} />
       {prayers.map((occurrence) => (
         <PrayerCard

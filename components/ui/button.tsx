@@ -55,6 +55,9 @@ export function Button({
       label={label}
       onPress={handlePress}
       aria-busy={isLoading}
+      // A pinned button's label does not reach the largest text sizes.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       disabled={isLoading || disabled}
       style={[
         styles.button,

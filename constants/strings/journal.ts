@@ -20,7 +20,8 @@ export const journal = {
     prayersMissing: 'Choose a number. You can change it until midnight.',
     excused: 'Excused today',
     excusedHint:
-      'Today stays out of your prayer average, and prayer reminders pause until tomorrow. A partner sees only a blank.',
+      'Today has no prayer reminders and stays out of your prayer average. A partner sees only a blank.',
+    pauseTomorrow: 'Pause reminders tomorrow too',
     journal: 'Journal',
     journalPlaceholder: 'Anything you want to remember?',
     journalHint: 'Your journal is never shown to other members.',

@@ -107,6 +107,8 @@ export const prayer = {
     after_one: '{{count}} minute after',
     after_other: '{{count}} minutes after',
     paused: 'Prayer reminders are paused for today, as you chose in your check-in.',
+    pausedTwoDays: 'Prayer reminders are paused for today and tomorrow, as you chose in your check-in.',
+    resume: 'Resume reminders',
     setupNote: 'You can be reminded at each prayer, and change that any time.',
   },
   permission: {

@@ -36,6 +36,8 @@ test('feed and its sheets', async ({ page, device }) => {
   await captureState(device, 'report', 'Send report');
   await device.openApp({ screen: 'CommunitySettings' });
   await captureState(device, 'settings', 'Unblock');
+  await page.getByText('Unblock').evaluate((element) => element.scrollIntoView());
+  await device.captureScreen('community-blocked-members');
 });
 
 test('feed: empty, error, offline and loading', async ({ page, device }) => {

@@ -1,8 +1,9 @@
-import { selectDeviceValue } from '@/store/device-value';
+import { selectDeviceValue, setDeviceValue } from '@/store/device-value';
 import { eraseDeviceData } from '@/store/session/end-session';
 import { createTestStore, type TestStoreOptions } from '@/testing/create-test-store';
 import { buildCheckIn } from '@/testing/record-builders';
 
+import { extendedPauseDate } from './extended-pause-date';
 import {
   notificationStatus,
   requestInitialPermission,
@@ -60,6 +61,17 @@ it("pauses prayer reminders when today's check-in is excused", async () => {
     records: { checkIns: [buildCheckIn('2027-01-15', { prayersExcused: true })] },
   });
   expect(reminders.scheduled[0]?.id).toBe('fajr-2027-01-16');
+});
+
+it('plans the full number of reminders after an extended pause', async () => {
+  const { store, reminders } = await createScheduledStore({
+    records: { checkIns: [buildCheckIn('2027-01-15', { prayersExcused: true })] },
+  });
+  await store.dispatch(setDeviceValue(extendedPauseDate, '2027-01-16'));
+
+  await store.dispatch(rescheduleNotifications());
+
+  expect([reminders.scheduled[0]?.id, reminders.scheduled.length]).toEqual(['fajr-2027-01-17', 60]);
 });
 
 it('schedules nothing when the device is erased during a permission check', async () => {

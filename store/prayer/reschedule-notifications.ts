@@ -7,8 +7,9 @@ import { createListSelector } from '@/store/create-list-selector';
 import { defineDeviceValue, selectDeviceValue, setDeviceValue } from '@/store/device-value';
 import { selectProfile } from '@/store/records/profile.selectors';
 import { selectCheckIns, selectReminderSettings } from '@/store/records/records.selectors';
-import type { AppThunk } from '@/store/store-types';
+import type { AppThunk, RootState } from '@/store/store-types';
 
+import { extendedPauseDate } from './extended-pause-date';
 import { toScheduledNotification } from './notification-content';
 import { selectPrayerSettings } from './prayer-location';
 
@@ -40,12 +41,19 @@ const selectLatestCheckIns = createListSelector([selectCheckIns], (checkIns) =>
 
 /** Everything in the store that the plan depends on. Null while no user is signed in. */
 export const selectNotificationSettings = createSelector(
-  [selectProfile, selectPrayerSettings, selectReminderSettings, selectLatestCheckIns],
-  (profile, prayerSettings, reminderSettings, checkIns) =>
+  [
+    selectProfile,
+    selectPrayerSettings,
+    selectReminderSettings,
+    selectLatestCheckIns,
+    (state: RootState) => selectDeviceValue(state, extendedPauseDate),
+  ],
+  (profile, prayerSettings, reminderSettings, checkIns, pauseDate) =>
     profile && {
       prayerSettings,
       reminderSettings,
       checkIns,
+      extendedPauseDate: pauseDate,
       checkInReminderTime: profile.checkInReminderTime,
       hardestHourReminderTime: profile.hardestHourReminderTime,
     },
