@@ -4,7 +4,7 @@ export const terms = {
   sections: [
     {
       title: 'Who Awwab is for',
-      body: 'You must be 18 or over. You don’t need to give your real name. If you add neither an email nor a recovery code, we can’t recover your account when you lose your phone.',
+      body: 'You must be 18 or over. You don’t need to give your real name. If you add neither an email nor a recovery code, we can’t recover your account when you lose your phone. If you turn on app lock, you need its PIN or your recovery code.',
     },
     {
       title: 'Support, not treatment',
