@@ -36,8 +36,7 @@ test('feed and its sheets', async ({ page, device }) => {
   await captureState(device, 'report', 'Send report');
   await device.openApp({ screen: 'CommunitySettings' });
   await captureState(device, 'settings', 'Unblock');
-  await page.getByText('Unblock').evaluate((element) => element.scrollIntoView());
-  await device.captureScreen('community-blocked-members');
+  await device.captureScreen('community-blocked-members', page.getByText('Unblock'));
 });
 
 test('feed: empty, error, offline and loading', async ({ page, device }) => {
@@ -84,8 +83,7 @@ test('long content, moderation and a ban', async ({ page, device, secondDevice }
 test('partner: active', async ({ page, device }) => {
   await device.openApp({ user: await createTestLoginSession('premium'), ...PARTNER_SCREEN });
   await captureState(device, 'partner-active', 'Your sister’s streak');
-  await page.getByText('Recent check-ins').evaluate((element) => element.scrollIntoView());
-  await captureState(device, 'partner-check-ins', 'Recent check-ins');
+  await device.captureScreen('community-partner-check-ins', page.getByText('Recent check-ins'));
 });
 
 // Stubbed, so that no request enters the matching pool that the flows use.

@@ -35,8 +35,7 @@ test('settings', async ({ page, device }) => {
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await device.captureScreen('settings');
 
-  await page.getByRole('button', { name: /^Appearance/ }).scrollIntoViewIfNeeded();
-  await device.captureScreen('settings-scrolled');
+  await device.captureScreen('settings-scrolled', page.getByRole('button', { name: /^Appearance/ }));
 
   await page.getByRole('button', { name: /^Appearance/ }).click();
   await device.captureScreen('settings-appearance');

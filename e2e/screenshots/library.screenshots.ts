@@ -41,14 +41,13 @@ test('library source', async ({ page, device }) => {
 
   await page.getByRole('button', { name: 'How sources are checked' }).click();
   await device.captureScreen('library-about');
-  await page.getByText(/^Version/).scrollIntoViewIfNeeded();
-  await device.captureScreen('library-about-credits');
+  await device.captureScreen('library-about-credits', page.getByText(/^Version/));
 });
 
 test('library daily source', async ({ page, device }) => {
   await device.openApp({ user: await createUser() });
-  await page
-    .getByRole('heading', { name: /^Today’s (ayah|hadith|dua)/ })
-    .evaluate((heading) => heading.scrollIntoView());
-  await device.captureScreen('library-daily-source');
+  await device.captureScreen(
+    'library-daily-source',
+    page.getByRole('heading', { name: /^Today’s (ayah|hadith|dua)/ }),
+  );
 });

@@ -19,8 +19,7 @@ test('app lock', async ({ page, device }) => {
   await device.captureScreen('privacy-lock-removal');
   await device.navigate('Home');
   await device.navigate('Settings');
-  await page.getByRole('button', { name: 'Delete account' }).evaluate((row) => row.scrollIntoView(false));
-  await device.captureScreen('privacy-settings');
+  await device.captureScreen('privacy-settings', page.getByRole('button', { name: 'Delete account' }));
 
   await page.evaluate(() => Object.assign(devApp.services.biometrics, { result: 'refused' }));
   await device.setAppState('background');

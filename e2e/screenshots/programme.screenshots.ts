@@ -13,16 +13,12 @@ test('lessons', async ({ page, device }) => {
   }
   await device.openApp({ user });
 
-  await page
-    .getByText('Your week in review')
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await device.captureScreen('programme-home');
+  await device.captureScreen('programme-home', page.getByText('Your week in review'));
   await pressButton(page, 'See all: Your path');
   await device.captureScreen('programme-path');
   await pressButton(page, /^3\. /);
   await device.captureScreen('programme-lesson-1-article');
-  await page.getByText('Take this with you').scrollIntoViewIfNeeded();
-  await device.captureScreen('programme-lesson-2-key-idea');
+  await device.captureScreen('programme-lesson-2-key-idea', page.getByText('Take this with you'));
   await pressButton(page, 'Continue');
   await device.captureScreen('programme-lesson-3-reflection');
   await pressButton(page, 'Continue');
@@ -39,8 +35,7 @@ test('patterns and plans', async ({ page, device }) => {
   await uploadPatternHistory(user, 50);
   await page.getByText('Urges have been easing').waitFor();
   await device.captureScreen('programme-patterns');
-  await page.getByText('Urges have been easing').scrollIntoViewIfNeeded();
-  await device.captureScreen('programme-patterns-trend');
+  await device.captureScreen('programme-patterns-trend', page.getByText('Urges have been easing'));
 
   await pressButton(page, /^Your plan/);
   await device.captureScreen('programme-plans-empty');
@@ -61,8 +56,7 @@ test('patterns and plans', async ({ page, device }) => {
   await page.getByRole('button', { name: 'Trusted person, Bilal' }).waitFor();
 
   await device.navigate('Journey');
-  await page.getByRole('button', { name: /^Lesson 1/ }).scrollIntoViewIfNeeded();
-  await device.captureScreen('programme-journey');
+  await device.captureScreen('programme-journey', page.getByRole('button', { name: /^Lesson 1/ }));
   await openSosStep(page, 'Redirect');
   await page.getByRole('radio').first().click();
   await device.captureScreen('programme-sos-redirect');

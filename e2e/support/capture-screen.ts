@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { findTextDefects } from './find-text-defects';
 
@@ -15,8 +15,11 @@ const PHONES = [
 const RESIZE_DURATION_MS = 500;
 const STYLE_CHANGE_DURATION_MS = 150;
 
-/** Writes `screenshots/<name>.<width>-<scheme>.png` for each phone size and colour scheme. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Writes `screenshots/<name>.<width>-<scheme>.png` for each phone size and colour scheme.
+ * `scrollTarget` is centred again at each size, because a resize changes its offset.
+ */
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   for (const { viewport, insets } of PHONES) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -24,6 +27,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(STYLE_CHANGE_DURATION_MS);
     await page.setViewportSize(viewport);
     await page.waitForTimeout(RESIZE_DURATION_MS);
+    await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     expect.soft(await page.evaluate(findTextDefects), `text of ${name}.${viewport.width}`).toEqual([]);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });

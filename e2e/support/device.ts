@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { type ApiProxy, startApiProxy } from './api-proxy';
 import { captureScreen } from './capture-screen';
@@ -108,7 +108,7 @@ export class Device {
     await this.page.clock.fastForward(durationMs);
   }
 
-  captureScreen(name: string): Promise<void> {
-    return captureScreen(this.page, name);
+  captureScreen(name: string, scrollTarget?: Locator): Promise<void> {
+    return captureScreen(this.page, name, scrollTarget);
   }
 }
