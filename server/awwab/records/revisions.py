@@ -23,7 +23,7 @@ def start_revision(user: User) -> None:
         raise AccountDeletedError
 
 
-def set_profile_columns(user: User, **columns: object) -> None:
+def set_profile_columns(user: User, /, **columns: object) -> None:
     """Changes columns of `user` in the started revision, so that devices pull the profile again."""
     set_columns(user, columns)
     user.profile_revision = user.revision
